@@ -1,0 +1,42 @@
+export interface PointMm {
+  xMm: number;
+  yMm: number;
+}
+
+/** `xMm` and `yMm` are the top left corner; y grows downward. */
+export interface RectMm extends PointMm {
+  widthMm: number;
+  heightMm: number;
+}
+
+/** Every shape of one style, merged into one path so that it mounts as one native view. */
+export interface PathShape {
+  /** SVG path data in millimetres, with absolute commands only. */
+  pathData: string;
+  fillColor?: string;
+  fillOpacity?: number;
+  strokeColor?: string;
+  strokeOpacity?: number;
+  strokeWidthMm?: number;
+}
+
+/** One line of text, centred on `xMm` and `yMm`. */
+export interface TextShape extends PointMm {
+  text: string;
+  fontSizeMm: number;
+  /** The width that the text may take without touching a neighbour. */
+  maxWidthMm: number;
+  color: string;
+  socketId?: string;
+}
+
+/** `dots` reduces each socket to one plain shape; `full` has pins, latches and panel elements. */
+export type PanelDetail = 'dots' | 'full';
+
+/** A renderer-independent drawing with its origin at the top left, in paint order. */
+export interface Drawing {
+  widthMm: number;
+  heightMm: number;
+  paths: readonly PathShape[];
+  texts: readonly TextShape[];
+}
