@@ -1,0 +1,54 @@
+import type { SqlDriver } from '../../types/services';
+
+// No foreign keys: sync may deliver a child before its parent.
+function createRecordTableSql(tableName: string): string {
+  return `CREATE TABLE ${tableName} (
+    id TEXT PRIMARY KEY NOT NULL,
+    modifiedAt INTEGER NOT NULL,
+    writerId TEXT NOT NULL,
+    isDeleted INTEGER NOT NULL,
+    schemaVersion INTEGER NOT NULL,
+    setupId TEXT,
+    payload TEXT NOT NULL
+  )`;
+}
+
+/** Entry N takes the database from version N to N + 1. A released entry never changes. */
+const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    ...['setup', 'settings', 'customDevice', 'panelImage', 'stockItem'].map(createRecordTableSql),
+    ...['instance', 'rackCase', 'rackItem', 'location', 'cable'].flatMap((tableName) => [
+      createRecordTableSql(tableName),
+      `CREATE INDEX ${tableName}BySetup ON ${tableName} (setupId)`,
+    ]),
+    `CREATE TABLE outbox (
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      modifiedAt INTEGER NOT NULL,
+      PRIMARY KEY (type, id)
+    )`,
+    'CREATE TABLE localValue (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+    `CREATE TABLE setupSummary (
+      setupId TEXT PRIMARY KEY NOT NULL,
+      isStale INTEGER NOT NULL,
+      payload TEXT NOT NULL
+    )`,
+  ],
+];
+
+/** Rejects, without writing, for a database that a newer version of the app has migrated. */
+export async function migrateDatabase(driver: SqlDriver): Promise<void> {
+  const [row] = await driver.queryRows<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > MIGRATIONS.length) {
+    throw new Error(
+      `Database version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
+    );
+  }
+  if (storedVersion === MIGRATIONS.length) return;
+  const statements = [
+    ...MIGRATIONS.slice(storedVersion).flat(),
+    `PRAGMA user_version = ${MIGRATIONS.length}`,
+  ];
+  await driver.executeTransaction(statements.map((sql) => ({ sql })));
+}

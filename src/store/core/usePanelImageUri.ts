@@ -1,0 +1,22 @@
+import { useEffect, useMemo } from 'react';
+
+import { applyChangesToMemory } from './commitChanges';
+import { readRecords } from './readRecords';
+import { useAppState, useAppStore } from './storeContext';
+
+/** Returns a custom panel's picture as a data URI. Pictures are large, so each loads on first use. */
+export function usePanelImageUri(imageId: string | undefined): string | undefined {
+  const store = useAppStore();
+  const image = useAppState(({ tables }) => (imageId ? tables.panelImage.get(imageId) : undefined));
+
+  useEffect(() => {
+    if (!imageId || image) return;
+    readRecords(store, ['panelImage'], { column: 'id', value: imageId }).then(
+      (changes) => applyChangesToMemory(store, changes),
+      // The panel is complete without its picture: it is drawn as an outline with its sockets.
+      () => undefined,
+    );
+  }, [store, imageId, image]);
+
+  return useMemo(() => image && `data:${image.mimeType};base64,${image.base64}`, [image]);
+}

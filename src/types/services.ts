@@ -1,0 +1,75 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Language } from './preferences';
+
+export type SqlValue = string | number | null;
+
+export interface SqlStatement {
+  sql: string;
+  /** The statement runs once for each row, or once without parameters when this is unset. */
+  parameterRows?: SqlValue[][];
+}
+
+export interface SqlDriver {
+  queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Runs at least one statement in one transaction; a rejection means that nothing was written. */
+  executeTransaction(statements: readonly SqlStatement[]): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface NetworkService {
+  /** Reports the current state, then each change. A network without internet counts as connected. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface SharedFile {
+  /** Already safe as a file name, with its extension. */
+  fileName: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export type PickFileResult =
+  | { status: 'picked'; fileName: string; bytes: Uint8Array }
+  | { status: 'tooLarge'; fileName: string }
+  | { status: 'cancelled' };
+
+export interface FileService {
+  /** Resolves when the share sheet closes, also when the user dismisses it. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** A file above `maxSizeBytes` is refused without being read. */
+  pickFile(options: { maxSizeBytes: number }): Promise<PickFileResult>;
+  /** Reads a file of `assets/fonts`, such as `IBMPlexSans-Regular.ttf`. */
+  readFont(fileName: string): Promise<Uint8Array>;
+}
+
+export interface LocaleService {
+  /** The best supported match for the system's languages. */
+  getLanguage(): Language;
+  /** ISO 3166 alpha-2, upper case. */
+  getCountryCode(): string;
+}
+
+export type HapticKind = 'selection' | 'impact' | 'success' | 'error';
+
+export interface LinearGradientProps {
+  colors: string[];
+  /** Fractions of the view; the default runs from top to bottom. */
+  start?: { x: number; y: number };
+  end?: { x: number; y: number };
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Everything that needs native code. The entry point creates it and passes it to `App`. */
+export interface Services {
+  sqlDriver: SqlDriver;
+  network: NetworkService;
+  files: FileService;
+  locale: LocaleService;
+  triggerHaptic(kind: HapticKind): void;
+  setKeepAwake(isEnabled: boolean): void;
+  LinearGradient: ComponentType<LinearGradientProps>;
+}
