@@ -22,12 +22,70 @@ export interface SignalType extends LocalizedName, RunLimit {
   standard?: string;
 }
 
+/** Selects the function that draws a connector. */
+export type ConnectorFamily =
+  | 'as3112'
+  | 'barrierStrip'
+  | 'bayonetCoax'
+  | 'bindingPosts'
+  | 'bs1363'
+  | 'cage'
+  | 'cee'
+  | 'collarJack'
+  | 'dSub'
+  | 'dTap'
+  | 'dcBarrel'
+  | 'din'
+  | 'dvi'
+  | 'ethercon'
+  | 'euroblock'
+  | 'iecChamfered'
+  | 'iecLobed'
+  | 'iecRectangular'
+  | 'keyedShell'
+  | 'lead'
+  | 'lockingDcBarrel'
+  | 'miniDin'
+  | 'modular'
+  | 'nema15'
+  | 'nema20'
+  | 'nutJack'
+  | 'opticalcon'
+  | 'ovalShell'
+  | 'pinBlock'
+  | 'pushOnCoax'
+  | 'pushPull'
+  | 'radio'
+  | 'rca'
+  | 'rectangularShell'
+  | 'ribbonFibre'
+  | 'schuko'
+  | 'squareFibre'
+  | 'taperedShell'
+  | 'threadedCoax'
+  | 'threeRowDSub'
+  | 'toslink'
+  | 'twistLock'
+  | 'usbB'
+  | 'xlr'
+  | 'xlrCombo';
+
+export interface ConnectorFace {
+  family: ConnectorFamily;
+  /** The number of contacts that are visible from the front. */
+  pinCount?: number;
+  /** The colour of the part that identifies the connector, such as a blue VGA insert. */
+  color?: string;
+}
+
 export interface ConnectorType extends LocalizedName {
   id: string;
   gender: 'm' | 'f' | 'none';
   /** The visible size on a panel, unrotated. */
   widthMm: number;
   heightMm: number;
+  isRound: boolean;
+  face: ConnectorFace;
   /** Every signal that the connector can carry. */
   signalTypeIds: readonly string[];
   /** Derived: the cable types with a mating end, in catalogue order. */

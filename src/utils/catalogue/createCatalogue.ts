@@ -1,0 +1,29 @@
+import { DEVICE_FILES } from '../../../assets/catalogue/deviceFiles';
+import type { Catalogue, CatalogueDevice, DeviceHeader } from '../../types/catalogue';
+import type { DeviceEntry } from '../../types/catalogueFile';
+import { expandDevice, getDeviceHeader } from './expandDevice';
+import { indexById } from './indexById';
+
+// The catalogue tests validate the device files, so the app does not parse them at start.
+const bundledEntries = DEVICE_FILES.flat() as DeviceEntry[];
+const bundledEntriesById = indexById(bundledEntries);
+const bundledHeaders = bundledEntries.map(getDeviceHeader);
+const expandedDevicesById = new Map<string, CatalogueDevice>();
+
+function findBundledDevice(deviceId: string): CatalogueDevice | undefined {
+  const entry = bundledEntriesById.get(deviceId);
+  if (entry && !expandedDevicesById.has(deviceId)) {
+    expandedDevicesById.set(deviceId, expandDevice(entry));
+  }
+  return expandedDevicesById.get(deviceId);
+}
+
+/** A bundled device is expanded on first use, and every catalogue returns that same object. */
+export function createCatalogue(customDevices: readonly CatalogueDevice[]): Catalogue {
+  const customDevicesById = indexById(customDevices);
+  const headers: readonly DeviceHeader[] = [...customDevices, ...bundledHeaders];
+  return {
+    findDevice: (deviceId) => customDevicesById.get(deviceId) ?? findBundledDevice(deviceId),
+    listDeviceHeaders: () => headers,
+  };
+}

@@ -1,0 +1,15 @@
+import type { LocalizedName } from '../../types/cabling';
+import type { DeviceHeader } from '../../types/catalogue';
+
+type Language = 'en' | 'de';
+
+export function localizeName(item: LocalizedName, language: Language): string {
+  return language === 'de' ? (item.nameDe ?? item.name) : item.name;
+}
+
+export function localizeModel(
+  header: Pick<DeviceHeader, 'model' | 'modelDe'>,
+  language: Language,
+): string {
+  return localizeName({ name: header.model, nameDe: header.modelDe }, language);
+}
