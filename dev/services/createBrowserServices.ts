@@ -1,0 +1,49 @@
+import initSqlJs, { type Database } from 'sql.js';
+import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import { type Language, LANGUAGES } from '../../src/types/preferences';
+import type { Services, Unsubscribe } from '../../src/types/services';
+import { browserFiles } from './browserFiles';
+import { createSqlJsDriver } from './createSqlJsDriver';
+import { CssLinearGradient } from './CssLinearGradient';
+import { loadDatabaseFile, saveDatabaseFile } from './databaseFileStorage';
+
+async function openStoredDatabase(): Promise<Database> {
+  const sqlJs = await initSqlJs({ locateFile: () => sqliteWasmUrl });
+  return new sqlJs.Database(await loadDatabaseFile());
+}
+
+function subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe {
+  const reportState = (): void => listener(navigator.onLine);
+  window.addEventListener('online', reportState);
+  window.addEventListener('offline', reportState);
+  reportState();
+  return () => {
+    window.removeEventListener('online', reportState);
+    window.removeEventListener('offline', reportState);
+  };
+}
+
+function getLanguage(): Language {
+  return LANGUAGES.find((language) => navigator.language.startsWith(language)) ?? 'en';
+}
+
+function getCountryCode(): string {
+  return new Intl.Locale(navigator.language).maximize().region ?? 'US';
+}
+
+/** The preview's stand-ins for the native services. */
+export function createBrowserServices(): Services {
+  return {
+    sqlDriver: createSqlJsDriver({
+      openDatabase: openStoredDatabase,
+      onCommit: (database) => saveDatabaseFile(database.export()),
+    }),
+    network: { subscribe: subscribeToNetwork },
+    files: browserFiles,
+    locale: { getLanguage, getCountryCode },
+    triggerHaptic: () => undefined,
+    setKeepAwake: () => undefined,
+    LinearGradient: CssLinearGradient,
+  };
+}

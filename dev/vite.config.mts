@@ -1,0 +1,73 @@
+import path from 'node:path';
+
+import { defineConfig } from 'vite';
+
+import { createWorkletsPlugin } from './vite/createWorkletsPlugin.mts';
+
+// Libraries ship their browser implementations as `.web.*` files.
+const EXTENSIONS = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+// Discovery is off because it reloads the page. An unlisted package is served file by file, which
+// works only for ES modules, such as the single icons of lucide-react-native.
+const PREBUNDLED_PACKAGES = [
+  '@cantoo/fontkit',
+  '@cantoo/pdf-lib',
+  '@gorhom/bottom-sheet',
+  '@react-navigation/bottom-tabs',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@shopify/flash-list',
+  'i18next',
+  'idb-keyval',
+  'intl-pluralrules',
+  'papaparse',
+  'rbush',
+  'react',
+  'react/jsx-dev-runtime',
+  'react/jsx-runtime',
+  'react-dom/client',
+  'react-i18next',
+  'react-native-gesture-handler',
+  'react-native-reanimated',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+  'react-native-web',
+  'react-native-worklets',
+  'sql.js',
+  'uuid',
+  'zod',
+  'zustand',
+  'zustand/vanilla',
+];
+
+const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
+
+export default defineConfig({
+  root: import.meta.dirname,
+  cacheDir: path.join(import.meta.dirname, '../.cache/vite'),
+  publicDir: path.join(import.meta.dirname, '../assets/fonts'),
+  plugins: [createWorkletsPlugin()],
+  define: GLOBALS,
+  oxc: { jsx: { runtime: 'automatic' } },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    noDiscovery: true,
+    include: PREBUNDLED_PACKAGES,
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin()],
+      resolve: { extensions: EXTENSIONS },
+      moduleTypes: { '.js': 'jsx' },
+      transform: { define: GLOBALS },
+    },
+  },
+  server: {
+    host: '127.0.0.1',
+    port: Number(process.env.LOOMPLAN_PORT ?? 5173),
+    strictPort: true,
+    cors: false,
+  },
+});

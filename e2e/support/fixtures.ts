@@ -1,0 +1,30 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { TouchInput } from './TouchInput';
+
+interface Fixtures {
+  touch: TouchInput;
+  /** Fails the test after any console error, console warning or uncaught exception. */
+  consoleCheck: void;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  touch: async ({ page }, provide) => {
+    await provide(await TouchInput.attachToPage(page));
+  },
+
+  consoleCheck: [
+    async ({ context }, provide) => {
+      const messages: string[] = [];
+      context.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) messages.push(message.text());
+      });
+      context.on('weberror', (webError) => messages.push(String(webError.error().stack)));
+      await provide();
+      expect(messages, 'console errors, warnings and uncaught exceptions').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
