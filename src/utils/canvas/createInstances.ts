@@ -14,9 +14,10 @@ export interface DeviceQuantity {
 
 /** A USB data port or a headphone output is no reason to show a further panel. */
 function isAuxiliarySocket({ signalTypeIds, direction, channelCount }: Socket): boolean {
+  const [mainSignalTypeId = ''] = signalTypeIds;
   const isHeadphoneOutput =
-    direction === 'out' && channelCount === 2 && signalTypeIds.includes('analog-audio');
-  return isHeadphoneOutput || signalTypeIds.every((id) => findSignalType(id)?.standard === 'usb');
+    direction === 'out' && channelCount === 2 && mainSignalTypeId === 'analog-audio';
+  return isHeadphoneOutput || findSignalType(mainSignalTypeId)?.standard === 'usb';
 }
 
 /** Returns the panel with the most sockets, and every other one with a socket that a plan needs. */
