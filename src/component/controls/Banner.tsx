@@ -1,0 +1,70 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { getToneColorName } from '../theme/colors';
+import { type IconComponent, STATUS_ICONS, type StatusTone } from '../theme/icons';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TintedView } from './TintedView';
+
+interface BannerProps {
+  tone: StatusTone;
+  title: string;
+  message?: string;
+  /** Defaults to the icon of `tone`. */
+  icon?: IconComponent;
+  action?: ButtonAction;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  tone,
+  title,
+  message,
+  icon = STATUS_ICONS[tone],
+  action,
+  onDismiss,
+  style,
+}: BannerProps): ReactElement {
+  const { t: translate } = useTranslation();
+  return (
+    <TintedView
+      tone={tone}
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.banner, style]}
+    >
+      <Icon icon={icon} color={getToneColorName(tone)} />
+      <View style={styles.texts}>
+        <AppText variant="bodyMedium">{title}</AppText>
+        {message ? <AppText variant="secondary">{message}</AppText> : null}
+      </View>
+      {action && <Button {...action} variant="plain" size="compact" style={styles.action} />}
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          accessibilityLabel={translate('common.close')}
+          onPress={onDismiss}
+        />
+      )}
+    </TintedView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  texts: { flex: 1, padding: SPACING.md },
+  action: { maxWidth: '40%', paddingHorizontal: SPACING.md },
+});

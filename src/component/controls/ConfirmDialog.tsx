@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  /** Also runs before `onConfirm`. */
+  onClose: () => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps): ReactElement {
+  const { t: translate } = useTranslation();
+  return (
+    <Sheet
+      isDialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructivePrimary' : 'primary'}
+            onPress={() => {
+              onClose();
+              onConfirm();
+            }}
+          />
+          <Button
+            label={cancelLabel ?? translate('common.cancel')}
+            variant="secondary"
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{message}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+
+import { Icon } from './Icon';
+import { type OptionListProps, OptionSheet } from './OptionSheet';
+import { Row } from './Row';
+
+interface OptionPickerProps<Value> extends OptionListProps<Value> {
+  value?: Value;
+  /** Runs after `onClose`. */
+  onSelect: (value: Value) => void;
+}
+
+export function OptionPicker<Value extends string | number | undefined>({
+  value,
+  onSelect,
+  ...listProps
+}: OptionPickerProps<Value>): ReactElement {
+  return (
+    <OptionSheet
+      {...listProps}
+      renderOption={(option) => (
+        <Row
+          role="radio"
+          title={option.label}
+          subtitle={option.description}
+          icon={option.icon}
+          iconColor={option.iconColor}
+          isChecked={option.value === value}
+          trailing={option.value === value && <Icon icon={Check} />}
+          onPress={() => {
+            listProps.onClose();
+            onSelect(option.value);
+          }}
+        />
+      )}
+    />
+  );
+}

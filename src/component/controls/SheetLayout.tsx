@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetLayoutProps {
+  title: string;
+  titleVariant?: 'headline' | 'monoHeadline';
+  subtitle?: string;
+  /** A chip or an icon button beside the close button. */
+  headerAccessory?: ReactNode;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** The content scrolls itself, as a FlashList does. It gets all available height and no padding. */
+  hasList?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** The header, body and footer that sheets, dialogs and the inspector share. */
+export function SheetLayout({
+  title,
+  titleVariant = 'headline',
+  subtitle,
+  headerAccessory,
+  footer,
+  hasList = false,
+  onClose,
+  children,
+}: SheetLayoutProps): ReactElement {
+  const { t: translate } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            variant={titleVariant}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {headerAccessory}
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          accessibilityLabel={translate('common.close')}
+          onPress={onClose}
+        />
+      </View>
+      {hasList ? (
+        <View style={[styles.list, { height: windowHeight }]}>{children}</View>
+      ) : (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  titles: { flex: 1 },
+  list: { flexShrink: 1 },
+  content: { gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { applyOpacity, getToneColorName, type Tone } from '../theme/colors';
+import { Gradient } from '../theme/Gradient';
+import { createThemedStyles, useTheme } from '../theme/theme';
+
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 0 };
+
+/** The fill of chips and banners. Its base is opaque, so contrast is the same on any background. */
+export function TintedView({
+  tone,
+  style,
+  children,
+  ...viewProps
+}: ViewProps & { tone: Tone }): ReactElement {
+  const styles = useStyles();
+  const { colors, tintOpacity } = useTheme();
+  const color = colors[getToneColorName(tone)];
+  return (
+    <View {...viewProps} style={[styles.base, style]}>
+      <Gradient
+        colors={[applyOpacity(color, tintOpacity), applyOpacity(color, tintOpacity / 2)]}
+        start={GRADIENT_START}
+        end={GRADIENT_END}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  base: { backgroundColor: colors.surface, overflow: 'hidden' },
+}));
