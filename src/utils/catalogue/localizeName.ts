@@ -1,7 +1,6 @@
 import type { LocalizedName } from '../../types/cabling';
 import type { DeviceHeader } from '../../types/catalogue';
-
-type Language = 'en' | 'de';
+import type { Language } from '../../types/preferences';
 
 export function localizeName(item: LocalizedName, language: Language): string {
   return language === 'de' ? (item.nameDe ?? item.name) : item.name;

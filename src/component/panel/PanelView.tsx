@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { CatalogueDevice } from '../../types/catalogue';
+import type { PanelSide } from '../../types/socket';
+import { drawPanel } from '../../utils/drawing/drawPanel';
+import { DrawingPaths } from './DrawingPaths';
+import { DrawingTexts } from './DrawingTexts';
+import { PanelImage } from './PanelImage';
+
+/** Below this scale a BNC socket is under three points wide, and its parts cannot be told apart. */
+const MIN_FULL_DETAIL_POINTS_PER_MM = 0.25;
+
+interface PanelViewProps {
+  device: CatalogueDevice;
+  side: PanelSide;
+  /** The `Svg` is one bitmap of the whole panel, so keep the result near the size of the screen. */
+  pointsPerMm: number;
+  /** The picture that `panel.imageId` refers to. */
+  imageUri?: string;
+}
+
+/** One panel, true to scale. It is decorative: the parent handles touch and accessibility. */
+export const PanelView = memo(function PanelView({
+  device,
+  side,
+  pointsPerMm,
+  imageUri,
+}: PanelViewProps): ReactElement {
+  const drawing = drawPanel(
+    device,
+    side,
+    pointsPerMm < MIN_FULL_DETAIL_POINTS_PER_MM ? 'dots' : 'full',
+  );
+  const panel = device.panels.find((candidate) => candidate.side === side);
+  const size = { width: drawing.widthMm * pointsPerMm, height: drawing.heightMm * pointsPerMm };
+  // A panel with a picture has no faceplate fill, so this colour shows wherever the picture does not.
+  const backgroundColor = panel?.imageId ? panel.faceplateColor : undefined;
+
+  return (
+    <View aria-hidden style={[styles.panel, size, { backgroundColor }]}>
+      {panel && imageUri ? (
+        <PanelImage panel={panel} imageUri={imageUri} pointsPerMm={pointsPerMm} />
+      ) : null}
+      <Svg {...size} viewBox={`0 0 ${drawing.widthMm} ${drawing.heightMm}`} style={styles.paths}>
+        <DrawingPaths drawing={drawing} />
+      </Svg>
+      <DrawingTexts drawing={drawing} pointsPerMm={pointsPerMm} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { pointerEvents: 'none' },
+  paths: { position: 'absolute' },
+});

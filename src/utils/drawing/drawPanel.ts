@@ -1,0 +1,108 @@
+import type { CatalogueDevice } from '../../types/catalogue';
+import type { Drawing, PanelDetail, PathShape } from '../../types/drawing';
+import type { PanelSide } from '../../types/socket';
+import { createRect, formatPathData, transformContour, type Contour } from './contour';
+import { drawPanelElements } from './drawPanelElements';
+import { drawPanelTexts } from './drawPanelTexts';
+import { drawSockets } from './drawSockets';
+import { createSilhouette } from './footprint';
+import { memoizeDrawing } from './memoizeDrawing';
+import { mergeFills } from './mergeFills';
+import { MATERIAL_COLORS, selectInkColor } from './panelColors';
+import { createPanelLayout, type PanelLayout } from './panelLayout';
+import { getSocketFootprint } from './socketGeometry';
+
+const EDGE_WIDTH_MM = 0.5;
+const BEVEL_HEIGHT_MM = 1;
+const SHADOW_SPREAD_MM = 0.35;
+const SHADOW_OFFSET_MM = 0.25;
+
+function createTint(
+  contours: readonly Contour[],
+  fillColor: string,
+  fillOpacity: number,
+): PathShape {
+  return { pathData: formatPathData(contours), fillColor, fillOpacity };
+}
+
+/** The grey edge separates a black faceplate from a dark canvas and a white one from a light one. */
+function drawFaceplate({ panel, faceplate }: PanelLayout): PathShape {
+  return {
+    pathData: formatPathData([faceplate]),
+    fillColor: panel.imageId ? undefined : panel.faceplateColor,
+    strokeColor: MATERIAL_COLORS.darkMetal,
+    strokeOpacity: 0.55,
+    strokeWidthMm: EDGE_WIDTH_MM,
+  };
+}
+
+/** Lights the panel from above: a bright top edge, and shade on the ears and under each socket. */
+function drawLighting({ panel, sockets, ears, cornerRadiusMm }: PanelLayout): PathShape[] {
+  const createBevel = (yMm: number): Contour =>
+    createRect(
+      panel.widthMm - 2 * cornerRadiusMm,
+      BEVEL_HEIGHT_MM,
+      BEVEL_HEIGHT_MM,
+      panel.widthMm / 2,
+      yMm,
+    );
+  const bevelInsetMm = (BEVEL_HEIGHT_MM + EDGE_WIDTH_MM) / 2;
+  const socketShadows = sockets.map((socket) =>
+    transformContour(
+      createSilhouette(getSocketFootprint(panel, socket), SHADOW_SPREAD_MM),
+      0,
+      SHADOW_OFFSET_MM,
+    ),
+  );
+  const shades = [
+    createBevel(panel.heightMm - bevelInsetMm),
+    ...ears.map((ear) => createSilhouette(ear)),
+    ...socketShadows,
+  ];
+  return [
+    createTint([createBevel(bevelInsetMm)], MATERIAL_COLORS.white, 0.12),
+    createTint(shades, MATERIAL_COLORS.black, 0.26),
+  ];
+}
+
+function drawFullDetail(layout: PanelLayout): PathShape[] {
+  const { panel, sockets } = layout;
+  return [
+    ...mergeFills(drawPanelElements(panel)),
+    ...drawLighting(layout),
+    ...mergeFills(drawSockets(panel, sockets)),
+  ];
+}
+
+function drawDots({ panel, sockets }: PanelLayout): PathShape[] {
+  const displays = panel.panelElements.filter((element) => element.kind === 'display');
+  const dots = sockets.map((socket) =>
+    createSilhouette(getSocketFootprint(panel, socket), -EDGE_WIDTH_MM),
+  );
+  return [
+    createTint(
+      displays.map((display) => createSilhouette(display)),
+      MATERIAL_COLORS.black,
+      0.6,
+    ),
+    createTint(dots, selectInkColor(panel.faceplateColor), 0.55),
+  ];
+}
+
+/** Returns the same drawing for the same `device` object. Throws when it has no panel on `side`. */
+export function drawPanel(device: CatalogueDevice, side: PanelSide, detail: PanelDetail): Drawing {
+  return memoizeDrawing(device, `${side} ${detail}`, () => {
+    const layout = createPanelLayout(device, side);
+    const paths = [
+      drawFaceplate(layout),
+      ...(detail === 'full' ? drawFullDetail(layout) : drawDots(layout)),
+      { pathData: formatPathData(layout.earHoles), fillColor: MATERIAL_COLORS.recess },
+    ];
+    return {
+      widthMm: layout.panel.widthMm,
+      heightMm: layout.panel.heightMm,
+      paths: paths.filter((path) => path.pathData !== ''),
+      texts: detail === 'full' ? drawPanelTexts(layout) : [],
+    };
+  });
+}

@@ -1,0 +1,57 @@
+import type { CatalogueDevice } from '../../types/catalogue';
+import type { Drawing, PathShape } from '../../types/drawing';
+import type { PanelSide } from '../../types/socket';
+import type { ConnectorLayer } from './connectors/connectorShapes';
+import type { Contour } from './contour';
+import { drawPanelElements } from './drawPanelElements';
+import { drawPanelTexts } from './drawPanelTexts';
+import { drawSockets } from './drawSockets';
+import { createSilhouette } from './footprint';
+import { memoizeDrawing } from './memoizeDrawing';
+import { mergeFills } from './mergeFills';
+import { MATERIAL_COLORS } from './panelColors';
+import { createPanelLayout } from './panelLayout';
+
+const { black, white } = MATERIAL_COLORS;
+const FACEPLATE_LINE_WIDTH_MM = 0.7;
+const SOCKET_LINE_WIDTH_MM = 0.3;
+const ELEMENT_LINE_WIDTH_MM = 0.2;
+/** These parts are too small to outline at the scale of a printed rack. */
+const SOLID_LAYERS: readonly ConnectorLayer[] = ['holes', 'contacts'];
+
+/** The white fill hides the lines of the shapes beneath. */
+function outlineShapes(
+  shapes: readonly { zIndex: number; contours: readonly Contour[] }[],
+  strokeWidthMm: number,
+): PathShape[] {
+  return mergeFills(shapes.map((shape) => ({ ...shape, color: white }))).map((path) => ({
+    ...path,
+    strokeColor: black,
+    strokeWidthMm,
+  }));
+}
+
+/** Returns the geometry of `drawPanel` as black lines on white, for print. */
+export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Drawing {
+  return memoizeDrawing(device, `${side} outline`, () => {
+    const layout = createPanelLayout(device, side);
+    const { panel, sockets, faceplate, ears, earHoles } = layout;
+    const socketFills = drawSockets(panel, sockets);
+    const solidFills = socketFills.filter((fill) => SOLID_LAYERS.includes(fill.layer));
+    const outlinedFills = socketFills.filter((fill) => !SOLID_LAYERS.includes(fill.layer));
+    const earContours = [...ears.map((ear) => createSilhouette(ear)), ...earHoles];
+    const paths = [
+      ...outlineShapes([{ zIndex: 0, contours: [faceplate] }], FACEPLATE_LINE_WIDTH_MM),
+      ...outlineShapes([{ zIndex: 0, contours: earContours }], SOCKET_LINE_WIDTH_MM),
+      ...outlineShapes(drawPanelElements(panel), ELEMENT_LINE_WIDTH_MM),
+      ...outlineShapes(outlinedFills, SOCKET_LINE_WIDTH_MM),
+      ...mergeFills(solidFills.map((fill) => ({ ...fill, zIndex: 0, color: black }))),
+    ];
+    return {
+      widthMm: panel.widthMm,
+      heightMm: panel.heightMm,
+      paths: paths.filter((path) => path.pathData !== ''),
+      texts: drawPanelTexts(layout).map((text) => ({ ...text, color: black })),
+    };
+  });
+}

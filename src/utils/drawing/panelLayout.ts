@@ -1,0 +1,59 @@
+import type { CatalogueDevice, Panel } from '../../types/catalogue';
+import type { PanelSide, Socket } from '../../types/socket';
+import { isRackPanel } from '../catalogue/panelSize';
+import { createRect, type Contour } from './contour';
+import type { Footprint } from './footprint';
+
+const EAR_WIDTH_MM = 17.5;
+const EAR_HOLE_SIZE = { widthMm: 9.6, heightMm: 6.2 };
+/** From the panel's corner to the centre of the nearest EIA-310 hole. */
+const EAR_HOLE_INSET_X_MM = 8.74;
+const EAR_HOLE_INSET_Y_MM = 5.95;
+const RACK_CORNER_RADIUS_MM = 1.5;
+const CHASSIS_CORNER_RADIUS_MM = 3;
+
+/** The geometry that the colour drawing and the line drawing of a panel share. */
+export interface PanelLayout {
+  panel: Panel;
+  sockets: readonly Socket[];
+  faceplate: Contour;
+  cornerRadiusMm: number;
+  ears: readonly Footprint[];
+  earHoles: readonly Contour[];
+}
+
+function createEars({ widthMm, heightMm }: Panel): Footprint[] {
+  return [EAR_WIDTH_MM / 2, widthMm - EAR_WIDTH_MM / 2].map((xMm) => ({
+    xMm,
+    yMm: heightMm / 2,
+    widthMm: EAR_WIDTH_MM,
+    heightMm,
+  }));
+}
+
+function createEarHoles(panel: Panel): Contour[] {
+  const { widthMm, heightMm } = EAR_HOLE_SIZE;
+  return [EAR_HOLE_INSET_X_MM, panel.widthMm - EAR_HOLE_INSET_X_MM].flatMap((xMm) =>
+    [EAR_HOLE_INSET_Y_MM, panel.heightMm - EAR_HOLE_INSET_Y_MM].map((yMm) =>
+      createRect(widthMm, heightMm, heightMm / 2, xMm, yMm),
+    ),
+  );
+}
+
+export function createPanelLayout(device: CatalogueDevice, side: PanelSide): PanelLayout {
+  const panel = device.panels.find((candidate) => candidate.side === side);
+  if (!panel) {
+    throw new Error(`Device ${device.id} has no panel with side ${side}`);
+  }
+  const hasEars = isRackPanel(device, side) && device.widthFraction === 'full';
+  const cornerRadiusMm = hasEars ? RACK_CORNER_RADIUS_MM : CHASSIS_CORNER_RADIUS_MM;
+  const { widthMm, heightMm } = panel;
+  return {
+    panel,
+    sockets: device.sockets.filter((socket) => socket.panel === side),
+    faceplate: createRect(widthMm, heightMm, cornerRadiusMm, widthMm / 2, heightMm / 2),
+    cornerRadiusMm,
+    ears: hasEars ? createEars(panel) : [],
+    earHoles: hasEars && !panel.imageId ? createEarHoles(panel) : [],
+  };
+}
