@@ -4,7 +4,6 @@ import {
   createRect,
   createSymmetricPolygon,
   repeatInRow,
-  transformContour,
   type Contour,
 } from '../contour';
 import { drawPins, type ConnectorParameters, type ConnectorShapes } from './connectorShapes';
