@@ -14,7 +14,8 @@ const VELOCITY_PROJECTION_S = 0.1;
 // Reanimated skips timing animations when the system asks for reduced motion.
 const TIMING = { duration: TRANSITION_DURATION_MS };
 
-interface SheetSwipeHandlers {
+interface SheetMotionOptions {
+  hasEntryAnimation?: boolean;
   onSwipeDown: () => void;
   onSwipeUp?: () => void;
 }
@@ -25,8 +26,12 @@ interface SheetMotion {
 }
 
 /** Slides a sheet in on mount, and moves it with a downward drag. */
-export function useSheetMotion({ onSwipeDown, onSwipeUp }: SheetSwipeHandlers): SheetMotion {
-  const offsetY = useSharedValue(ENTRY_OFFSET);
+export function useSheetMotion({
+  hasEntryAnimation = true,
+  onSwipeDown,
+  onSwipeUp,
+}: SheetMotionOptions): SheetMotion {
+  const offsetY = useSharedValue(hasEntryAnimation ? ENTRY_OFFSET : 0);
 
   useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);
 

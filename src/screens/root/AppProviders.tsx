@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastProvider } from '../../component/controls/ToastProvider';
+import { ToastViewport } from '../../component/controls/ToastViewport';
+import { GradientContext } from '../../component/theme/Gradient';
+import type { AppStore } from '../../store/core/createAppStore';
+import { AppStoreContext } from '../../store/core/storeContext';
+import { AppearanceProvider } from './AppearanceProvider';
+
+interface AppProvidersProps {
+  store: AppStore;
+  children: ReactNode;
+}
+
+export function AppProviders({ store, children }: AppProvidersProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppStoreContext value={store}>
+          <I18nextProvider i18n={store.i18n}>
+            <GradientContext value={store.services.LinearGradient}>
+              <AppearanceProvider>
+                <ToastProvider>
+                  {children}
+                  <ToastViewport edge="bottom" />
+                </ToastProvider>
+              </AppearanceProvider>
+            </GradientContext>
+          </I18nextProvider>
+        </AppStoreContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

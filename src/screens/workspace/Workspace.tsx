@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../component/controls/Screen';
+import { ActiveView } from './ActiveView';
+import { Inspector } from './Inspector';
+import { WorkspaceHeader } from './WorkspaceHeader';
+
+/** The tree is the same in both layouts, so rotation and split view keep every view's state. */
+export const Workspace = memo(function Workspace(): ReactElement {
+  return (
+    <Screen>
+      <WorkspaceHeader />
+      <View style={styles.body}>
+        <View style={styles.view}>
+          <ActiveView />
+        </View>
+        <Inspector />
+      </View>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  view: { flex: 1 },
+});

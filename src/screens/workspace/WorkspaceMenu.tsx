@@ -1,0 +1,36 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { type ReactElement, useState } from 'react';
+
+import { ActionSheet, type SheetAction } from '../../component/controls/ActionSheet';
+import { IconButton } from '../../component/controls/IconButton';
+import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import { openInspector } from '../../store/core/workspaceCommands';
+
+export function WorkspaceMenu(): ReactElement {
+  const store = useAppStore();
+  const { translate } = useLocalization();
+  const { setup } = useSetupGraph();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const actions: SheetAction[] = [
+    {
+      label: translate('workspace.details.title'),
+      icon: Settings2,
+      onPress: () => openInspector(store, { kind: 'setup' }),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        accessibilityLabel={translate('workspace.menu')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet title={setup.name} actions={actions} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

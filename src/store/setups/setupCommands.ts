@@ -1,0 +1,61 @@
+import { type RecordMeta, type Setup, SETUP_CHILD_TYPES } from '../../types/records';
+import { createDefaultLocation } from '../../utils/records/defaultRecords';
+import { getMainsRegion } from '../../utils/records/mainsRegion';
+import { createRecordMeta, deleteRecord, putRecord } from '../../utils/records/recordChanges';
+import { decodeRecord } from '../../utils/records/recordEncoding';
+import { copySetupRecords } from '../../utils/setups/copySetupRecords';
+import { createCopyName } from '../../utils/setups/createCopyName';
+import { commitChanges } from '../core/commitChanges';
+import type { AppStore } from '../core/createAppStore';
+import { readSetupChildren } from '../core/readRecords';
+import { selectSettings } from '../core/selectors';
+
+export function createSetup(store: AppStore, name: string): Setup {
+  const setup: Setup = {
+    ...createRecordMeta(),
+    name,
+    createdAt: Date.now(),
+    defaultPaper: selectSettings(store.getState()).defaultPaper,
+    mainsRegion: getMainsRegion(store.services.locale.getCountryCode()),
+  };
+  const location = createDefaultLocation(setup.id, store.i18n.t('setups.defaultLocation'));
+  commitChanges(store, [putRecord('setup', setup), putRecord('location', location)]);
+  return setup;
+}
+
+/** Does nothing when a sync has deleted the setup. */
+export function updateSetup(
+  store: AppStore,
+  setupId: string,
+  fields: Partial<Omit<Setup, keyof RecordMeta>>,
+): void {
+  const setup = store.getState().tables.setup.get(setupId);
+  if (setup) commitChanges(store, [putRecord('setup', { ...setup, ...fields })]);
+}
+
+/** Rejects, without writing, when a record of `original` cannot be read. */
+export async function duplicateSetup(store: AppStore, original: Setup): Promise<Setup> {
+  const children = await readSetupChildren(store, original.id);
+  const usedNames = new Set(Array.from(store.getState().tables.setup.values(), ({ name }) => name));
+  const name = createCopyName(original.name, usedNames, { translate: store.i18n.t });
+  const copy = copySetupRecords({ setup: { ...original, name, createdAt: Date.now() }, children });
+  commitChanges(store, [putRecord('setup', copy.setup), ...copy.children]);
+  return copy.setup;
+}
+
+/** Unreadable records are skipped, so that a damaged setup can still be deleted. */
+export async function deleteSetup(store: AppStore, setup: Setup): Promise<void> {
+  const storedRecords = await store.database.readRecords(SETUP_CHILD_TYPES, {
+    column: 'setupId',
+    value: setup.id,
+  });
+  const children = storedRecords.flatMap((storedRecord) => decodeRecord(storedRecord) ?? []);
+  commitChanges(
+    store,
+    [
+      deleteRecord('setup', setup),
+      ...children.map(({ type, record }) => deleteRecord(type, record)),
+    ],
+    { isUndoable: false },
+  );
+}

@@ -1,0 +1,16 @@
+import type { Localization } from '../../types/localization';
+import { MAX_NAME_LENGTH } from '../../types/records';
+
+/** Returns "Name copy", "Name copy 2" and so on, shortening `name` to keep the length limit. */
+export function createCopyName(
+  name: string,
+  usedNames: ReadonlySet<string>,
+  { translate }: Pick<Localization, 'translate'>,
+): string {
+  const copyWord = translate('setups.copySuffix');
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? ` ${copyWord}` : ` ${copyWord} ${copyNumber}`;
+    const copyName = [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+    if (!usedNames.has(copyName)) return copyName;
+  }
+}
