@@ -1,12 +1,7 @@
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable, DeviceInstance, SocketRef } from '../../types/records';
-import type { Socket } from '../../types/socket';
-import { memoizeByObject } from '../collections/memoize';
-
-const getSocketsById = memoizeByObject(
-  (device: CatalogueDevice) => new Map(device.sockets.map((socket) => [socket.id, socket])),
-);
+import { memoizeByPair } from '../collections/memoizePair';
 
 export function getSocketKey({ instanceId, socketId }: SocketRef): string {
   return `${instanceId}/${socketId}`;
@@ -25,28 +20,26 @@ export function getFarSocketRef(cable: Cable, nearSocketRef: SocketRef): SocketR
   return isSameSocket(cable.fromSocketRef, nearSocketRef) ? cable.toSocketRef : cable.fromSocketRef;
 }
 
-function createSocketNode(
-  instance: DeviceInstance,
-  device: CatalogueDevice,
-  socket: Socket,
-): SocketNode {
-  return {
-    key: getSocketKey({ instanceId: instance.id, socketId: socket.id }),
-    instance,
-    device,
-    socket,
-  };
-}
+/** Returns the nodes by socket id. They keep their identity until the instance or device changes. */
+export const getSocketNodesById = memoizeByPair(
+  (instance: DeviceInstance, device: CatalogueDevice): ReadonlyMap<string, SocketNode> => {
+    const nodesById = new Map<string, SocketNode>();
+    for (const socket of device.sockets) {
+      const key = getSocketKey({ instanceId: instance.id, socketId: socket.id });
+      nodesById.set(socket.id, { key, instance, device, socket });
+    }
+    return nodesById;
+  },
+);
 
 export function findSocketNode(graph: SetupGraph, socketRef: SocketRef): SocketNode | undefined {
   const instance = graph.instances.get(socketRef.instanceId);
   const device = instance && graph.catalogue.findDevice(instance.catalogueDeviceId);
-  const socket = device && getSocketsById(device).get(socketRef.socketId);
-  return socket && createSocketNode(instance, device, socket);
+  return device && getSocketNodesById(instance, device).get(socketRef.socketId);
 }
 
 /** Returns the instance's sockets in socket order; none when its catalogue device is unknown. */
 export function listSocketNodes(graph: SetupGraph, instance: DeviceInstance): SocketNode[] {
   const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
-  return device?.sockets.map((socket) => createSocketNode(instance, device, socket)) ?? [];
+  return device ? [...getSocketNodesById(instance, device).values()] : [];
 }

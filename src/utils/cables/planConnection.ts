@@ -1,0 +1,39 @@
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Cable } from '../../types/records';
+import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
+import { getSocketRef } from '../graph/socketNodes';
+import { createRecordMeta } from '../records/recordChanges';
+import { checkConnection } from '../rules/checkConnection';
+import { getNextCableNumber } from './cableNumbers';
+
+export interface ConnectionPlan {
+  check: ConnectionCheck;
+  /** The record to store; undefined when a rule refuses the connection. */
+  cable?: Cable;
+}
+
+/** With `ignoredCableId`, that cable moves to the two sockets and keeps its number, label and note. */
+export function planConnection(
+  graph: SetupGraph,
+  firstNode: SocketNode,
+  secondNode: SocketNode,
+  options: ConnectionOptions = {},
+): ConnectionPlan {
+  const check = checkConnection(graph, firstNode, secondNode, options);
+  if (check.status === 'error' || !check.cableType) return { check };
+
+  const { ignoredCableId, overrideLengthM } = options;
+  const movedCable = ignoredCableId === undefined ? undefined : graph.cables.get(ignoredCableId);
+  const cable: Cable = {
+    ...(movedCable ?? createRecordMeta()),
+    setupId: graph.setup.id,
+    fromSocketRef: getSocketRef(check.fromNode),
+    toSocketRef: getSocketRef(check.toNode),
+    cableTypeId: check.cableType.id,
+    cableNumber: movedCable?.cableNumber ?? getNextCableNumber(graph.cables.values(), check.family),
+    overrideLengthM,
+    acceptedRuleIds: check.acceptedViolations.map(({ ruleId }) => ruleId),
+    isInstalled: false,
+  };
+  return { check, cable };
+}

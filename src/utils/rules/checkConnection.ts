@@ -1,0 +1,104 @@
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Cable } from '../../types/records';
+import type { ConnectionCheck, ConnectionOptions, Violation } from '../../types/rules';
+import { findCableType } from '../catalogue/cablingTypes';
+import { memoizeByPair } from '../collections/memoizePair';
+import { previewChanges } from '../graph/createSetupGraph';
+import { findSocketNode } from '../graph/socketNodes';
+import { findMainSignal, isPassiveSocket } from '../graph/socketSignals';
+import { estimateCableLength } from '../length/estimateCableLength';
+import { deleteRecord } from '../records/recordChanges';
+import { evaluateCableType } from './evaluateCableType';
+import { orientSides, type OrientedSides } from './orientSides';
+import { canAcceptRule } from './ruleTable';
+import { resolveCableSide } from './runEnds';
+import { evaluateBestCableType } from './selectCableType';
+
+function resolveSides(
+  graph: SetupGraph,
+  firstNode: SocketNode,
+  secondNode: SocketNode,
+): OrientedSides {
+  return orientSides(
+    resolveCableSide(graph, firstNode, secondNode),
+    resolveCableSide(graph, secondNode, firstNode),
+  );
+}
+
+function isAccepted({ ruleId }: Violation, { acceptedRuleIds = [] }: ConnectionOptions): boolean {
+  return acceptedRuleIds.includes(ruleId) && canAcceptRule(ruleId);
+}
+
+/** `storedCable` and `tracedOriginNode` are described at `Link` and `Connection`. */
+export function checkSides(
+  graph: SetupGraph,
+  sides: OrientedSides,
+  options: ConnectionOptions,
+  storedCable?: Cable,
+  tracedOriginNode?: SocketNode,
+): ConnectionCheck {
+  const { cableTypeId, overrideLengthM } = options;
+  const fromNode = sides.sourceSide.touchedNode;
+  const toNode = sides.destinationSide.touchedNode;
+  const estimate = estimateCableLength(graph, fromNode, toNode);
+  const lengthM = overrideLengthM ?? estimate?.lengthM;
+
+  const connection = { graph, sides, lengthM, storedCable, tracedOriginNode };
+  const evaluation =
+    cableTypeId === undefined
+      ? evaluateBestCableType(connection)
+      : evaluateCableType(connection, findCableType(cableTypeId));
+  const { sourceSocket, destinationSocket, signal, segment, runLimit } = evaluation.link;
+  const violations = evaluation.violations.filter((violation) => !isAccepted(violation, options));
+  const isOpenRun =
+    isPassiveSocket(sourceSocket) &&
+    isPassiveSocket(destinationSocket) &&
+    signal?.family !== 'power';
+  return {
+    fromNode,
+    toNode,
+    sourceSocket,
+    destinationSocket,
+    cableType: segment.cableType,
+    signal: isOpenRun ? undefined : signal,
+    family: (signal ?? findMainSignal(sourceSocket.signalTypeIds))?.family ?? 'data',
+    estimate,
+    lengthM,
+    isLengthOverridden: overrideLengthM !== undefined,
+    limitM: isOpenRun ? undefined : runLimit.errorAboveM,
+    violations,
+    acceptedViolations: evaluation.violations.filter((violation) => isAccepted(violation, options)),
+    // Errors precede warnings in display order.
+    status: violations[0]?.severity ?? 'ok',
+  };
+}
+
+/** Checks a cable that is not stored yet. The order of the two nodes does not matter. */
+export function checkConnection(
+  graph: SetupGraph,
+  firstNode: SocketNode,
+  secondNode: SocketNode,
+  options: ConnectionOptions = {},
+): ConnectionCheck {
+  const { ignoredCableId } = options;
+  const checkedGraph = ignoredCableId === undefined ? graph : omitCable(graph, ignoredCableId);
+  return checkSides(checkedGraph, resolveSides(checkedGraph, firstNode, secondNode), options);
+}
+
+const omitCable = memoizeByPair((graph: SetupGraph, cableId: string): SetupGraph => {
+  const cable = graph.cables.get(cableId);
+  return cable ? previewChanges(graph, [deleteRecord('cable', cable)]) : graph;
+});
+
+/**
+ * Checks a stored cable, or an edited copy of one with the same id and ends. Returns undefined when
+ * an end is missing.
+ */
+export const checkCable = memoizeByPair(
+  (graph: SetupGraph, cable: Cable): ConnectionCheck | undefined => {
+    const fromNode = findSocketNode(graph, cable.fromSocketRef);
+    const toNode = findSocketNode(graph, cable.toSocketRef);
+    if (!fromNode || !toNode) return undefined;
+    return checkSides(graph, resolveSides(graph, fromNode, toNode), cable, cable);
+  },
+);

@@ -1,0 +1,76 @@
+import type { SocketNode } from '../../../types/graph';
+import type { Finding, Link } from '../../../types/rules';
+import type { RouteEdge } from '../../../types/trace';
+import { listRouteEdges } from '../../graph/routeEdges';
+import { getFarSocketRef, getSocketRef } from '../../graph/socketNodes';
+import { isPassiveSocket } from '../../graph/socketSignals';
+import { traverseSockets } from '../../graph/traverseSockets';
+import { findSwitchSegment } from '../networkSegments';
+import { areDifferent } from './compareValues';
+
+export function checkDirection({ sourceSocket, destinationSocket }: Link): Finding | undefined {
+  const { direction } = sourceSocket;
+  if (direction === 'bidi' || direction !== destinationSocket.direction) return undefined;
+  return direction === 'in' ? { variant: 'inputs' } : {};
+}
+
+function isFixed({ route }: RouteEdge): boolean {
+  return route.mode === 'fixed';
+}
+
+function isRingClosed({ graph, segment: { fromNode, toNode } }: Link): boolean {
+  if (!listRouteEdges(toNode, 'downstream').some(isFixed)) return false;
+  if (!listRouteEdges(fromNode, 'upstream').some(isFixed)) return false;
+  const upstreamSteps = traverseSockets(graph, fromNode, {
+    direction: 'upstream',
+    startsWith: 'routes',
+    selectExitNodes: (edge) => (isFixed(edge) ? edge.exitNodes : []),
+    pendingNodes: [fromNode, toNode],
+  });
+  return upstreamSteps.some(({ node, edge }) => edge && node.key === toNode.key);
+}
+
+export function checkSelfLoop(link: Link): Finding | undefined {
+  const { fromNode, toNode } = link.segment;
+  if (fromNode.instance.id === toNode.instance.id) {
+    const isPatchCord =
+      fromNode.key !== toNode.key &&
+      isPassiveSocket(fromNode.socket) &&
+      isPassiveSocket(toNode.socket);
+    if (!isPatchCord) return {};
+  }
+  return isRingClosed(link) ? {} : undefined;
+}
+
+export function checkPortRole({ sourceSocket, destinationSocket }: Link): Finding | undefined {
+  const { portRole } = sourceSocket;
+  if (!portRole || portRole === 'dual' || portRole !== destinationSocket.portRole) return undefined;
+  if (sourceSocket.direction !== 'bidi' || destinationSocket.direction !== 'bidi') return undefined;
+  return portRole === 'device' ? { variant: 'devices' } : {};
+}
+
+function findOccupancy({ graph, storedCable }: Link, node: SocketNode): Finding | undefined {
+  const cable = graph.cablesBySocketKey.get(node.key)?.find(({ id }) => id !== storedCable?.id);
+  if (!cable) return undefined;
+  const instance = graph.instances.get(getFarSocketRef(cable, getSocketRef(node)).instanceId);
+  return { parameters: { device: instance?.name ?? cable.cableNumber }, causeKey: node.key };
+}
+
+export function checkOccupancy(link: Link): Finding | undefined {
+  return findOccupancy(link, link.segment.toNode) ?? findOccupancy(link, link.segment.fromNode);
+}
+
+export function checkNetworkRedundancy(link: Link): Finding | undefined {
+  const { graph, sourceSocket, destinationSocket } = link;
+  if (sourceSocket.direction !== 'bidi') return undefined;
+  const sourceSegment = findSwitchSegment(graph, link.sourceNode);
+  const destinationSegment = findSwitchSegment(graph, link.destinationNode);
+  for (const sourceRole of sourceSegment?.roles ?? [sourceSocket.networkRole]) {
+    for (const destinationRole of destinationSegment?.roles ?? [destinationSocket.networkRole]) {
+      if (areDifferent(sourceRole, destinationRole)) {
+        return { causeKey: (sourceSegment ?? destinationSegment)?.key };
+      }
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,48 @@
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Socket } from '../../types/socket';
+import type { RouteEdge, TraversalStep } from '../../types/trace';
+import { memoizeByObject } from '../collections/memoize';
+import { listRouteEdges } from '../graph/routeEdges';
+import { isPassiveSocket } from '../graph/socketSignals';
+import { traverseSockets } from '../graph/traverseSockets';
+
+/** Sockets that cables and network switches join. */
+interface NetworkSegment {
+  /** The lowest socket key in the segment. */
+  key: string;
+  roles: Set<Socket['networkRole']>;
+}
+
+const getSegmentsBySwitch = memoizeByObject<SetupGraph, Map<RouteEdge, NetworkSegment>>(
+  () => new Map(),
+);
+
+function selectNetworkExits(edge: RouteEdge, { node }: TraversalStep): readonly SocketNode[] {
+  return edge.isNetworkSwitch || isPassiveSocket(node.socket) ? edge.exitNodes : [];
+}
+
+/** Returns undefined unless `portNode` belongs to a network switch. */
+export function findSwitchSegment(
+  graph: SetupGraph,
+  portNode: SocketNode,
+): NetworkSegment | undefined {
+  const switchEdge = listRouteEdges(portNode, 'downstream').find((edge) => edge.isNetworkSwitch);
+  if (!switchEdge) return undefined;
+  const segmentsBySwitch = getSegmentsBySwitch(graph);
+  const knownSegment = segmentsBySwitch.get(switchEdge);
+  if (knownSegment) return knownSegment;
+
+  const segment: NetworkSegment = { key: portNode.key, roles: new Set() };
+  for (const startsWith of ['routes', 'cables'] as const) {
+    const steps = traverseSockets(graph, portNode, {
+      startsWith,
+      selectExitNodes: selectNetworkExits,
+    });
+    for (const { node, edge } of steps) {
+      if (edge?.isNetworkSwitch) segmentsBySwitch.set(edge, segment);
+      if (node.socket.networkRole) segment.roles.add(node.socket.networkRole);
+      if (node.key < segment.key) segment.key = node.key;
+    }
+  }
+  return segment;
+}

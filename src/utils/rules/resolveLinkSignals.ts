@@ -1,0 +1,84 @@
+import type { SignalType } from '../../types/cabling';
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { LinkSignals, SignalOrigin } from '../../types/rules';
+import type { Socket } from '../../types/socket';
+import {
+  findCommonSignal,
+  findMainSignal,
+  intersectSignalTypeIds,
+  isPassiveSocket,
+} from '../graph/socketSignals';
+import { findRunningSdiSignal, listOutputSignalTypeIds } from './originSignals';
+import { getFeed } from './signalFeeds';
+
+interface SignalQuery {
+  graph: SetupGraph;
+  sourceNode: SocketNode;
+  sourceSocket: Socket;
+  destinationSocket: Socket;
+  /** The origin that a trace has followed to `sourceNode`. */
+  tracedOriginNode: SocketNode | undefined;
+}
+
+/** Returns undefined when the source socket cannot repeat what `node` sends. */
+function findOrigin(
+  query: SignalQuery,
+  node: SocketNode,
+  socket: Socket,
+): SignalOrigin | undefined {
+  const { graph, sourceSocket, destinationSocket } = query;
+  const offeredIds = intersectSignalTypeIds(
+    listOutputSignalTypeIds(node.device, socket),
+    sourceSocket.signalTypeIds,
+  );
+  const offeredSignal =
+    findCommonSignal(offeredIds, destinationSocket.signalTypeIds) ?? findMainSignal(offeredIds);
+  const signal =
+    offeredSignal?.standard === 'sdi' ? findRunningSdiSignal(graph, node, socket) : offeredSignal;
+  return signal && offeredIds.includes(signal.id) ? { node, signal } : undefined;
+}
+
+function findFastestAcceptedSignal(
+  origins: readonly SignalOrigin[],
+  { signalTypeIds }: Socket,
+): SignalType | undefined {
+  let fastestSignal: SignalType | undefined;
+  for (const { signal } of origins) {
+    const isFaster = !fastestSignal || (signal.rateGbps ?? 0) > (fastestSignal.rateGbps ?? 0);
+    if (isFaster && signalTypeIds.includes(signal.id)) fastestSignal = signal;
+  }
+  return fastestSignal;
+}
+
+function createUnroutedSignals(
+  commonSignal?: SignalType,
+  activeOrigin?: SignalOrigin,
+): LinkSignals {
+  return { signal: activeOrigin?.signal ?? commonSignal, activeOrigin, routableOrigins: [] };
+}
+
+/** A socket's capability is not its signal: a repeating output carries what is fed to it. */
+export function resolveLinkSignals(query: SignalQuery): LinkSignals {
+  const { graph, sourceNode, sourceSocket, destinationSocket, tracedOriginNode } = query;
+  const commonSignal = findCommonSignal(
+    sourceSocket.signalTypeIds,
+    destinationSocket.signalTypeIds,
+  );
+  if (!commonSignal || isPassiveSocket(sourceSocket)) return createUnroutedSignals(commonSignal);
+  if (!sourceSocket.passThrough) {
+    return createUnroutedSignals(commonSignal, findOrigin(query, sourceNode, sourceSocket));
+  }
+
+  const { originNodes, hasMatrix } = tracedOriginNode
+    ? { originNodes: [tracedOriginNode], hasMatrix: false }
+    : getFeed(graph, sourceNode);
+  const origins = originNodes
+    .map((node) => findOrigin(query, node, node.socket))
+    .filter((origin) => origin !== undefined);
+  if (!hasMatrix && origins.length <= 1) return createUnroutedSignals(commonSignal, origins[0]);
+  return {
+    signal: findFastestAcceptedSignal(origins, destinationSocket) ?? commonSignal,
+    activeOrigin: undefined,
+    routableOrigins: origins,
+  };
+}

@@ -1,0 +1,62 @@
+import type { CableType, SignalType } from '../../types/cabling';
+import type { Socket } from '../../types/socket';
+import { findCommonSignal } from '../graph/socketSignals';
+import { listMatingCableTypes } from './cableMating';
+import {
+  evaluateCableType,
+  selectBetterEvaluation,
+  type Connection,
+  type Evaluation,
+} from './evaluateCableType';
+import type { OrientedSides } from './orientSides';
+import type { CableSide } from './runEnds';
+import { listSocketModes } from './socketModes';
+
+function getRunEndSocket({ runEnds, touchedNode }: CableSide): Socket {
+  return (runEnds[0]?.node ?? touchedNode).socket;
+}
+
+function findExpectedSignal(
+  sourceSocket: Socket,
+  destinationSocket: Socket,
+): SignalType | undefined {
+  for (const sourceMode of listSocketModes(sourceSocket)) {
+    for (const destinationMode of listSocketModes(destinationSocket)) {
+      const signal = findCommonSignal(sourceMode.signalTypeIds, destinationMode.signalTypeIds);
+      if (signal) return signal;
+    }
+  }
+  return undefined;
+}
+
+/** No rule forbids an AES3 cable on a microphone or a TRS lead on a guitar, but nobody packs one. */
+function isCustomary(cableType: CableType, signal: SignalType, sourceSocket: Socket): boolean {
+  const isUnbalancedMono =
+    sourceSocket.isBalanced === false && (sourceSocket.channelCount ?? 1) === 1;
+  if (cableType.isBalanced && isUnbalancedMono) return false;
+  return cableType.preferredSignalTypeIds?.includes(signal.id) ?? true;
+}
+
+function listCandidateCableTypes({ sourceSide, destinationSide }: OrientedSides): CableType[] {
+  const sourceSocket = getRunEndSocket(sourceSide);
+  const signal = findExpectedSignal(sourceSocket, getRunEndSocket(destinationSide));
+  if (!signal) return [];
+  const matingTypes = listMatingCableTypes(sourceSide.touchedNode, destinationSide.touchedNode);
+  const customaryTypes = matingTypes.filter((type) => isCustomary(type, signal, sourceSocket));
+  return customaryTypes.length > 0 ? customaryTypes : matingTypes;
+}
+
+/** Selects the cable type with the fewest errors, then the fewest warnings, then by catalogue order. */
+export function evaluateBestCableType(connection: Connection): Evaluation {
+  const cableTypes = listCandidateCableTypes(connection.sides);
+  let bestEvaluation = evaluateCableType(connection, cableTypes[0]);
+  for (const cableType of cableTypes.slice(1)) {
+    const firstViolation = bestEvaluation.violations[0];
+    if (!firstViolation || firstViolation.ruleId === 'direction-mismatch') break;
+    bestEvaluation = selectBetterEvaluation(
+      bestEvaluation,
+      evaluateCableType(connection, cableType),
+    );
+  }
+  return bestEvaluation;
+}
