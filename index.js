@@ -1,0 +1,16 @@
+// Defines crypto.getRandomValues, which uuid needs, so it must be the first import.
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/api/native/createNativeServices';
+import { App } from './src/App';
+
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

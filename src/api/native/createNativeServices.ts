@@ -1,0 +1,24 @@
+import LinearGradient from 'react-native-linear-gradient';
+
+import type { Services } from '../../types/services';
+import { createNetworkService } from './createNetworkService';
+import { createShareFile } from './createShareFile';
+import { createSqlDriver } from './createSqlDriver';
+import { localeService } from './localeService';
+import { pickFile } from './pickFile';
+import { readFont } from './readFont';
+import { setKeepAwake } from './setKeepAwake';
+import { triggerHaptic } from './triggerHaptic';
+
+/** Call once, at launch. */
+export function createNativeServices(): Services {
+  return {
+    sqlDriver: createSqlDriver(),
+    network: createNetworkService(),
+    files: { shareFile: createShareFile(), pickFile, readFont },
+    locale: localeService,
+    triggerHaptic,
+    setKeepAwake,
+    LinearGradient,
+  };
+}
