@@ -56,7 +56,7 @@ export default defineConfig(
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
+    languageOptions: { globals: globals.node },
   },
   {
     files: ['dev/jest/*.js'],

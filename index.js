@@ -1,6 +1,7 @@
 // Defines crypto.getRandomValues, which uuid needs, so it must be the first import.
 import 'react-native-get-random-values';
 
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
@@ -10,7 +11,7 @@ import { App } from './src/App';
 const services = createNativeServices();
 
 function NativeApp() {
-  return <App services={services} />;
+  return createElement(App, { services });
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);

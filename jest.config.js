@@ -3,7 +3,6 @@ const REACT_NATIVE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@gorhom',
   '@shopify',
   'lucide-react-native',
   'standard-navigation',

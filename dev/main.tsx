@@ -1,11 +1,10 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 
+import iconUrl from '../assets/icon/icon.svg';
 import { App } from '../src/App';
 import { createBrowserServices } from './services/createBrowserServices';
 
-// BottomSheetTextInput calls this on blur; react-native-web has it only under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+document.querySelector('link[rel=icon]')!.setAttribute('href', iconUrl);
 
 const services = createBrowserServices();
 

@@ -12,7 +12,6 @@ const EXTENSIONS = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.ts
 const PREBUNDLED_PACKAGES = [
   '@cantoo/fontkit',
   '@cantoo/pdf-lib',
-  '@gorhom/bottom-sheet',
   '@react-navigation/bottom-tabs',
   '@react-navigation/native',
   '@react-navigation/native-stack',

@@ -3,7 +3,7 @@ import type { Plugin } from 'vite';
 
 const SCRIPT_PATH = /\.[jt]sx?$/;
 const UNRELATED_PACKAGE_PATH =
-  /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/|@gorhom\/bottom-sheet\/)/;
+  /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/)/;
 const PREBUNDLED_PATH = /\.cache\/vite\//;
 const WORKLET_SOURCE = /worklet|reanimated|gesture/i;
 

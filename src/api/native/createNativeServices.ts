@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import LinearGradient from 'react-native-linear-gradient';
 
 import type { Services } from '../../types/services';
@@ -19,6 +20,6 @@ export function createNativeServices(): Services {
     locale: localeService,
     triggerHaptic,
     setKeepAwake,
-    LinearGradient,
+    LinearGradient: (props) => createElement(LinearGradient, props),
   };
 }
