@@ -24,6 +24,7 @@ const socketEntrySchema = z.strictObject({
   ...socketSchema.pick({ id: true, label: true, direction: true }).shape,
   ...runSchema.shape,
   profile: z.string(),
+  rowRotationDeg: z.number().optional(),
 });
 export type SocketEntry = z.infer<typeof socketEntrySchema>;
 

@@ -12,14 +12,14 @@ import { expandRun, insertNumber } from './expandRun';
 import { findSocketProfile } from './socketProfiles';
 
 function expandSockets(deviceId: string, panel: PanelEntry, entry: SocketEntry): Socket[] {
-  const { profile: profileId, ...run } = entry;
+  const { profile: profileId, rotationDeg = 0, rowRotationDeg = 0, ...run } = entry;
   const profile = findSocketProfile(profileId);
   if (!profile) {
     throw new Error(`Socket ${entry.id} of ${deviceId} has the unknown profile ${profileId}`);
   }
   const maxRateGbps = findMaxRateGbps(entry.signalTypeIds ?? profile.properties.signalTypeIds);
 
-  return expandRun(run).map(({ fields, xMm, yMm, number, numberOffset }) => ({
+  return expandRun(run).map(({ fields, xMm, yMm, number, numberOffset, rowIndex }) => ({
     ...profile.properties,
     maxRateGbps,
     ...fields,
@@ -29,6 +29,7 @@ function expandSockets(deviceId: string, panel: PanelEntry, entry: SocketEntry):
     panel: panel.side,
     x: xMm / panel.widthMm,
     y: yMm / panel.heightMm,
+    rotationDeg: (rotationDeg + rowIndex * rowRotationDeg) % 360,
     routerPortIndex:
       fields.routerPortIndex === undefined ? undefined : fields.routerPortIndex + numberOffset,
   }));

@@ -8,6 +8,7 @@ interface RunItem<Fields> extends PointMm {
   number: number;
   /** `number` minus the run's first number. */
   numberOffset: number;
+  rowIndex: number;
 }
 
 /** Returns one item for each repetition of `entry`, in numbering order. */
@@ -35,6 +36,7 @@ export function expandRun<Entry extends Run>(entry: Entry): RunItem<Omit<Entry, 
       yMm: yMm + rowIndex * rowPitchMm,
       number: firstNumber + index * numberStep,
       numberOffset: index * numberStep,
+      rowIndex,
     };
   });
 }
