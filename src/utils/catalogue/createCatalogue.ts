@@ -10,8 +10,12 @@ const bundledEntriesById = indexById(bundledEntries);
 const bundledHeaders = bundledEntries.map(getDeviceHeader);
 const expandedDevicesById = new Map<string, CatalogueDevice>();
 
+export function findBundledEntry(deviceId: string): DeviceEntry | undefined {
+  return bundledEntriesById.get(deviceId);
+}
+
 function findBundledDevice(deviceId: string): CatalogueDevice | undefined {
-  const entry = bundledEntriesById.get(deviceId);
+  const entry = findBundledEntry(deviceId);
   if (entry && !expandedDevicesById.has(deviceId)) {
     expandedDevicesById.set(deviceId, expandDevice(entry));
   }
