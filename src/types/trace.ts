@@ -20,3 +20,37 @@ export interface TraversalStep {
   /** Downstream: the latest socket on the path that originated a signal instead of repeating one. */
   originNode: SocketNode;
 }
+
+/** A socket at which the signal enters a device, and everything that lies behind it. */
+export interface TraceBranch {
+  /** Unique within the trace, and stable across edits. */
+  id: string;
+  node: SocketNode;
+  children: TraceHop[];
+  /** The sockets that the internal routes from `node` lead to, with or without a cable. */
+  exitNodes: SocketNode[];
+  hasMatrix: boolean;
+}
+
+/** A branch that is reached over a cable from `nearNode`, a socket of the parent's device. */
+export interface TraceHop extends TraceBranch {
+  /** Undefined for a hop from the root. */
+  parent: TraceHop | undefined;
+  cable: Cable;
+  nearNode: SocketNode;
+  /** See `TraversalStep`. */
+  originNode: SocketNode;
+}
+
+export interface Trace {
+  direction: FlowDirection;
+  root: TraceBranch;
+  /** Every hop of the tree, in breadth-first order. */
+  hops: readonly TraceHop[];
+}
+
+export interface RouterRestriction {
+  instanceId: string;
+  /** Zero-based output index to input index. When unset, the trace stops at the router's matrix. */
+  crosspoints?: ReadonlyMap<number, number>;
+}

@@ -1,6 +1,8 @@
+import type { SignalFamily } from '../../types/cabling';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable } from '../../types/records';
 import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
+import { memoizeByPair } from '../collections/memoizePair';
 import { getSocketRef } from '../graph/socketNodes';
 import { createRecordMeta } from '../records/recordChanges';
 import { checkConnection } from '../rules/checkConnection';
@@ -11,6 +13,10 @@ export interface ConnectionPlan {
   /** The record to store; undefined when a rule refuses the connection. */
   cable?: Cable;
 }
+
+const getFreeCableNumber = memoizeByPair((cables: SetupGraph['cables'], family: SignalFamily) =>
+  getNextCableNumber(cables.values(), family),
+);
 
 /** With `ignoredCableId`, that cable moves to the two sockets and keeps its number, label and note. */
 export function planConnection(
@@ -30,7 +36,7 @@ export function planConnection(
     fromSocketRef: getSocketRef(check.fromNode),
     toSocketRef: getSocketRef(check.toNode),
     cableTypeId: check.cableType.id,
-    cableNumber: movedCable?.cableNumber ?? getNextCableNumber(graph.cables.values(), check.family),
+    cableNumber: movedCable?.cableNumber ?? getFreeCableNumber(graph.cables, check.family),
     overrideLengthM,
     acceptedRuleIds: check.acceptedViolations.map(({ ruleId }) => ruleId),
     isInstalled: false,

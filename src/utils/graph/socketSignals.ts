@@ -1,4 +1,4 @@
-import type { SignalType } from '../../types/cabling';
+import type { SignalFamily, SignalType } from '../../types/cabling';
 import type { Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { memoizeByObject } from '../collections/memoize';
@@ -41,8 +41,13 @@ export function isEthernetSocket({ signalTypeIds }: Socket): boolean {
   return listSpeeds(signalTypeIds, 'ethernet').length > 0;
 }
 
-export function isPowerSocket({ signalTypeIds }: Socket): boolean {
-  return findMainSignal(signalTypeIds)?.family === 'power';
+/** A socket whose signals this version does not know counts as data. */
+export function getSocketFamily({ signalTypeIds }: Socket): SignalFamily {
+  return findMainSignal(signalTypeIds)?.family ?? 'data';
+}
+
+export function isPowerSocket(socket: Socket): boolean {
+  return getSocketFamily(socket) === 'power';
 }
 
 export function isPassiveSocket({ passThrough }: Socket): boolean {

@@ -5,39 +5,33 @@ import { findCableType } from '../catalogue/cablingTypes';
 import { memoizeByPair } from '../collections/memoizePair';
 import { previewChanges } from '../graph/createSetupGraph';
 import { findSocketNode } from '../graph/socketNodes';
-import { findMainSignal, isPassiveSocket } from '../graph/socketSignals';
+import { getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
 import { estimateCableLength } from '../length/estimateCableLength';
 import { deleteRecord } from '../records/recordChanges';
 import { evaluateCableType } from './evaluateCableType';
-import { orientSides, type OrientedSides } from './orientSides';
+import { orientSides } from './orientSides';
 import { canAcceptRule } from './ruleTable';
 import { resolveCableSide } from './runEnds';
 import { evaluateBestCableType } from './selectCableType';
-
-function resolveSides(
-  graph: SetupGraph,
-  firstNode: SocketNode,
-  secondNode: SocketNode,
-): OrientedSides {
-  return orientSides(
-    resolveCableSide(graph, firstNode, secondNode),
-    resolveCableSide(graph, secondNode, firstNode),
-  );
-}
 
 function isAccepted({ ruleId }: Violation, { acceptedRuleIds = [] }: ConnectionOptions): boolean {
   return acceptedRuleIds.includes(ruleId) && canAcceptRule(ruleId);
 }
 
 /** `storedCable` and `tracedOriginNode` are described at `Link` and `Connection`. */
-export function checkSides(
+function checkNodes(
   graph: SetupGraph,
-  sides: OrientedSides,
+  firstNode: SocketNode,
+  secondNode: SocketNode,
   options: ConnectionOptions,
   storedCable?: Cable,
   tracedOriginNode?: SocketNode,
 ): ConnectionCheck {
   const { cableTypeId, overrideLengthM } = options;
+  const sides = orientSides(
+    resolveCableSide(graph, firstNode, secondNode),
+    resolveCableSide(graph, secondNode, firstNode),
+  );
   const fromNode = sides.sourceSide.touchedNode;
   const toNode = sides.destinationSide.touchedNode;
   const estimate = estimateCableLength(graph, fromNode, toNode);
@@ -61,7 +55,7 @@ export function checkSides(
     destinationSocket,
     cableType: segment.cableType,
     signal: isOpenRun ? undefined : signal,
-    family: (signal ?? findMainSignal(sourceSocket.signalTypeIds))?.family ?? 'data',
+    family: signal?.family ?? getSocketFamily(sourceSocket),
     estimate,
     lengthM,
     isLengthOverridden: overrideLengthM !== undefined,
@@ -73,6 +67,11 @@ export function checkSides(
   };
 }
 
+const omitCable = memoizeByPair((graph: SetupGraph, cableId: string): SetupGraph => {
+  const cable = graph.cables.get(cableId);
+  return cable ? previewChanges(graph, [deleteRecord('cable', cable)]) : graph;
+});
+
 /** Checks a cable that is not stored yet. The order of the two nodes does not matter. */
 export function checkConnection(
   graph: SetupGraph,
@@ -82,13 +81,8 @@ export function checkConnection(
 ): ConnectionCheck {
   const { ignoredCableId } = options;
   const checkedGraph = ignoredCableId === undefined ? graph : omitCable(graph, ignoredCableId);
-  return checkSides(checkedGraph, resolveSides(checkedGraph, firstNode, secondNode), options);
+  return checkNodes(checkedGraph, firstNode, secondNode, options);
 }
-
-const omitCable = memoizeByPair((graph: SetupGraph, cableId: string): SetupGraph => {
-  const cable = graph.cables.get(cableId);
-  return cable ? previewChanges(graph, [deleteRecord('cable', cable)]) : graph;
-});
 
 /**
  * Checks a stored cable, or an edited copy of one with the same id and ends. Returns undefined when
@@ -99,6 +93,17 @@ export const checkCable = memoizeByPair(
     const fromNode = findSocketNode(graph, cable.fromSocketRef);
     const toNode = findSocketNode(graph, cable.toSocketRef);
     if (!fromNode || !toNode) return undefined;
-    return checkSides(graph, resolveSides(graph, fromNode, toNode), cable, cable);
+    return checkNodes(graph, fromNode, toNode, cable, cable);
   },
 );
+
+/** Checks a stored cable for the signal of `originNode`, whatever else a matrix could route to it. */
+export function checkTracedCable(
+  graph: SetupGraph,
+  cable: Cable,
+  originNode: SocketNode,
+): ConnectionCheck | undefined {
+  const check = checkCable(graph, cable);
+  if (check?.sourceSocket.passThrough !== 'active' || originNode.socket.passThrough) return check;
+  return checkNodes(graph, check.fromNode, check.toNode, cable, cable, originNode);
+}

@@ -36,7 +36,7 @@ function getSideRank({ touchedNode, runEnds }: CableSide): number {
 }
 
 /** Drops the inputs that share the source's patch point. Without a source, that point stands in. */
-export function selectSourceEnds(side: CableSide): CableSide {
+function selectSourceEnds(side: CableSide): CableSide {
   const { touchedNode } = side;
   const runEnds = side.runEnds.filter(({ node }) => getSocketDirection(node.socket) !== 'in');
   return runEnds.length > 0 ? { touchedNode, runEnds } : createDirectSide(touchedNode);

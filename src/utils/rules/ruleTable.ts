@@ -81,6 +81,16 @@ const MANDATORY_RULE_IDS: readonly RuleId[] = [
   'no-matching-cable',
 ];
 
+/** The rules whose reasons still hold between two outputs or two inputs. */
+const UNDIRECTED_RULE_IDS: readonly RuleId[] = [
+  'direction-mismatch',
+  'self-loop',
+  'signal-mismatch',
+  'level-mismatch',
+  'no-matching-cable',
+  'socket-occupied',
+];
+
 /** Returns whether "Connect anyway" may record the rule in a cable's `acceptedRuleIds`. */
 export function canAcceptRule(ruleId: RuleId): boolean {
   return !MANDATORY_RULE_IDS.includes(ruleId);
@@ -95,7 +105,9 @@ export function listViolations(link: Link): Violation[] {
     // The remaining rules compare properties of a signal that both ends share.
     if (rule.id === 'signal-mismatch') break;
   }
-  return violations;
+  return violations[0]?.ruleId === 'direction-mismatch'
+    ? violations.filter(({ ruleId }) => UNDIRECTED_RULE_IDS.includes(ruleId))
+    : violations;
 }
 
 /** Returns the first violation of each rule, in display order. */

@@ -1,0 +1,162 @@
+import type { Fix, FixSubject } from '../../types/fixes';
+import type { SocketNode } from '../../types/graph';
+import type { Localization } from '../../types/localization';
+import type { Cable, DeviceInstance, RecordChange } from '../../types/records';
+import type { ConnectionCheck, RuleId } from '../../types/rules';
+import type { Socket } from '../../types/socket';
+import { getNextCableNumber } from '../cables/cableNumbers';
+import { planConnection } from '../cables/planConnection';
+import { createInstances } from '../canvas/createInstances';
+import { previewChanges } from '../graph/createSetupGraph';
+import { getSocketNodesById } from '../graph/socketNodes';
+import { findCommonSignal, findMainSignal } from '../graph/socketSignals';
+import { findDevicePosition } from '../length/cableEndpoints';
+import { createRecordMeta, putRecord } from '../records/recordChanges';
+import { checkCable } from '../rules/checkConnection';
+import { getSubjectOptions, isResolved } from './fixSubjects';
+import { listConversions, type Conversion } from './listConversions';
+
+const MAX_CONVERTER_COUNT = 3;
+
+/** These describe a wiring mistake, which a further device would only hide. */
+const WIRING_RULE_IDS: readonly RuleId[] = [
+  'direction-mismatch',
+  'self-loop',
+  'port-role-mismatch',
+  'socket-occupied',
+  'supply-overload',
+  'redundant-network-bridged',
+  'hdcp-unsupported',
+  'channel-count-exceeded',
+];
+
+/** Only these can be resolved by an output that repeats its input unchanged. */
+const TRANSPORT_RULE_IDS: readonly RuleId[] = [
+  'fibre-mode-mismatch',
+  'no-matching-cable',
+  'max-run-exceeded',
+  'poe-class-exceeded',
+  'impedance-mismatch',
+];
+
+interface Insertion {
+  instance: DeviceInstance;
+  cables: readonly Cable[];
+}
+
+function isCandidate({ check }: FixSubject, ruleId: RuleId, conversion: Conversion): boolean {
+  const { inputSocket, outputSocket } = conversion;
+  return (
+    (!outputSocket.passThrough || TRANSPORT_RULE_IDS.includes(ruleId)) &&
+    findCommonSignal(check.sourceSocket.signalTypeIds, inputSocket.signalTypeIds) !== undefined &&
+    findCommonSignal(check.destinationSocket.signalTypeIds, outputSocket.signalTypeIds) !==
+      undefined
+  );
+}
+
+/** A converter may leave the subject's other warnings, but must not add one. */
+function isValidLeg(subject: FixSubject, legCheck: ConnectionCheck | undefined): boolean {
+  const knownRuleIds = ['socket-occupied', ...subject.check.violations.map(({ ruleId }) => ruleId)];
+  const hasNewViolation = legCheck?.violations.some(({ ruleId }) => !knownRuleIds.includes(ruleId));
+  return isResolved(subject, legCheck) && !hasNewViolation;
+}
+
+function getReachM({ signalTypeIds }: Socket): number {
+  const signal = findMainSignal(signalTypeIds);
+  return signal?.errorAboveM ?? signal?.warningAboveM ?? Infinity;
+}
+
+/** The signal with the longer reach covers the distance, so the converter stands at the other end. */
+function selectAnchorNode(check: ConnectionCheck): SocketNode {
+  const isSourceLimited = getReachM(check.sourceSocket) <= getReachM(check.destinationSocket);
+  return isSourceLimited && check.family !== 'power' ? check.fromNode : check.toNode;
+}
+
+/** The instance has no name and no canvas position yet, since finding free space is slow. */
+function createDraftInstance(
+  { graph }: FixSubject,
+  { device }: Conversion,
+  anchorNode: SocketNode,
+): DeviceInstance {
+  const position = findDevicePosition(graph, anchorNode.instance);
+  return {
+    ...createRecordMeta(),
+    setupId: graph.setup.id,
+    catalogueDeviceId: device.id,
+    name: '',
+    canvasXMm: 0,
+    canvasYMm: 0,
+    visiblePanelSides: [],
+    side: 'front',
+    locationId: position?.kind === 'location' ? position.location.id : undefined,
+  };
+}
+
+function listChanges({ instance, cables }: Insertion): RecordChange[] {
+  return [putRecord('instance', instance), ...cables.map((cable) => putRecord('cable', cable))];
+}
+
+/**
+ * Plans the converter in the location of `anchorNode`. The leg to the other end covers the distance,
+ * so it takes over the stored cable and an entered length.
+ */
+function planInsertion(
+  subject: FixSubject,
+  conversion: Conversion,
+  anchorNode: SocketNode,
+): Insertion | undefined {
+  const { graph, check } = subject;
+  const instance = createDraftInstance(subject, conversion, anchorNode);
+  const nodesById = getSocketNodesById(instance, conversion.device);
+  const inputNode = nodesById.get(conversion.inputSocket.id);
+  const outputNode = nodesById.get(conversion.outputSocket.id);
+  if (!inputNode || !outputNode) return undefined;
+
+  const isAtSource = anchorNode === check.fromNode;
+  const runOptions = getSubjectOptions(subject);
+  const inputLeg = planConnection(graph, check.fromNode, inputNode, isAtSource ? {} : runOptions);
+  if (!inputLeg.cable || !isValidLeg(subject, inputLeg.check)) return undefined;
+  const outputLeg = planConnection(graph, outputNode, check.toNode, isAtSource ? runOptions : {});
+  if (!outputLeg.cable || !isValidLeg(subject, outputLeg.check)) return undefined;
+  if (outputLeg.cable.cableNumber === inputLeg.cable.cableNumber) {
+    outputLeg.cable.cableNumber = getNextCableNumber([inputLeg.cable], outputLeg.check.family);
+  }
+
+  const insertion = { instance, cables: [inputLeg.cable, outputLeg.cable] };
+  const fixedGraph = previewChanges(graph, listChanges(insertion));
+  const isValid = insertion.cables.every((cable) =>
+    isValidLeg(subject, checkCable(fixedGraph, cable)),
+  );
+  return isValid ? insertion : undefined;
+}
+
+/** "Insert converter": the simplest devices whose internal routes make the connection valid. */
+export function listConverterFixes(subject: FixSubject, localization: Localization): Fix[] {
+  const { graph, check } = subject;
+  const ruleId = check.violations[0]?.ruleId;
+  if (!ruleId || WIRING_RULE_IDS.includes(ruleId)) return [];
+
+  const fixesByDeviceId = new Map<string, Fix>();
+  for (const conversion of listConversions(graph.catalogue)) {
+    const { device } = conversion;
+    if (fixesByDeviceId.has(device.id) || !isCandidate(subject, ruleId, conversion)) continue;
+    const insertion = planInsertion(subject, conversion, selectAnchorNode(check));
+    if (!insertion) continue;
+
+    const { id, locationId } = insertion.instance;
+    const [namedInstance = insertion.instance] = createInstances(
+      graph,
+      [{ catalogueDeviceId: device.id, count: 1 }],
+      localization,
+    );
+    const changes = listChanges({ ...insertion, instance: { ...namedInstance, id, locationId } });
+    fixesByDeviceId.set(device.id, {
+      id: `insertConverter/${device.id}`,
+      kind: 'insertConverter',
+      device,
+      changes,
+    });
+    if (fixesByDeviceId.size === MAX_CONVERTER_COUNT) break;
+  }
+  return [...fixesByDeviceId.values()];
+}

@@ -1,0 +1,68 @@
+import type { Fix, FixSubject } from '../../types/fixes';
+import type { Localization } from '../../types/localization';
+import type { Cable } from '../../types/records';
+import type { RuleId } from '../../types/rules';
+import { planConnection } from '../cables/planConnection';
+import { putRecord } from '../records/recordChanges';
+import { checkConnection } from '../rules/checkConnection';
+import { canAcceptRule } from '../rules/ruleTable';
+import { getSubjectOptions, isResolved } from './fixSubjects';
+import { listConverterFixes } from './listConverterFixes';
+import { listRateFixes } from './listRateFixes';
+
+/** A refused connection has already tried every cable type. */
+function listCableTypeFixes(subject: FixSubject): Fix[] {
+  const { graph, check, cable } = subject;
+  if (!cable) return [];
+  const bestCheck = checkConnection(
+    graph,
+    check.fromNode,
+    check.toNode,
+    getSubjectOptions(subject),
+  );
+  const { cableType } = bestCheck;
+  if (!cableType || cableType.id === cable.cableTypeId || !isResolved(subject, bestCheck))
+    return [];
+  const changes = [putRecord('cable', { ...cable, cableTypeId: cableType.id })];
+  return [{ id: 'changeCableType', kind: 'changeCableType', cableType, changes }];
+}
+
+export function createKeepAnywayFix(cables: readonly Cable[], ruleIds: readonly RuleId[]): Fix {
+  const changes = cables.map((cable) =>
+    putRecord('cable', {
+      ...cable,
+      acceptedRuleIds: [...new Set([...cable.acceptedRuleIds, ...ruleIds])],
+    }),
+  );
+  return { id: 'keepAnyway', kind: 'keepAnyway', changes };
+}
+
+/** Accepting the errors of a connection leaves its warnings in the list. */
+function listAcceptanceFixes(subject: FixSubject): Fix[] {
+  const { graph, check } = subject;
+  const ruleIds = check.violations
+    .filter(({ severity }) => severity === check.status)
+    .map(({ ruleId }) => ruleId);
+  if (!ruleIds.every(canAcceptRule)) return [];
+  if (subject.cable) return [createKeepAnywayFix([subject.cable], ruleIds)];
+
+  const { overrideLengthM, acceptedRuleIds = [] } = getSubjectOptions(subject);
+  const { cable } = planConnection(graph, check.fromNode, check.toNode, {
+    overrideLengthM,
+    acceptedRuleIds: [...acceptedRuleIds, ...ruleIds],
+  });
+  return cable
+    ? [{ id: 'connectAnyway', kind: 'connectAnyway', changes: [putRecord('cable', cable)] }]
+    : [];
+}
+
+/** Returns the fixes in display order, the least intrusive first and acceptance last. */
+export function listFixes(subject: FixSubject, localization: Localization): Fix[] {
+  if (subject.check.status === 'ok') return [];
+  return [
+    ...listRateFixes(subject),
+    ...listCableTypeFixes(subject),
+    ...listConverterFixes(subject, localization),
+    ...listAcceptanceFixes(subject),
+  ];
+}

@@ -1,0 +1,84 @@
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type {
+  FlowDirection,
+  RouterRestriction,
+  Trace,
+  TraceBranch,
+  TraceHop,
+  TraversalStep,
+} from '../../types/trace';
+import { memoizeByPair } from '../collections/memoizePair';
+import { traverseSockets } from '../graph/traverseSockets';
+import { findOriginSignal } from '../rules/originSignals';
+import { getSocketDirection } from '../rules/socketModes';
+import { selectTraceExits } from './selectTraceExits';
+
+const findOriginSignalId = memoizeByPair(
+  (graph: SetupGraph, originNode: SocketNode) => findOriginSignal(graph, originNode)?.id,
+);
+
+function buildTree(
+  graph: SetupGraph,
+  root: TraceBranch,
+  steps: readonly TraversalStep[],
+): TraceHop[] {
+  const hops: TraceHop[] = [];
+  const latestHopByStep = new Map<TraversalStep, TraceHop | undefined>();
+  for (const step of steps) {
+    const { node, previous, cable, edge, originNode } = step;
+    if (!previous) continue;
+    const parent = latestHopByStep.get(previous);
+    const branch = parent ?? root;
+    if (cable) {
+      const hop: TraceHop = {
+        id: `${cable.id}/${node.key}/${findOriginSignalId(graph, originNode)}`,
+        node,
+        children: [],
+        exitNodes: [],
+        hasMatrix: false,
+        parent,
+        cable,
+        nearNode: previous.node,
+        originNode,
+      };
+      branch.children.push(hop);
+      hops.push(hop);
+      latestHopByStep.set(step, hop);
+    } else {
+      // An empty socket behind a normal is no exit, since a cable in it would break that normal.
+      if (!previous.edge || graph.cablesBySocketKey.has(node.key)) branch.exitNodes.push(node);
+      branch.hasMatrix ||= edge?.route.mode === 'matrix';
+      latestHopByStep.set(step, parent);
+    }
+  }
+  return hops;
+}
+
+/**
+ * Returns the tree of everything that `startNode` can reach (`downstream`) or that can feed it
+ * (`upstream`). Invalid cables are followed too; `checkHop` reports them.
+ */
+export function traceSignal(
+  graph: SetupGraph,
+  startNode: SocketNode,
+  direction: FlowDirection,
+  routerRestriction?: RouterRestriction,
+): Trace {
+  const isDownstream = direction === 'downstream';
+  const entryDirection = isDownstream ? 'in' : 'out';
+  const steps = traverseSockets(graph, startNode, {
+    direction,
+    startsWith: getSocketDirection(startNode.socket) === entryDirection ? 'routes' : 'cables',
+    selectExitNodes: (edge, step) =>
+      selectTraceExits({ graph, direction, routerRestriction }, edge, step),
+    getSignalId: isDownstream ? (originNode) => findOriginSignalId(graph, originNode) : undefined,
+  });
+  const root = {
+    id: startNode.key,
+    node: startNode,
+    children: [],
+    exitNodes: [],
+    hasMatrix: false,
+  };
+  return { direction, root, hops: buildTree(graph, root, steps) };
+}
