@@ -33,8 +33,17 @@ export function createCableCurve(from: SocketAnchor, to: SocketAnchor): Curve {
   return [from, { xMm: from.xMm + rowOffsetMm, yMm }, { xMm: to.xMm + rowOffsetMm, yMm }, to];
 }
 
+/** Resembles `createCableCurve`, but changes continuously as `end` moves. */
+export function createDragCurve(start: PointMm, end: PointMm): Curve {
+  'worklet';
+  const sagMm = Math.abs(end.xMm - start.xMm) * SAG_PER_SPAN;
+  const yMm = (start.yMm + end.yMm) / 2 + sagMm;
+  return [start, { xMm: start.xMm, yMm }, { xMm: end.xMm, yMm }, end];
+}
+
 /** `fraction` is the curve parameter, from 0 at the start to 1 at the end. */
 export function getCurvePoint([start, first, second, end]: Curve, fraction: number): PointMm {
+  'worklet';
   const rest = 1 - fraction;
   const interpolate = (axis: keyof PointMm): number =>
     rest * rest * (rest * start[axis] + 3 * fraction * first[axis]) +
@@ -88,4 +97,8 @@ function formatPoint({ xMm, yMm }: PointMm): string {
 /** Returns SVG path data in millimetres, with absolute commands only. */
 export function createCurvePathData([start, first, second, end]: Curve): string {
   return `M${formatPoint(start)}C${formatPoint(first)} ${formatPoint(second)} ${formatPoint(end)}`;
+}
+
+export function createLinePathData(start: PointMm, end: PointMm): string {
+  return `M${formatPoint(start)}L${formatPoint(end)}`;
 }

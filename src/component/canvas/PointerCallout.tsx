@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import type { ScreenPoint, ScreenSize } from '../../types/canvas';
+import { clampValue } from '../../utils/canvas/viewport';
+import { SPACING } from '../theme/tokens';
+
+const MARGIN = SPACING.sm;
+const FINGER_CLEARANCE = 60;
+
+interface PointerCalloutProps {
+  pointer: SharedValue<ScreenPoint>;
+  canvasWidth: number;
+  children: ReactNode;
+}
+
+/** Floats above the finger and inside the canvas; at the top edge it moves below the finger. */
+export function PointerCallout({
+  pointer,
+  canvasWidth,
+  children,
+}: PointerCalloutProps): ReactElement {
+  const size = useSharedValue<ScreenSize>({ width: 0, height: 0 });
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = pointer.get();
+    const { width, height } = size.get();
+    const top = y - FINGER_CLEARANCE - height;
+    return {
+      opacity: width > 0 ? 1 : 0,
+      transform: [
+        { translateX: clampValue(x - width / 2, MARGIN, canvasWidth - width - MARGIN) },
+        { translateY: top >= MARGIN ? top : y + FINGER_CLEARANCE },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      onLayout={({ nativeEvent: { layout } }) =>
+        size.set({ width: layout.width, height: layout.height })
+      }
+      style={[styles.callout, { maxWidth: canvasWidth - 2 * MARGIN }, positionStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { position: 'absolute', left: 0, top: 0, flexDirection: 'row', pointerEvents: 'none' },
+});

@@ -1,0 +1,85 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import {
+  cancelAnimation,
+  Easing,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { ScreenSize, Viewport } from '../../types/canvas';
+import type { RenderFrame } from '../../types/scene';
+import { createRenderFrame, needsRedraw } from '../../utils/canvas/scene/renderFrame';
+import { resizeViewport } from '../../utils/canvas/viewport';
+
+const TRANSITION = { duration: 280, easing: Easing.out(Easing.cubic) };
+
+export interface ViewportController {
+  /** Changes on the UI thread with every frame of a gesture. */
+  liveViewport: SharedValue<Viewport>;
+  /** The viewport that `frame` was created for. It follows `liveViewport` at each redraw. */
+  renderedViewport: Viewport;
+  frame: RenderFrame;
+  redrawAt: (viewport: Viewport) => void;
+  animateTo: (viewport: Viewport) => void;
+}
+
+export function useViewport(initialViewport: Viewport, size: ScreenSize): ViewportController {
+  const liveViewport = useSharedValue(initialViewport);
+  const isRedrawPending = useSharedValue(false);
+  const isInTransition = useSharedValue(false);
+  const [renderedViewport, setRenderedViewport] = useState(initialViewport);
+  const frame = useMemo(
+    () => createRenderFrame(renderedViewport, size, PixelRatio.get()),
+    [renderedViewport, size],
+  );
+
+  const redrawAt = useCallback((viewport: Viewport) => {
+    setRenderedViewport((current) => (shallow(current, viewport) ? current : viewport));
+  }, []);
+
+  useAnimatedReaction(
+    () => liveViewport.get(),
+    (viewport) => {
+      if (isRedrawPending.get() || isInTransition.get()) return;
+      if (!needsRedraw(frame, viewport, size)) return;
+      isRedrawPending.set(true);
+      scheduleOnRN(redrawAt, viewport);
+    },
+  );
+  useEffect(() => isRedrawPending.set(false), [frame, isRedrawPending]);
+
+  const previousSize = useRef(size);
+  useEffect(() => {
+    const viewport = liveViewport.get();
+    const resizedViewport = resizeViewport(viewport, previousSize.current, size);
+    previousSize.current = size;
+    if (resizedViewport === viewport) return;
+    liveViewport.set(resizedViewport);
+    redrawAt(resizedViewport);
+  }, [size, liveViewport, redrawAt]);
+
+  const animateTo = useCallback(
+    (target: Viewport) =>
+      scheduleOnUI(() => {
+        'worklet';
+        cancelAnimation(liveViewport);
+        // A transition shows one bitmap throughout: the one of its ends that covers more.
+        if (target.pointsPerMm <= liveViewport.get().pointsPerMm) scheduleOnRN(redrawAt, target);
+        isInTransition.set(true);
+        liveViewport.set(
+          withTiming(target, TRANSITION, () => {
+            isInTransition.set(false);
+            scheduleOnRN(redrawAt, liveViewport.get());
+          }),
+        );
+      }),
+    [liveViewport, isInTransition, redrawAt],
+  );
+
+  return { liveViewport, renderedViewport, frame, redrawAt, animateTo };
+}

@@ -1,0 +1,64 @@
+import type { SignalFamily } from '../../types/cabling';
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { ConnectionCheck } from '../../types/rules';
+import type { CanvasPalette, RenderFrame } from '../../types/scene';
+import { memoizeByObject } from '../collections/memoize';
+import { memoizeByPair } from '../collections/memoizePair';
+import { findMainSignal } from '../graph/socketSignals';
+import { checkConnection } from '../rules/checkConnection';
+import { listSocketsInRegion } from './hitTesting';
+import { layoutCanvas } from './layoutCanvas';
+import type { DragSubject } from './resolveDrag';
+import type { LitSocket } from './scene/socketHighlight';
+
+/** With more sockets in a frame, those in its off-screen margin are not checked. */
+const MAX_CHECKED_SOCKET_COUNT = 500;
+
+export type CableDragSubject = Extract<DragSubject, { kind: 'cable' }>;
+
+const getTargetChecker = memoizeByPair(
+  ({ origin, movedCable }: CableDragSubject, graph: SetupGraph) =>
+    memoizeByObject((target: SocketNode): ConnectionCheck => {
+      if (!movedCable) return checkConnection(graph, origin.node, target);
+      const { id: ignoredCableId, overrideLengthM, cableTypeId } = movedCable;
+      const options = { ignoredCableId, overrideLengthM };
+      const check = checkConnection(graph, origin.node, target, { ...options, cableTypeId });
+      return check.status === 'ok' ? check : checkConnection(graph, origin.node, target, options);
+    }),
+);
+
+/** Checks a release on `target`, once for each drag. A moved cable keeps its type where that fits. */
+export function checkDragTarget(
+  graph: SetupGraph,
+  subject: CableDragSubject,
+  target: SocketNode,
+): ConnectionCheck {
+  return getTargetChecker(subject, graph)(target);
+}
+
+export function getOriginFamily({ origin }: CableDragSubject): SignalFamily {
+  return findMainSignal(origin.node.socket.signalTypeIds)?.family ?? 'data';
+}
+
+/** Returns the drag's origin and the sockets in `frame` that accept the cable. */
+export function listLitSockets(
+  graph: SetupGraph,
+  subject: CableDragSubject,
+  frame: RenderFrame,
+  colors: CanvasPalette['cable'],
+): LitSocket[] {
+  const layout = layoutCanvas(graph);
+  const frameSockets = listSocketsInRegion(layout, frame.region);
+  const sockets =
+    frameSockets.length <= MAX_CHECKED_SOCKET_COUNT
+      ? frameSockets
+      : listSocketsInRegion(layout, frame.visibleRegion);
+  return sockets.flatMap((socket): LitSocket[] => {
+    if (socket.node.key === subject.origin.node.key) {
+      return [{ socket, ringColor: colors[getOriginFamily(subject)] }];
+    }
+    const { status, family } = checkDragTarget(graph, subject, socket.node);
+    if (status === 'warning') return [{ socket, ringColor: colors.warning, isRingOnly: true }];
+    return status === 'ok' ? [{ socket, ringColor: colors[family] }] : [];
+  });
+}
