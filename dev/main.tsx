@@ -2,11 +2,13 @@ import { createRoot } from 'react-dom/client';
 
 import iconUrl from '../assets/icon/icon.svg';
 import { App } from '../src/App';
+import { saveRequestedSample } from './samples/saveRequestedSample';
 import { createBrowserServices } from './services/createBrowserServices';
 
 document.querySelector('link[rel=icon]')!.setAttribute('href', iconUrl);
 
 const services = createBrowserServices();
+await saveRequestedSample(services, location.search);
 
 // A phone has its fonts at the first layout, so the preview waits for them too.
 await Promise.all([...document.fonts].map((font) => font.load()));

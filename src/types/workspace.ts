@@ -1,3 +1,5 @@
+import type { SignalFamily } from './cabling';
+import type { ScreenSize, Viewport } from './canvas';
 import type { SocketRef } from './records';
 
 export const WORKSPACE_VIEWS = ['wiring', 'rack', 'signalPath', 'lists', 'live'] as const;
@@ -13,7 +15,12 @@ export type InspectorTarget =
   | Selection
   | { kind: 'setup' }
   | { kind: 'problems' }
-  | { kind: 'refusal'; firstSocketRef: SocketRef; secondSocketRef: SocketRef }
+  | {
+      kind: 'refusal';
+      firstSocketRef: SocketRef;
+      secondSocketRef: SocketRef;
+      movedCableId?: string;
+    }
   | { kind: 'rackCase'; caseId: string }
   | { kind: 'rackItem'; rackItemId: string }
   | { kind: 'location'; locationId: string };
@@ -29,4 +36,8 @@ export interface WorkspaceState {
   traceOrigin?: SocketRef;
   /** When set, the wiring canvas lights these cables and dims the rest. */
   highlightedCableIds?: ReadonlySet<string>;
+  /** When set, the wiring canvas draws only the cables of these families. */
+  visibleSignalFamilies?: readonly SignalFamily[];
+  /** Where the wiring canvas was last drawn, so that it returns there after another view. */
+  canvasPosition?: { viewport: Viewport; size: ScreenSize };
 }
