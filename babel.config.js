@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // Bundling succeeds without this plugin, but gestures and animations then fail at run time.
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be last. Bundling succeeds without it, but gestures and animations fail at run time.
+    'react-native-worklets/plugin',
+  ],
 };
