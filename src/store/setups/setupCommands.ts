@@ -7,8 +7,10 @@ import { copySetupRecords } from '../../utils/setups/copySetupRecords';
 import { createCopyName } from '../../utils/setups/createCopyName';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
+import { openSetup } from '../core/openSetup';
 import { readSetupChildren } from '../core/readRecords';
-import { selectSettings } from '../core/selectors';
+import { selectGraph, selectSettings } from '../core/selectors';
+import { addDevices } from '../devices/deviceCommands';
 
 export function createSetup(store: AppStore, name: string): Setup {
   const setup: Setup = {
@@ -58,4 +60,16 @@ export async function deleteSetup(store: AppStore, setup: Setup): Promise<void> 
     ],
     { isUndoable: false },
   );
+}
+
+/** Adds nothing when the setup fails to load; `setupLoad` then holds the cause. */
+export async function openSetupWithDevice(
+  store: AppStore,
+  setupId: string,
+  catalogueDeviceId: string,
+): Promise<void> {
+  await openSetup(store, setupId);
+  if (selectGraph(store.getState())?.setup.id === setupId) {
+    addDevices(store, [{ catalogueDeviceId, count: 1 }]);
+  }
 }

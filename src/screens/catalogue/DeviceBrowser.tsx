@@ -1,0 +1,85 @@
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardGrid } from '../../component/controls/CardGrid';
+import { ChipBar } from '../../component/controls/ChipBar';
+import { NoResultsState } from '../../component/controls/NoResultsState';
+import { SearchField } from '../../component/controls/SearchField';
+import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { selectCatalogue } from '../../store/core/selectors';
+import { useAppState, useLocalization } from '../../store/core/storeContext';
+import type { CatalogueDevice } from '../../types/catalogue';
+import {
+  DEVICE_FACETS,
+  EMPTY_DEVICE_QUERY,
+  searchDevices,
+  sortRecentFirst,
+} from '../../utils/search/searchDevices';
+import { FacetFilter } from './FacetFilter';
+
+interface DeviceBrowserProps {
+  /** These devices are listed first. */
+  recentDeviceIds?: readonly string[];
+  renderCard: (device: CatalogueDevice, cardWidth: number) => ReactElement;
+}
+
+/** The search field, filters and results that the Catalogue tab and the picker share. */
+export function DeviceBrowser({ recentDeviceIds, renderCard }: DeviceBrowserProps): ReactElement {
+  const { translate } = useLocalization();
+  const catalogue = useAppState(selectCatalogue);
+  const [query, setQuery] = useState(EMPTY_DEVICE_QUERY);
+
+  // Drawing the new results must not delay the typed character.
+  const deferredQuery = useDeferredValue(query);
+  const results = useMemo(() => {
+    const headers = sortRecentFirst(searchDevices(catalogue, deferredQuery), recentDeviceIds ?? []);
+    if (headers.length === 0)
+      return <NoResultsState onShowAll={() => setQuery(EMPTY_DEVICE_QUERY)} />;
+    return (
+      <CardGrid
+        items={headers}
+        scrollResetKey={deferredQuery}
+        renderCard={({ id }, cardWidth) => {
+          const device = catalogue.findDevice(id);
+          if (!device) throw new Error(`The catalogue lists deviceId ${id} but cannot find it`);
+          return renderCard(device, cardWidth);
+        }}
+      />
+    );
+  }, [catalogue, deferredQuery, recentDeviceIds, renderCard]);
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <View style={styles.search}>
+          <SearchField
+            accessibilityLabel={translate('catalogue.search')}
+            placeholder={translate('catalogue.searchPlaceholder')}
+            value={query.text}
+            onChangeText={(text) => setQuery({ ...query, text })}
+          />
+        </View>
+        <View style={styles.filters}>
+          <ChipBar>
+            {DEVICE_FACETS.map((facet) => (
+              <FacetFilter key={facet} facet={facet} query={query} onChange={setQuery} />
+            ))}
+          </ChipBar>
+        </View>
+      </View>
+      {results}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  search: { flexGrow: 1, flexBasis: 320, paddingHorizontal: SCREEN_MARGIN },
+  filters: { maxWidth: '100%' },
+});

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PanelView } from '../../component/panel/PanelView';
+import { Gradient } from '../../component/theme/Gradient';
+import { useTheme } from '../../component/theme/theme';
+import { SPACING } from '../../component/theme/tokens';
+import { usePanelImageUri } from '../../store/core/usePanelImageUri';
+import type { CatalogueDevice } from '../../types/catalogue';
+import { findMainPanel } from '../../utils/catalogue/findMainPanel';
+
+const MAX_PANEL_HEIGHT = 92;
+const MAX_POINTS_PER_MM = 1.4;
+const HORIZONTAL_PADDING = 14;
+
+interface PanelPreviewProps {
+  device: CatalogueDevice;
+  width: number;
+}
+
+export const PanelPreview = memo(function PanelPreview({
+  device,
+  width,
+}: PanelPreviewProps): ReactElement {
+  const { colors } = useTheme();
+  const panel = findMainPanel(device);
+  const imageUri = usePanelImageUri(panel.imageId);
+  const pointsPerMm = Math.min(
+    (width - 2 * HORIZONTAL_PADDING) / panel.widthMm,
+    MAX_PANEL_HEIGHT / panel.heightMm,
+    MAX_POINTS_PER_MM,
+  );
+  return (
+    <Gradient colors={[colors.canvas, colors.surface]} style={styles.preview}>
+      <PanelView device={device} side={panel.side} pointsPerMm={pointsPerMm} imageUri={imageUri} />
+    </Gradient>
+  );
+});
+
+const styles = StyleSheet.create({
+  preview: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -1,0 +1,81 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../component/controls/AppText';
+import { Row } from '../../component/controls/Row';
+import { createThemedStyles } from '../../component/theme/theme';
+import { RADIUS } from '../../component/theme/tokens';
+import { useLocalization } from '../../store/core/storeContext';
+import type { Socket } from '../../types/socket';
+import { findSignalType } from '../../utils/catalogue/cablingTypes';
+import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
+
+const DIRECTION_ICONS = { in: LogIn, out: LogOut, bidi: ArrowLeftRight };
+
+interface SocketRowProps {
+  socket: Socket;
+  isFirst: boolean;
+  isLast: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function SocketRow({
+  socket,
+  isFirst,
+  isLast,
+  isSelected,
+  onPress,
+}: SocketRowProps): ReactElement {
+  const styles = useStyles();
+  const localization = useLocalization();
+  const cabling = describeSocketCabling(socket, localization);
+  const direction = localization.translate(`common.direction.${socket.direction}`);
+  const side = localization.translate(`common.panelSide.${socket.panel}`);
+  return (
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        isSelected && styles.selected,
+      ]}
+    >
+      <Row
+        role="radio"
+        accessibilityLabel={[socket.label, direction, cabling, side].join(', ')}
+        isChecked={isSelected}
+        icon={DIRECTION_ICONS[socket.direction]}
+        iconColor={findSignalType(socket.signalTypeIds[0] ?? '')?.family}
+        title={socket.label}
+        subtitle={cabling}
+        onPress={onPress}
+        trailing={
+          <View style={styles.position}>
+            <AppText variant="secondary" color="text">
+              {direction}
+            </AppText>
+            <AppText variant="secondary">{side}</AppText>
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  selected: { backgroundColor: colors.raised },
+  position: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,8 @@
+import type { CatalogueDevice, Panel } from '../../types/catalogue';
+
+/** Returns the panel with the most sockets; of several, the first. */
+export function findMainPanel({ panels, sockets }: CatalogueDevice): Panel {
+  const countSockets = ({ side }: Panel): number =>
+    sockets.filter(({ panel }) => panel === side).length;
+  return panels.reduce((best, panel) => (countSockets(panel) > countSockets(best) ? panel : best));
+}

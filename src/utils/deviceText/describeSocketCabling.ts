@@ -1,0 +1,36 @@
+import type { Localization } from '../../types/localization';
+import type { Socket } from '../../types/socket';
+import { findConnectorType, findSignalType } from '../catalogue/cablingTypes';
+import { localizeName } from '../catalogue/localizeName';
+import { groupBy } from '../collections/groupBy';
+
+/** Of the speeds of one interface, only the fastest is named. */
+function listSignalNames({ signalTypeIds }: Socket, { language }: Localization): string[] {
+  const signalTypes = signalTypeIds.flatMap((id) => findSignalType(id) ?? []);
+  const groups = groupBy(signalTypes, ({ id, standard }) => standard ?? id);
+  return Array.from(groups.values(), (group) => {
+    const fastestType = group.reduce((fastest, next) =>
+      (next.rateGbps ?? 0) > (fastest.rateGbps ?? 0) ? next : fastest,
+    );
+    return localizeName(fastestType, language);
+  });
+}
+
+function listLevelNames({ level, socketModes }: Socket, { translate }: Localization): string[] {
+  const levels = new Set(socketModes?.map((mode) => mode.level ?? level) ?? [level]);
+  return [...levels]
+    .filter((modeLevel) => modeLevel !== 'digital' && modeLevel !== 'n/a')
+    .map((analogLevel) => translate(`common.level.${analogLevel}`));
+}
+
+/** Returns a line such as "XLR female · Analogue audio · Mic level". */
+export function describeSocketCabling(socket: Socket, localization: Localization): string {
+  const connectorType = findConnectorType(socket.connectorTypeId);
+  return [
+    connectorType && localizeName(connectorType, localization.language),
+    listSignalNames(socket, localization).join(', '),
+    listLevelNames(socket, localization).join(', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

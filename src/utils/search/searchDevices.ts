@@ -1,0 +1,110 @@
+import type { Catalogue, DeviceCategory, DeviceHeader } from '../../types/catalogue';
+import {
+  type DeviceSearchEntry,
+  type DeviceSearchIndex,
+  getDeviceSearchIndex,
+} from './deviceSearchIndex';
+import { parseSearchTerms, scoreSearchTerm } from './textSearch';
+
+/** A device must match every non-empty list, with any one of its values. */
+export interface DeviceQuery {
+  text: string;
+  categories: readonly DeviceCategory[];
+  makers: readonly string[];
+  connectorTypeIds: readonly string[];
+}
+
+export type DeviceFacet = Exclude<keyof DeviceQuery, 'text'>;
+
+export const EMPTY_DEVICE_QUERY: DeviceQuery = {
+  text: '',
+  categories: [],
+  makers: [],
+  connectorTypeIds: [],
+};
+
+export const DEVICE_FACETS: readonly DeviceFacet[] = ['categories', 'makers', 'connectorTypeIds'];
+
+type Scores = Map<DeviceSearchEntry, number>;
+
+function listFacetValues(entry: DeviceSearchEntry, facet: DeviceFacet): readonly string[] {
+  if (facet === 'connectorTypeIds') return entry.connectorTypeIds;
+  return [facet === 'makers' ? entry.header.maker : entry.header.category];
+}
+
+/** Scores each matching device by its best field. */
+function scoreTerm({ fields }: DeviceSearchIndex, term: string): Scores {
+  const scores: Scores = new Map();
+  for (const { searchText, weight, entries } of fields) {
+    const score = scoreSearchTerm(searchText, term) * weight;
+    if (score === 0) continue;
+    for (const entry of entries) scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
+  }
+  return scores;
+}
+
+function rankEntries(index: DeviceSearchIndex, text: string): readonly DeviceSearchEntry[] {
+  const terms = parseSearchTerms(text);
+  if (terms.length === 0) return index.entries;
+  const termScores = terms.map((term) => scoreTerm(index, term));
+  // The terms as one word: "x 32" means "X32" rather than any device with an X and a 32.
+  const phraseScores = terms.length > 1 ? scoreTerm(index, terms.join('')) : undefined;
+
+  return index.entries
+    .filter((entry) => phraseScores?.has(entry) || termScores.every((scores) => scores.has(entry)))
+    .map((entry) => ({
+      entry,
+      score: termScores.reduce(
+        (sum, scores) => sum + (scores.get(entry) ?? 0),
+        (phraseScores?.get(entry) ?? 0) * terms.length,
+      ),
+    }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ entry }) => entry);
+}
+
+function searchEntries(catalogue: Catalogue, query: DeviceQuery): readonly DeviceSearchEntry[] {
+  let entries = rankEntries(getDeviceSearchIndex(catalogue), query.text);
+  for (const facet of DEVICE_FACETS) {
+    const selectedValues = new Set<string>(query[facet]);
+    if (selectedValues.size === 0) continue;
+    entries = entries.filter((entry) =>
+      listFacetValues(entry, facet).some((value) => selectedValues.has(value)),
+    );
+  }
+  return entries;
+}
+
+/** Returns the matching devices, best match first. */
+export function searchDevices(catalogue: Catalogue, query: DeviceQuery): DeviceHeader[] {
+  return searchEntries(catalogue, query).map(({ header }) => header);
+}
+
+/** Counts the devices that each value of `facet` would match, given the rest of `query`. */
+export function countFacetValues(
+  catalogue: Catalogue,
+  query: DeviceQuery,
+  facet: DeviceFacet,
+): Map<string, number> {
+  // A selected value stays listed without a match, so that it can be deselected.
+  const countsByValue = new Map<string, number>(query[facet].map((value) => [value, 0]));
+  for (const entry of searchEntries(catalogue, { ...query, [facet]: [] })) {
+    for (const value of listFacetValues(entry, facet)) {
+      countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
+    }
+  }
+  return countsByValue;
+}
+
+/** Moves the devices of `recentDeviceIds` to the front, in that order. */
+export function sortRecentFirst(
+  headers: readonly DeviceHeader[],
+  recentDeviceIds: readonly string[],
+): DeviceHeader[] {
+  const recentHeaders = headers
+    .filter(({ id }) => recentDeviceIds.includes(id))
+    .sort(
+      (first, second) => recentDeviceIds.indexOf(first.id) - recentDeviceIds.indexOf(second.id),
+    );
+  return [...new Set([...recentHeaders, ...headers])];
+}
