@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 const MIN_CELL_WIDTH = 320;
 const CELL_PADDING = SPACING.md / 2;
@@ -23,7 +24,8 @@ export function CardGrid<Item extends { id: string }>({
   renderCard,
   scrollResetKey,
 }: CardGridProps<Item>): ReactElement {
-  const [gridWidth, setGridWidth] = useState(useWindowDimensions().width);
+  const { width: windowWidth } = useWindowDimensions();
+  const [gridWidth = windowWidth, handleLayout] = useMeasuredWidth();
   const listRef = useRef<FlashListRef<Item>>(null);
   const contentWidth = gridWidth - 2 * GRID_PADDING;
   const columnCount = Math.max(1, Math.floor(contentWidth / MIN_CELL_WIDTH));
@@ -35,13 +37,7 @@ export function CardGrid<Item extends { id: string }>({
   );
 
   return (
-    <View
-      style={styles.grid}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen may be laid out with no width.
-        if (layout.width > 0) setGridWidth(layout.width);
-      }}
-    >
+    <View style={styles.grid} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={items}

@@ -3,21 +3,29 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/controls/Button';
-import { Row } from '../../component/controls/Row';
+import { EmptyState } from '../../component/controls/EmptyState';
+import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
-import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
+import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { createSetup } from '../../store/setups/setupCommands';
 import type { RootNavigation } from '../../types/navigation';
+import { SetupList } from './SetupList';
 import { SetupNameSheet } from './SetupNameSheet';
+import { useSetupList } from './useSetupList';
+import { WiringIllustration } from './WiringIllustration';
 
 export function SetupsScreen(): ReactElement {
   const store = useAppStore();
   const navigation = useNavigation<RootNavigation>();
   const { translate } = useLocalization();
-  const setups = useAppState((state) => state.tables.setup);
+  const items = useSetupList();
   const [isCreating, setIsCreating] = useState(false);
-  const openWorkspace = (setupId: string): void => navigation.navigate('Workspace', { setupId });
+
+  function openWorkspace(setupId: string): void {
+    navigation.navigate('Workspace', { setupId });
+  }
+
   return (
     <Screen>
       <ScreenHeader title={translate('setups.title')}>
@@ -28,9 +36,20 @@ export function SetupsScreen(): ReactElement {
           onPress={() => setIsCreating(true)}
         />
       </ScreenHeader>
-      {[...setups.values()].map(({ id, name }) => (
-        <Row key={id} title={name} onPress={() => openWorkspace(id)} />
-      ))}
+      {!items && <LoadingState label={translate('common.app.loading')} />}
+      {items?.length === 0 && (
+        <EmptyState
+          illustration={<WiringIllustration />}
+          title={translate('setups.empty')}
+          message={translate('setups.emptyHint')}
+          action={{
+            label: translate('setups.emptyAction'),
+            icon: Plus,
+            onPress: () => setIsCreating(true),
+          }}
+        />
+      )}
+      {items && items.length > 0 && <SetupList items={items} onOpen={openWorkspace} />}
       {isCreating && (
         <SetupNameSheet
           title={translate('setups.newTitle')}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { createFrameRectStyle, formatViewBox } from '../../component/canvas/framePosition';
+import { PositionedDrawing } from '../../component/canvas/PositionedDrawing';
+import { AppText } from '../../component/controls/AppText';
+import { DrawingTexts } from '../../component/panel/DrawingTexts';
+import { applyOpacity, CABLE_COLORS } from '../../component/theme/colors';
+import { RADIUS } from '../../component/theme/tokens';
+import { useLocalization } from '../../store/core/storeContext';
+import type { CatalogueDevice } from '../../types/catalogue';
+import type { RenderFrame } from '../../types/scene';
+import { expandRect, intersectsRect } from '../../utils/canvas/rects';
+import { getFrameSize } from '../../utils/canvas/scene/renderFrame';
+import { findSignalType } from '../../utils/catalogue/cablingTypes';
+import { layoutPanels, type PanelsLayout } from '../../utils/deviceViewer/layoutPanels';
+import { drawPanel } from '../../utils/drawing/drawPanel';
+import { PanelBackground } from './PanelBackground';
+
+const HIGHLIGHT_MARGIN = 4;
+
+interface PanelsFrameProps {
+  device: CatalogueDevice;
+  frame: RenderFrame;
+  selectedRect: PanelsLayout['sockets'][number] | undefined;
+}
+
+/** Draws only the region of `frame`, so the bitmap keeps its size at any zoom. */
+export function PanelsFrame({ device, frame, selectedRect }: PanelsFrameProps): ReactElement {
+  const { translate } = useLocalization();
+  const { pointsPerMm, region } = frame;
+  const panels = layoutPanels(device)
+    .panels.filter((rect) => intersectsRect(rect, region))
+    .map((rect) => ({
+      rect,
+      side: rect.panel.side,
+      drawing: drawPanel(device, rect.panel.side, 'full'),
+    }));
+  const family = findSignalType(selectedRect?.socket.signalTypeIds[0] ?? '')?.family;
+  const highlightColor = CABLE_COLORS[family ?? 'data'];
+  return (
+    <>
+      {panels.map(({ rect, side }) => (
+        <PanelBackground
+          key={side}
+          panel={rect.panel}
+          pointsPerMm={pointsPerMm}
+          style={createFrameRectStyle(rect, frame)}
+        />
+      ))}
+      <Svg {...getFrameSize(frame)} viewBox={formatViewBox(region)} style={styles.paths}>
+        {panels.map(({ rect, side, drawing }) => (
+          <PositionedDrawing key={side} drawing={drawing} xMm={rect.xMm} yMm={rect.yMm} />
+        ))}
+      </Svg>
+      {panels.map(({ rect, side, drawing }) => (
+        <View key={side} style={createFrameRectStyle(rect, frame)}>
+          <DrawingTexts drawing={drawing} pointsPerMm={pointsPerMm} />
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {translate(`common.panelSide.${side}`)}
+          </AppText>
+        </View>
+      ))}
+      {selectedRect && (
+        <View
+          testID="socket-highlight"
+          style={[
+            createFrameRectStyle(expandRect(selectedRect, HIGHLIGHT_MARGIN / pointsPerMm), frame),
+            styles.highlight,
+            { borderColor: highlightColor, backgroundColor: applyOpacity(highlightColor, 0.2) },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  paths: { position: 'absolute' },
+  caption: { position: 'absolute', top: -17, width: 80 },
+  highlight: { borderWidth: 2.5, borderRadius: RADIUS.small },
+});
