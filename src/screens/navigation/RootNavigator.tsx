@@ -10,6 +10,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { type Theme, useTheme } from '../../component/theme/theme';
 import type { RootStackParamList } from '../../types/navigation';
 import { memoizeByObject } from '../../utils/collections/memoize';
+import { DeviceDetailScreen } from '../catalogue/DeviceDetailScreen';
+import { DevicePickerScreen } from '../catalogue/DevicePickerScreen';
+import { AboutScreen } from '../settings/AboutScreen';
+import { LicensesScreen } from '../settings/LicensesScreen';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -43,6 +47,14 @@ export function RootNavigator(): ReactElement {
           component={WorkspaceScreen}
           options={CANVAS_SCREEN_OPTIONS}
         />
+        <Stack.Screen name="DevicePicker" component={DevicePickerScreen} />
+        <Stack.Screen
+          name="DeviceDetail"
+          component={DeviceDetailScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

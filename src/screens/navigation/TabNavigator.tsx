@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import Cable from 'lucide-react-native/icons/cable';
+import Library from 'lucide-react-native/icons/library';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,6 +16,7 @@ import { FONTS } from '../../component/theme/typography';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useLocalization } from '../../store/core/storeContext';
 import type { TabParamList } from '../../types/navigation';
+import { CatalogueScreen } from '../catalogue/CatalogueScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SetupsScreen } from '../setups/SetupsScreen';
 
@@ -51,6 +53,11 @@ export function TabNavigator(): ReactElement {
         name="Setups"
         component={SetupsScreen}
         options={createTabOptions(translate('setups.title'), Cable)}
+      />
+      <Tab.Screen
+        name="Catalogue"
+        component={CatalogueScreen}
+        options={createTabOptions(translate('catalogue.title'), Library)}
       />
       <Tab.Screen
         name="Settings"

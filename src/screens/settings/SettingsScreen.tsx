@@ -4,6 +4,7 @@ import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { ScrollColumn } from '../../component/controls/ScrollColumn';
 import { useLocalization } from '../../store/core/storeContext';
+import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
 import { PlanningSection } from './PlanningSection';
 
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollColumn>
         <DisplaySection />
         <PlanningSection />
+        <AboutSection />
       </ScrollColumn>
     </Screen>
   );

@@ -18,6 +18,7 @@ import {
   useLocalization,
   useSetupGraph,
 } from '../../store/core/storeContext';
+import { ProblemsChip } from './ProblemsChip';
 import { ViewSwitch } from './ViewSwitch';
 import { WorkspaceMenu } from './WorkspaceMenu';
 
@@ -48,6 +49,7 @@ export function WorkspaceHeader(): ReactElement {
           >
             {setup.name}
           </AppText>
+          <ProblemsChip />
         </View>
         {isWide && <ViewSwitch style={styles.inlineSwitch} />}
         <View style={[styles.buttons, isWide && styles.wideButtons]}>
