@@ -2,7 +2,8 @@ import type { InternalRoute } from './catalogue';
 import type { SocketNode } from './graph';
 import type { Cable } from './records';
 
-export type FlowDirection = 'downstream' | 'upstream';
+export const FLOW_DIRECTIONS = ['downstream', 'upstream'] as const;
+export type FlowDirection = (typeof FLOW_DIRECTIONS)[number];
 
 /** An internal route of one device instance, followed in one direction. */
 export interface RouteEdge {

@@ -1,5 +1,7 @@
 import type { Fix, FixSubject } from '../../types/fixes';
+import type { SetupGraph } from '../../types/graph';
 import type { Localization } from '../../types/localization';
+import type { RuleProblem } from '../../types/problems';
 import type { Cable } from '../../types/records';
 import type { RuleId } from '../../types/rules';
 import { planConnection } from '../cables/planConnection';
@@ -27,7 +29,7 @@ function listCableTypeFixes(subject: FixSubject): Fix[] {
   return [{ id: 'changeCableType', kind: 'changeCableType', cableType, changes }];
 }
 
-export function createKeepAnywayFix(cables: readonly Cable[], ruleIds: readonly RuleId[]): Fix {
+function createKeepAnywayFix(cables: readonly Cable[], ruleIds: readonly RuleId[]): Fix {
   const changes = cables.map((cable) =>
     putRecord('cable', {
       ...cable,
@@ -65,4 +67,17 @@ export function listFixes(subject: FixSubject, localization: Localization): Fix[
     ...listConverterFixes(subject, localization),
     ...listAcceptanceFixes(subject),
   ];
+}
+
+export function listProblemFixes(
+  graph: SetupGraph,
+  problem: RuleProblem,
+  localization: Localization,
+): Fix[] {
+  const { cables, violations, severity } = problem;
+  // No change to one cable resolves a shared cause, and accepting it applies to all of its cables.
+  if (violations[0].causeKey !== undefined)
+    return [createKeepAnywayFix(cables, [violations[0].ruleId])];
+  const check = { ...problem.check, violations, status: severity };
+  return listFixes({ graph, check, cable: cables[0] }, localization);
 }

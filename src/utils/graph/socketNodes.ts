@@ -11,6 +11,11 @@ export function getSocketRef({ instance, socket }: SocketNode): SocketRef {
   return { instanceId: instance.id, socketId: socket.id };
 }
 
+/** Returns a name such as "Camera 2 · SDI OUT". */
+export function formatSocketName({ instance, socket }: SocketNode): string {
+  return `${instance.name} · ${socket.label}`;
+}
+
 export function isSameSocket(first: SocketRef, second: SocketRef): boolean {
   return first.socketId === second.socketId && first.instanceId === second.instanceId;
 }

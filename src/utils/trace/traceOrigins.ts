@@ -13,8 +13,12 @@ import { checkCable } from '../rules/checkConnection';
 import { listPeerNodes, resolveCableSide } from '../rules/runEnds';
 import { getSocketDirection } from '../rules/socketModes';
 
+function getOppositeDirection(direction: FlowDirection): FlowDirection {
+  return direction === 'downstream' ? 'upstream' : 'downstream';
+}
+
 /** Returns undefined for a bidirectional socket, which can be traced either way. */
-export function findTraceDirection({ socket }: SocketNode): FlowDirection | undefined {
+function findTraceDirection({ socket }: SocketNode): FlowDirection | undefined {
   const direction = getSocketDirection(socket);
   if (direction === 'bidi') return undefined;
   return direction === 'out' ? 'downstream' : 'upstream';
@@ -22,7 +26,7 @@ export function findTraceDirection({ socket }: SocketNode): FlowDirection | unde
 
 /** Orders by signal family; within one, sockets at the very end of a path come first. */
 function sortOrigins(nodes: readonly SocketNode[], direction: FlowDirection): SocketNode[] {
-  const oppositeDirection = direction === 'downstream' ? 'upstream' : 'downstream';
+  const oppositeDirection = getOppositeDirection(direction);
   const nodesByFamily = groupBy(
     nodes.filter((node) => findTraceDirection(node) !== oppositeDirection),
     ({ socket }) => getSocketFamily(socket),
@@ -50,10 +54,7 @@ export const listTraceOrigins = memoizeByPair(
 );
 
 /** A patch point is traced from the source of its run, or else back from its destination. */
-export function findTraceStartNode(
-  graph: SetupGraph,
-  socketRef: SocketRef,
-): SocketNode | undefined {
+function findStartNode(graph: SetupGraph, socketRef: SocketRef): SocketNode | undefined {
   const node = findSocketNode(graph, socketRef);
   if (!node || !isPassiveSocket(node.socket)) return node;
   const endNodes = [
@@ -63,6 +64,19 @@ export function findTraceStartNode(
   return (
     endNodes.find((endNode) => findTraceDirection(endNode) !== 'upstream') ?? endNodes[0] ?? node
   );
+}
+
+/** Without a `socketRef` that still exists, the setup's first cabled socket is traced. */
+export function findTraceStart(
+  graph: SetupGraph,
+  socketRef: SocketRef | undefined,
+  preferredDirection: FlowDirection,
+): { node: SocketNode; direction: FlowDirection } | undefined {
+  const node =
+    (socketRef && findStartNode(graph, socketRef)) ??
+    listTraceOrigins(graph, preferredDirection)[0] ??
+    listTraceOrigins(graph, getOppositeDirection(preferredDirection))[0];
+  return node && { node, direction: findTraceDirection(node) ?? preferredDirection };
 }
 
 function findDeviceOrigin(graph: SetupGraph, instanceId: string): SocketNode | undefined {

@@ -1,0 +1,72 @@
+import type { DeviceCategory } from '../../types/catalogue';
+import type { SetupGraph } from '../../types/graph';
+import type { Trace, TraceBranch, TraceHop } from '../../types/trace';
+import { listRouteEdges } from '../graph/routeEdges';
+import { isPassiveSocket } from '../graph/socketSignals';
+import { checkHop, type HopCheck } from './checkHop';
+
+export interface CheckedTrace extends Trace {
+  checksByHop: ReadonlyMap<TraceBranch, HopCheck>;
+}
+
+interface BranchSummary {
+  /** Destinations of a downstream trace, sources of an upstream one. */
+  endpointCount: number;
+  brokenHopCount: number;
+}
+
+/** These devices use a signal even where they also pass it on. */
+const DESTINATION_CATEGORIES: readonly DeviceCategory[] = [
+  'monitor',
+  'recorder',
+  'audioMonitor',
+  'loudspeaker',
+];
+
+export function checkTrace(graph: SetupGraph, trace: Trace): CheckedTrace {
+  const checksByHop = new Map(
+    trace.hops.map((hop) => [hop, checkHop(graph, hop, trace.direction)]),
+  );
+  return { ...trace, checksByHop };
+}
+
+/** Returns whether the branch re-enters a device whose exits another branch already lists. */
+export function isListedElsewhere({ direction }: Trace, { node, exitNodes }: TraceBranch): boolean {
+  return (
+    exitNodes.length === 0 &&
+    listRouteEdges(node, direction).some((edge) =>
+      edge.exitNodes.some((exitNode) => exitNode !== node),
+    )
+  );
+}
+
+function isEndpoint(trace: Trace, hop: TraceHop): boolean {
+  const { device, socket } = hop.node;
+  if (trace.direction === 'downstream' && DESTINATION_CATEGORIES.includes(device.category))
+    return true;
+  return hop.children.length === 0 && !isPassiveSocket(socket) && !isListedElsewhere(trace, hop);
+}
+
+function listDescendants(branch: TraceBranch): TraceHop[] {
+  const hops = [...branch.children];
+  for (const hop of hops) hops.push(...hop.children);
+  return hops;
+}
+
+/** Counts what lies behind `branch`. A socket or cable that several signals reach counts once. */
+export function summarizeBranch(trace: CheckedTrace, branch: TraceBranch): BranchSummary {
+  const endpointKeys = new Set<string>();
+  const brokenCableIds = new Set<string>();
+  for (const hop of listDescendants(branch)) {
+    if (trace.checksByHop.get(hop)?.status === 'error') brokenCableIds.add(hop.cable.id);
+    else if (isEndpoint(trace, hop)) endpointKeys.add(hop.node.key);
+  }
+  return { endpointCount: endpointKeys.size, brokenHopCount: brokenCableIds.size };
+}
+
+/** Returns the cables from the root of the trace to `lastHop`. */
+export function listPathCableIds(lastHop: TraceHop): string[] {
+  const cableIds: string[] = [];
+  for (let hop: TraceHop | undefined = lastHop; hop; hop = hop.parent) cableIds.push(hop.cable.id);
+  return cableIds.reverse();
+}
