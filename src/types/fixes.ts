@@ -10,6 +10,8 @@ export interface FixSubject {
   check: ConnectionCheck;
   /** Unset for a refused connection, whose fixes also create the cable. */
   cable?: Cable;
+  /** The stored cable whose end was dragged to the refused socket. A fix completes that move. */
+  movedCableId?: string;
 }
 
 /** `changes` form one undo step. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { InspectorTarget } from '../../types/workspace';
+import { ProblemsInspector } from '../problems/ProblemsInspector';
 import { SetupInspector } from './SetupInspector';
 import { MissingTarget } from './MissingTarget';
 
@@ -9,6 +10,8 @@ export function InspectorContent({ target }: { target: InspectorTarget }): React
   switch (target.kind) {
     case 'setup':
       return <SetupInspector />;
+    case 'problems':
+      return <ProblemsInspector />;
     default:
       return <MissingTarget />;
   }

@@ -2,11 +2,11 @@ import type { FixSubject } from '../../types/fixes';
 import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
 
 /** Returns what a recheck must keep: the entered length and the accepted rules. */
-export function getSubjectOptions({ check, cable }: FixSubject): ConnectionOptions {
+export function getSubjectOptions({ check, cable, movedCableId }: FixSubject): ConnectionOptions {
   return {
     overrideLengthM: check.isLengthOverridden ? check.lengthM : undefined,
     acceptedRuleIds: check.acceptedViolations.map(({ ruleId }) => ruleId),
-    ignoredCableId: cable?.id,
+    ignoredCableId: cable?.id ?? movedCableId,
   };
 }
 

@@ -48,10 +48,10 @@ function listAcceptanceFixes(subject: FixSubject): Fix[] {
   if (!ruleIds.every(canAcceptRule)) return [];
   if (subject.cable) return [createKeepAnywayFix([subject.cable], ruleIds)];
 
-  const { overrideLengthM, acceptedRuleIds = [] } = getSubjectOptions(subject);
+  const options = getSubjectOptions(subject);
   const { cable } = planConnection(graph, check.fromNode, check.toNode, {
-    overrideLengthM,
-    acceptedRuleIds: [...acceptedRuleIds, ...ruleIds],
+    ...options,
+    acceptedRuleIds: [...(options.acceptedRuleIds ?? []), ...ruleIds],
   });
   return cable
     ? [{ id: 'connectAnyway', kind: 'connectAnyway', changes: [putRecord('cable', cable)] }]
