@@ -26,6 +26,8 @@ export interface ViewportController {
   frame: RenderFrame;
   redrawAt: (viewport: Viewport) => void;
   animateTo: (viewport: Viewport) => void;
+  /** Returns where a running `animateTo` will end, or else the live viewport. */
+  getTargetViewport: () => Viewport;
 }
 
 export function useViewport(initialViewport: Viewport, size: ScreenSize): ViewportController {
@@ -63,23 +65,36 @@ export function useViewport(initialViewport: Viewport, size: ScreenSize): Viewpo
     redrawAt(resizedViewport);
   }, [size, liveViewport, redrawAt]);
 
+  const transitionTarget = useRef<Viewport>(undefined);
+  const getTargetViewport = useCallback(
+    () => transitionTarget.current ?? liveViewport.get(),
+    [liveViewport],
+  );
+
   const animateTo = useCallback(
-    (target: Viewport) =>
+    (target: Viewport) => {
+      transitionTarget.current = target;
+      const endTransition = (viewport: Viewport): void => {
+        if (transitionTarget.current !== target) return;
+        transitionTarget.current = undefined;
+        redrawAt(viewport);
+      };
       scheduleOnUI(() => {
         'worklet';
         cancelAnimation(liveViewport);
-        // A transition shows one bitmap throughout: the one of its ends that covers more.
+        // A transition shows one bitmap throughout: that of the end which covers more.
         if (target.pointsPerMm <= liveViewport.get().pointsPerMm) scheduleOnRN(redrawAt, target);
         isInTransition.set(true);
         liveViewport.set(
           withTiming(target, TRANSITION, () => {
             isInTransition.set(false);
-            scheduleOnRN(redrawAt, liveViewport.get());
+            scheduleOnRN(endTransition, liveViewport.get());
           }),
         );
-      }),
+      });
+    },
     [liveViewport, isInTransition, redrawAt],
   );
 
-  return { liveViewport, renderedViewport, frame, redrawAt, animateTo };
+  return { liveViewport, renderedViewport, frame, redrawAt, animateTo, getTargetViewport };
 }

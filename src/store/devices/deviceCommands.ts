@@ -89,8 +89,10 @@ export function deleteInstance(store: AppStore, instanceId: string): void {
 }
 
 /** Lays every device out by case and location, as one undo step. */
-export function arrangeDevices(store: AppStore): void {
-  const instances = arrangeInstances(getOpenGraph(store));
+export function arrangeDevices(store: AppStore): { hasMovedDevices: boolean } {
+  const graph = getOpenGraph(store);
+  const instances = arrangeInstances(graph);
   saveInstances(store, instances);
   revealInstances(store, instances);
+  return { hasMovedDevices: getOpenGraph(store) !== graph };
 }

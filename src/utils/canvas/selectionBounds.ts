@@ -1,10 +1,13 @@
+import type { Viewport } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
-import type { Selection } from '../../types/workspace';
+import type { Selection, WorkspaceState } from '../../types/workspace';
 import { findSocketAnchor, layoutCanvas } from './layoutCanvas';
 import { createSquare, getBounds } from './rects';
+import { fitViewport, type ScreenRect } from './viewport';
 
 const SOCKET_CONTEXT_RADIUS_MM = 20;
+const MIN_WHOLE_SETUP_POINTS_PER_MM = 0.3;
 
 function findItemBounds(graph: SetupGraph, selection: Selection): RectMm | undefined {
   switch (selection.kind) {
@@ -26,4 +29,20 @@ export function findSelectionBounds(
 ): RectMm | undefined {
   const rects = selections.flatMap((selection) => findItemBounds(graph, selection) ?? []);
   return rects.length > 0 ? getBounds(rects) : undefined;
+}
+
+/**
+ * Returns the viewport that shows `revealRequest` in `area`. Items that are not in focus, such as
+ * new devices, are shown with the whole setup for as long as that stays legible.
+ */
+export function findRevealViewport(
+  graph: SetupGraph,
+  { revealRequest = [], selection, highlightedCableIds }: Partial<WorkspaceState>,
+  area: ScreenRect,
+): Viewport | undefined {
+  const wholeViewport = fitViewport(layoutCanvas(graph).bounds, area);
+  const isLegible = wholeViewport.pointsPerMm >= MIN_WHOLE_SETUP_POINTS_PER_MM;
+  if (isLegible && !selection && !highlightedCableIds) return wholeViewport;
+  const bounds = findSelectionBounds(graph, revealRequest);
+  return bounds && fitViewport(bounds, area);
 }

@@ -35,6 +35,7 @@ const CULLING_TOLERANCE = 60;
 
 export interface SceneInput {
   layout: CanvasLayout;
+  allCables: readonly SceneCable[];
   /** The cables that the signal family filter admits. */
   cables: readonly SceneCable[];
   frame: RenderFrame;

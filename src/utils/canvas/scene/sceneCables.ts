@@ -1,3 +1,4 @@
+import type { SignalFamily } from '../../../types/cabling';
 import type { SetupGraph } from '../../../types/graph';
 import type { CanvasPalette, SceneCable } from '../../../types/scene';
 import { checkCable } from '../../rules/checkConnection';
@@ -22,4 +23,12 @@ export function listSceneCables(
     const { family, status } = check;
     return { layout, family, status, color: colors[status === 'error' ? status : family] };
   });
+}
+
+/** Keeps every cable when `families` is undefined. */
+export function filterSceneCables(
+  cables: readonly SceneCable[],
+  families: readonly SignalFamily[] | undefined,
+): readonly SceneCable[] {
+  return families ? cables.filter(({ family }) => families.includes(family)) : cables;
 }

@@ -18,7 +18,7 @@ const CABLE_GLOW_WIDTH_RATIO = 4.5;
 const SELECTION_OUTLINE_WIDTH = 1.5;
 const HANDLE_DIAMETER = 34;
 
-export type Focus = Pick<WorkspaceState, 'selection' | 'highlightedCableIds'>;
+type Focus = Pick<WorkspaceState, 'selection' | 'highlightedCableIds'>;
 
 function isEndSelected({ node }: SocketAnchor, selection: Selection | undefined): boolean {
   if (selection?.kind === 'device') return node.instance.id === selection.instanceId;
@@ -94,6 +94,14 @@ function drawFocusedCables(cables: SceneCable[], focus: Focus, input: SceneInput
   ];
 }
 
+/** Returns one outlined device without its cables. */
+export function createDeviceLayer(instanceId: string, scene: Scene, input: SceneInput): SceneLayer {
+  return {
+    ...drawLitDevices(new Set([instanceId]), scene, input),
+    foregroundPaths: drawSelectionMark({ kind: 'device', instanceId }, input),
+  };
+}
+
 /** Lights the focused items, their cables and far ends. Returns undefined when none is on the canvas. */
 export function createSelectionHighlight(
   focus: Focus,
@@ -103,7 +111,9 @@ export function createSelectionHighlight(
   const { selection, highlightedCableIds } = focus;
   if (!selection && !highlightedCableIds) return undefined;
   const { layout, frame } = input;
-  const cables = input.cables.filter((cable) => listNearEnds(cable, focus).length > 0);
+  // The family filter thins out a device's cables, but never hides one that was asked for.
+  const candidates = selection?.kind === 'device' ? input.cables : input.allCables;
+  const cables = candidates.filter((cable) => listNearEnds(cable, focus).length > 0);
   const selectedDevice = layout.devicesById.get(findSelectedInstanceId(selection) ?? '');
   if (!selectedDevice && cables.length === 0) return undefined;
 

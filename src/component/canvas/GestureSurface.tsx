@@ -1,5 +1,7 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
-  type ComposedGesture,
+  GestureDetector,
   GestureStateManager,
   type PanGestureActiveEvent,
   PointerType,
@@ -50,11 +52,23 @@ export interface ItemDrag {
   onEnd: (isCancelled: boolean) => void;
 }
 
-export function useCanvasGestures(
-  { liveViewport, redrawAt }: ViewportController,
-  { pointer, isActive, handleRects, onStart, onMove, onEnd }: ItemDrag,
-  { onTap, onDoubleTap }: { onTap: PointHandler; onDoubleTap: PointHandler },
-): ComposedGesture {
+interface GestureSurfaceProps extends Pick<ViewportController, 'liveViewport' | 'redrawAt'> {
+  itemDrag: ItemDrag;
+  onTap: PointHandler;
+  onDoubleTap: PointHandler;
+}
+
+/**
+ * The untransformed view that receives every touch on the canvas. Keep its props stable: each
+ * render sends the gestures' configuration and worklets to the UI thread again.
+ */
+export const GestureSurface = memo(function GestureSurface({
+  liveViewport,
+  redrawAt,
+  itemDrag: { pointer, isActive, handleRects, onStart, onMove, onEnd },
+  onTap,
+  onDoubleTap,
+}: GestureSurfaceProps): ReactElement {
   const pressPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
   const isMotionReduced = useReducedMotion();
 
@@ -167,9 +181,14 @@ export function useCanvasGestures(
     },
   });
 
-  return useCompetingGestures(
+  const gesture = useCompetingGestures(
     longPressDrag,
     useSimultaneousGestures(pan, pinch),
     useExclusiveGestures(doubleTap, tap),
   );
-}
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});

@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { CanvasNotice } from '../../component/canvas/CanvasNotice';
+import { Button } from '../../component/controls/Button';
+import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import { openInspector } from '../../store/core/workspaceCommands';
+import { checkCable } from '../../utils/rules/checkConnection';
+import { describeCheck } from './describeCheck';
+
+const DURATION_MS = 8000;
+
+interface NewCableBarProps {
+  cableId: string;
+  onDismiss: () => void;
+}
+
+/** Confirms a cable that was just drawn or moved, and leads to its sheet. */
+export function NewCableBar({ cableId, onDismiss }: NewCableBarProps): ReactElement | null {
+  const store = useAppStore();
+  const graph = useSetupGraph();
+  const localization = useLocalization();
+  const { translate } = localization;
+  const cable = graph.cables.get(cableId);
+
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [cable, onDismiss]);
+
+  const check = cable && checkCable(graph, cable);
+  if (!check) return null;
+  const { tone, title, message = title } = describeCheck(check, localization);
+  const { cableNumber } = cable;
+  return (
+    <CanvasNotice
+      tone={tone}
+      title={translate('wiring.connected', { cableNumber })}
+      message={message}
+    >
+      <Button
+        label={translate('common.edit')}
+        accessibilityLabel={translate('wiring.editCable', { cableNumber })}
+        variant="plain"
+        size="compact"
+        onPress={() => {
+          onDismiss();
+          openInspector(store, { kind: 'cable', cableId });
+        }}
+      />
+    </CanvasNotice>
+  );
+}

@@ -1,0 +1,105 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useViewport, type ViewportController } from '../../component/canvas/useViewport';
+import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
+import { getOpenGraph } from '../../store/core/selectors';
+import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
+import { updateWorkspace } from '../../store/core/workspaceCommands';
+import type { ScreenSize } from '../../types/canvas';
+import type { RectMm } from '../../types/drawing';
+import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
+import { findRevealViewport, findSelectionBounds } from '../../utils/canvas/selectionBounds';
+import {
+  fitViewport,
+  keepInArea,
+  resizeViewport,
+  type ScreenRect,
+  zoomViewport,
+} from '../../utils/canvas/viewport';
+import { useIsFirstCableHintVisible } from './FirstCableHint';
+
+const SIDE_MARGIN = 20;
+const TOP_MARGIN = 36;
+const HINT_HEIGHT = 76;
+const TOOLBAR_HEIGHT = 92;
+/** The part of the view that the inspector covers at most, where it is a bottom sheet. */
+const SHEET_HEIGHT_FRACTION = 0.6;
+const MIN_AREA_HEIGHT = 60;
+
+export interface CanvasNavigation extends ViewportController {
+  fitBounds: (bounds: RectMm) => void;
+  fitSetup: () => void;
+  zoomBy: (factor: number) => void;
+}
+
+/** Returns the part of the canvas that the hint, the toolbar and the inspector leave uncovered. */
+function useUncoveredArea({ width, height }: ScreenSize): ScreenRect {
+  const insets = useSafeAreaInsets();
+  const hasInspector = useAppState(({ workspace }) => workspace.inspectorTarget !== undefined);
+  const hasSheet = !useIsWideLayout() && hasInspector;
+  const hasHint = useIsFirstCableHintVisible();
+  const top = TOP_MARGIN + (hasHint ? HINT_HEIGHT : 0);
+  const bottom = hasSheet
+    ? height * SHEET_HEIGHT_FRACTION + SIDE_MARGIN
+    : TOOLBAR_HEIGHT + insets.bottom;
+  return useMemo(
+    () => ({
+      x: SIDE_MARGIN,
+      y: top,
+      width: width - 2 * SIDE_MARGIN,
+      height: Math.max(height - top - bottom, MIN_AREA_HEIGHT),
+    }),
+    [width, height, top, bottom],
+  );
+}
+
+/** Connects the viewport to the workspace: restores and saves it, and moves it to what is revealed. */
+export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
+  const store = useAppStore();
+  const graph = useSetupGraph();
+  const area = useUncoveredArea(size);
+  const revealRequest = useAppState(({ workspace }) => workspace.revealRequest);
+  const inspectorTarget = useAppState(({ workspace }) => workspace.inspectorTarget);
+
+  const [initialViewport] = useState(() => {
+    const position = store.getState().workspace.canvasPosition;
+    return position
+      ? resizeViewport(position.viewport, position.size, size)
+      : fitViewport(layoutCanvas(graph).bounds, area);
+  });
+  const controller = useViewport(initialViewport, size);
+  const { renderedViewport, animateTo, getTargetViewport } = controller;
+
+  useEffect(() => {
+    updateWorkspace(store, { canvasPosition: { viewport: renderedViewport, size } });
+  }, [store, renderedViewport, size]);
+
+  useEffect(() => {
+    if (!revealRequest) return;
+    const viewport = findRevealViewport(graph, store.getState().workspace, area);
+    if (viewport) animateTo(viewport);
+    updateWorkspace(store, { revealRequest: undefined });
+  }, [store, graph, revealRequest, area, animateTo]);
+
+  useEffect(() => {
+    const { selection } = store.getState().workspace;
+    if (!selection || selection !== inspectorTarget) return;
+    const bounds = findSelectionBounds(getOpenGraph(store), [selection]);
+    if (bounds) animateTo(keepInArea(getTargetViewport(), bounds, area));
+  }, [store, inspectorTarget, area, animateTo, getTargetViewport]);
+
+  const commands = useMemo(() => {
+    const centre = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
+    return {
+      fitBounds: (bounds: RectMm) => animateTo(fitViewport(bounds, area)),
+      zoomBy: (factor: number) => animateTo(zoomViewport(getTargetViewport(), centre, factor)),
+    };
+  }, [area, animateTo, getTargetViewport]);
+  const fitSetup = useCallback(
+    () => commands.fitBounds(layoutCanvas(getOpenGraph(store)).bounds),
+    [store, commands],
+  );
+
+  return { ...controller, ...commands, fitSetup };
+}

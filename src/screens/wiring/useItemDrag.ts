@@ -1,0 +1,61 @@
+import { useMemo, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { ItemDrag } from '../../component/canvas/GestureSurface';
+import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
+import {
+  type CanvasDrag,
+  type ConnectionResult,
+  finishDrag,
+  moveDrag,
+  startDrag,
+} from '../../store/devices/canvasDrag';
+import type { ScreenPoint } from '../../types/canvas';
+import type { PointMm } from '../../types/drawing';
+import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
+import { listHandleRects } from '../../utils/canvas/resolveDrag';
+import { convertToCanvas } from '../../utils/canvas/viewport';
+
+/** `drag` changes when a drag starts, finds another target or ends, and not with every movement. */
+export function useItemDrag(
+  pointsPerMm: number,
+  onResult: (result: ConnectionResult | undefined) => void,
+): { drag: CanvasDrag | undefined; itemDrag: ItemDrag } {
+  const store = useAppStore();
+  const layout = layoutCanvas(useSetupGraph());
+  const selection = useAppState(({ workspace }) => workspace.selection);
+  const pointer = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  const isActive = useSharedValue(false);
+  const [drag, setDrag] = useState<CanvasDrag>();
+  // Gesture events can arrive faster than React renders, so the handlers read this instead of `drag`.
+  const latest = useRef<{ drag: CanvasDrag; point: PointMm }>(undefined);
+
+  const itemDrag = useMemo<ItemDrag>(
+    () => ({
+      pointer,
+      isActive,
+      handleRects: listHandleRects({ layout, selection, pointsPerMm }),
+      onStart: (screenPoint, viewport, isOnHandle) => {
+        const startedDrag = startDrag(store, { screenPoint, viewport, isOnHandle });
+        latest.current = startedDrag && { drag: startedDrag, point: startedDrag.startPoint };
+        setDrag(startedDrag);
+        if (!startedDrag) isActive.set(false);
+      },
+      onMove: (screenPoint, viewport) => {
+        if (!latest.current) return;
+        const point = convertToCanvas(screenPoint, viewport);
+        const movedDrag = moveDrag(store, latest.current.drag, point, viewport.pointsPerMm);
+        latest.current = { drag: movedDrag, point };
+        setDrag(movedDrag);
+      },
+      onEnd: (isCancelled) => {
+        const ended = latest.current;
+        latest.current = undefined;
+        setDrag(undefined);
+        if (ended && !isCancelled) onResult(finishDrag(store, ended.drag, ended.point));
+      },
+    }),
+    [store, layout, selection, pointsPerMm, pointer, isActive, onResult],
+  );
+  return { drag, itemDrag };
+}
