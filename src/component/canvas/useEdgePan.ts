@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ScreenPoint, ScreenSize, Viewport } from '../../types/canvas';
 import { clampValue, panViewport } from '../../utils/canvas/viewport';
-import type { ItemDrag } from './GestureSurface';
+import type { ItemDrag } from './useCanvasGestures';
 
 const EDGE_ZONE_WIDTH = 32;
 const EDGE_ZONE_HEIGHT = 56;

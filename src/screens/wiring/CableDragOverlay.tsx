@@ -13,6 +13,7 @@ import {
   checkDragTarget,
   getOriginFamily,
 } from '../../utils/canvas/cableDrag';
+import { formatSocketName } from '../../utils/graph/socketNodes';
 import { describeCheck } from './describeCheck';
 
 interface CableDragOverlayProps {
@@ -35,7 +36,6 @@ export function CableDragOverlay({
   const localization = useLocalization();
   const colors = useCanvasPalette().cable;
   const check = target && checkDragTarget(graph, subject, target.node);
-  const { instance, socket } = subject.origin.node;
   const family = check?.family ?? getOriginFamily(subject);
   return (
     <>
@@ -54,8 +54,7 @@ export function CableDragOverlay({
             tone="neutral"
             icon={Cable}
             title={localization.translate('wiring.dragPrompt', {
-              device: instance.name,
-              socket: socket.label,
+              socket: formatSocketName(subject.origin.node),
             })}
           />
         )}

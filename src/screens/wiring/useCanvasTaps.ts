@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 
-import type { PointHandler } from '../../component/canvas/GestureSurface';
+import type { PointHandler, TapHandlers } from '../../component/canvas/useCanvasGestures';
 import { getOpenGraph } from '../../store/core/selectors';
 import { useAppStore } from '../../store/core/storeContext';
 import { openInspector, updateWorkspace } from '../../store/core/workspaceCommands';
@@ -14,7 +14,7 @@ import type { CanvasNavigation } from './useCanvasNavigation';
 export function useCanvasTaps(
   { animateTo, fitBounds }: CanvasNavigation,
   scene: Scene,
-): { onTap: PointHandler; onDoubleTap: PointHandler } {
+): TapHandlers {
   const store = useAppStore();
   // The scene changes with every redraw of a gesture, during which the handlers must stay the same.
   const sceneRef = useRef(scene);

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { ItemDrag } from '../../component/canvas/GestureSurface';
+import type { ItemDrag } from '../../component/canvas/useCanvasGestures';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
 import {
   type CanvasDrag,

@@ -2,8 +2,10 @@ import type { ComponentType } from 'react';
 
 import type { WorkspaceView } from '../../types/workspace';
 import { SignalPathView } from '../signalPath/SignalPathView';
+import { WiringView } from '../wiring/WiringView';
 
 /** A view fills the space below the header, including the bottom safe area inset. */
 export const VIEW_COMPONENTS: Partial<Record<WorkspaceView, ComponentType>> = {
+  wiring: WiringView,
   signalPath: SignalPathView,
 };

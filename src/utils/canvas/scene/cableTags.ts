@@ -1,6 +1,7 @@
 import type { Curve } from '../../../types/canvas';
 import type { RectMm } from '../../../types/drawing';
 import type { CableTag, RenderFrame, SceneCable } from '../../../types/scene';
+import { formatSocketName } from '../../graph/socketNodes';
 import { getCurvePoint } from '../cableCurves';
 import { containsPoint, expandRect, getRectCentre, intersectsRect } from '../rects';
 import { clampValue } from '../viewport';
@@ -53,8 +54,9 @@ export function positionCableTags(
     const { curve, from, to } = cable.layout;
     const { id, cableNumber } = cable.layout.cable;
     const isOutgoing = nearEnd === 'from';
-    const { instance, socket } = (isOutgoing ? to : from).node;
-    const farEndText = `${isOutgoing ? '→' : '←'} ${instance.name} · ${socket.label}`;
+    const farEndText = isOutgoing
+      ? `→ ${formatSocketName(to.node)}`
+      : `← ${formatSocketName(from.node)}`;
     const textWidth = (cableNumber.length + farEndText.length) * CHARACTER_WIDTH;
     const rect = findTagRect(
       isOutgoing ? curve : [curve[3], curve[2], curve[1], curve[0]],
