@@ -4,6 +4,10 @@ import path from 'node:path';
 
 import { listDevelopmentSources } from './listDevelopmentSources';
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const OUTPUT_DIRECTORY = '.cache/bundles';
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
@@ -22,9 +26,11 @@ function runMetro(platform: string, bundlePath: string): string[] {
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ];
   execFileSync('react-native', ['bundle', ...options], { stdio: 'inherit' });
-  return (JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] }).sources;
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexSourceMap;
+  return sections.flatMap((section) => section.map.sources);
 }
 
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
