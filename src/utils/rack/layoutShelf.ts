@@ -1,0 +1,66 @@
+import type { CatalogueDevice, Panel } from '../../types/catalogue';
+import type { RectMm } from '../../types/drawing';
+import type { SetupGraph } from '../../types/graph';
+import type { CaseLayoutItem } from '../../types/rack';
+import type { DeviceInstance, RackItem, RackSide } from '../../types/records';
+import { sortNaturally } from '../format/textOrder';
+import { RAIL_WIDTH_MM } from './caseGeometry';
+import { listContainedInstances } from './rackIndex';
+
+export const SHELF_FLOOR_MM = 5;
+const DEVICE_GAP_MM = 8;
+
+/** A device shows its front panel on the side of the case that it is mounted on. */
+export function getVisiblePanelSide(instance: DeviceInstance, caseSide: RackSide): RackSide {
+  return instance.side === caseSide ? 'front' : 'rear';
+}
+
+/** Many small devices have side panels only, so another panel stands in for a missing one. */
+export function selectShelfPanel(device: CatalogueDevice, side: RackSide): Panel {
+  const panel = device.panels.find((candidate) => candidate.side === side) ?? device.panels[0];
+  if (!panel) throw new Error(`Device ${device.id} has no panels`);
+  return panel;
+}
+
+/** Stands the devices side by side in name order, reduced where they exceed `shelfRect`. */
+export function layoutShelf(
+  graph: SetupGraph,
+  shelf: RackItem,
+  shelfRect: RectMm,
+  caseSide: RackSide,
+): CaseLayoutItem[] {
+  const clearWidthMm = shelfRect.widthMm - 2 * RAIL_WIDTH_MM;
+  const clearHeightMm = shelfRect.heightMm - SHELF_FLOOR_MM;
+  const instances = sortNaturally(listContainedInstances(graph, shelf.id), ({ name }) => name);
+  if (caseSide === 'rear') instances.reverse();
+
+  const entries = instances.flatMap((instance) => {
+    const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
+    if (!device) return [];
+    const panel = selectShelfPanel(device, getVisiblePanelSide(instance, caseSide));
+    const heightScale = Math.min(1, clearHeightMm / panel.heightMm);
+    const pitchMm = panel.widthMm * heightScale + DEVICE_GAP_MM;
+    return [{ instance, device, panel, heightScale, pitchMm }];
+  });
+  const rowWidthMm = entries.reduce((sum, { pitchMm }) => sum + pitchMm, 0);
+  const widthScale = Math.min(1, clearWidthMm / rowWidthMm);
+
+  let xMm = shelfRect.xMm + (shelfRect.widthMm - (rowWidthMm - DEVICE_GAP_MM) * widthScale) / 2;
+  return entries.map(({ instance, device, panel, heightScale, pitchMm }) => {
+    const scale = heightScale * widthScale;
+    const heightMm = panel.heightMm * scale;
+    const yMm = shelfRect.yMm + clearHeightMm - heightMm;
+    const rect = { xMm, yMm, widthMm: panel.widthMm * scale, heightMm };
+    xMm += pitchMm * widthScale;
+    return {
+      kind: 'device',
+      id: instance.id,
+      instance,
+      device,
+      rackUnitTop: shelf.rackUnitTop,
+      heightRU: shelf.heightRU,
+      rect,
+      visiblePanel: { panel, rect, scale },
+    };
+  });
+}
