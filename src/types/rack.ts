@@ -47,11 +47,11 @@ export type RackConflict = { rackCase: RackCase; occupant: RackOccupant } & (
 export type RackIssue =
   RackConflict | { kind: 'tooDeep'; rackCase: RackCase; occupant: RackOccupant };
 
+export type RackContentRef =
+  { kind: 'device'; instanceId: string } | { kind: 'rackItem'; rackItemId: string };
+
 /** What a drag or a tap on a slot places. */
-export type PlacementSubject =
-  | { kind: 'device'; instanceId: string }
-  | { kind: 'rackItem'; rackItemId: string }
-  | { kind: 'newRackItem'; itemKind: RackItemKind };
+export type PlacementSubject = RackContentRef | { kind: 'newRackItem'; itemKind: RackItemKind };
 
 export interface SlotTarget {
   kind: 'slot';

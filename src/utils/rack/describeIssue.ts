@@ -66,7 +66,7 @@ export function describeRefusal(
 export function describeRackIssue(
   issue: RackIssue,
   localization: Localization,
-): { title: string; detail: string } {
+): { title: string; detail: string; position: string } {
   const { translate } = localization;
   const { occupant, rackCase } = issue;
   return {
@@ -83,5 +83,6 @@ export function describeRackIssue(
       caseHeightRU: rackCase.heightRU,
       caseDepthMm: rackCase.depthMm,
     }),
+    position: `${rackCase.name} · ${describeUnits(occupant, localization)}`,
   };
 }

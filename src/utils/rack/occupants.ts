@@ -1,5 +1,5 @@
 import type { CatalogueDevice, WidthFraction } from '../../types/catalogue';
-import type { RackOccupant, UnitRange } from '../../types/rack';
+import type { RackContent, RackContentRef, RackOccupant, UnitRange } from '../../types/rack';
 import type { DeviceInstance, RackItem } from '../../types/records';
 
 export const COLUMN_COUNTS: Record<WidthFraction, number> = { full: 1, half: 2, third: 3 };
@@ -47,4 +47,8 @@ export function createItemOccupant(rackItem: RackItem): RackOccupant {
     columnIndex: 0,
     depthMm: rackItem.kind === 'blank' ? 0 : undefined,
   };
+}
+
+export function getContentRef({ kind, id }: RackContent): RackContentRef {
+  return kind === 'device' ? { kind, instanceId: id } : { kind, rackItemId: id };
 }
