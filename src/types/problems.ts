@@ -1,3 +1,4 @@
+import type { RackIssue } from './rack';
 import type { Cable, DeviceInstance } from './records';
 import type { ConnectionCheck, Severity, Violation } from './rules';
 import type { InspectorTarget } from './workspace';
@@ -21,6 +22,7 @@ export interface RuleProblem extends ProblemBase {
 
 export type Problem =
   | RuleProblem
+  | (ProblemBase & { kind: 'rack'; issue: RackIssue })
   | (ProblemBase & { kind: 'duplicateCableNumber'; cable: Cable; cableCount: number })
   | (ProblemBase & { kind: 'missingCableEnd'; cable: Cable })
   | (ProblemBase & { kind: 'unknownDevice'; instance: DeviceInstance });

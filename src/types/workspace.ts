@@ -1,5 +1,6 @@
 import type { SignalFamily } from './cabling';
 import type { ScreenSize, Viewport } from './canvas';
+import type { RackViewState } from './rack';
 import type { SocketRef } from './records';
 
 export const WORKSPACE_VIEWS = ['wiring', 'rack', 'signalPath', 'lists', 'live'] as const;
@@ -40,4 +41,5 @@ export interface WorkspaceState {
   visibleSignalFamilies?: readonly SignalFamily[];
   /** Where the wiring canvas was last drawn, so that it returns there after another view. */
   canvasPosition?: { viewport: Viewport; size: ScreenSize };
+  rackView?: RackViewState;
 }

@@ -3,6 +3,7 @@ import type { Localization } from '../../types/localization';
 import type { Problem, RuleProblem } from '../../types/problems';
 import type { Cable } from '../../types/records';
 import { findSocketNode, formatSocketName } from '../graph/socketNodes';
+import { describeRackIssue } from '../rack/describeIssue';
 import { describeViolation } from '../rules/describeViolation';
 
 interface ProblemText {
@@ -61,6 +62,10 @@ export function describeProblem(
   switch (problem.kind) {
     case 'rule':
       return describeRuleProblem(graph, problem, localization);
+    case 'rack': {
+      const { title, detail, position } = describeRackIssue(problem.issue, localization);
+      return { title, reasons: [detail], subject: position };
+    }
     case 'duplicateCableNumber':
       return {
         title: translate('problems.duplicateCableNumber.title'),

@@ -1,6 +1,7 @@
 import type { SetupGraph } from '../../types/graph';
 import type { Problem } from '../../types/problems';
 import { memoizeByObject } from '../collections/memoize';
+import { listRackProblems } from './listRackProblems';
 import {
   listDuplicateCableNumbers,
   listMissingCableEnds,
@@ -13,6 +14,7 @@ const PROBLEM_FINDERS: readonly ((graph: SetupGraph) => Problem[])[] = [
   listMissingCableEnds,
   listRuleProblems,
   listDuplicateCableNumbers,
+  listRackProblems,
 ];
 
 /** Returns everything that is wrong with a setup, errors first. Its length is the warning count. */
