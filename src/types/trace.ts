@@ -10,6 +10,8 @@ export interface RouteEdge {
   route: InternalRoute;
   exitNodes: readonly SocketNode[];
   isNetworkSwitch: boolean;
+  /** False when every exit originates its own signal, as on a mixer or a converter. */
+  isRepeating: boolean;
 }
 
 /** A socket that a traversal has reached, over either a cable or an internal route. */
@@ -20,6 +22,8 @@ export interface TraversalStep {
   edge: RouteEdge | undefined;
   /** Downstream: the latest socket on the path that originated a signal instead of repeating one. */
   originNode: SocketNode;
+  /** The signal of `originNode`, where the traversal distinguishes signals. */
+  signalId: string | undefined;
 }
 
 /** A socket at which the signal enters a device, and everything that lies behind it. */

@@ -28,7 +28,7 @@ export function HopCard({ trace, hop, isExpanded, onToggle, onPress }: HopCardPr
   const localization = useLocalization();
   const { translate } = localization;
   const { instance, device } = hop.node;
-  const { status = 'ok', connection } = trace.checksByHop.get(hop) ?? {};
+  const { status = 'ok', family } = trace.checksByHop.get(hop) ?? {};
   const hasChildren = hop.children.length > 0;
   const lines = describeHop(trace, hop, localization);
   if (hasChildren && !isExpanded) lines.push(describeBranch(trace, hop, localization));
@@ -44,7 +44,7 @@ export function HopCard({ trace, hop, isExpanded, onToggle, onPress }: HopCardPr
         style={styles.summary}
       >
         {status === 'ok' ? (
-          <Icon icon={CATEGORY_ICONS[device.category]} color={connection?.family} />
+          <Icon icon={CATEGORY_ICONS[device.category]} color={family} />
         ) : (
           <Icon icon={STATUS_ICONS[status]} color={status} />
         )}

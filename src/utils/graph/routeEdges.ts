@@ -27,8 +27,14 @@ function addRoute(
 ): void {
   const isNetworkSwitch =
     route.mode === 'matrix' && fromNodes.every(isNetworkPort) && toNodes.every(isNetworkPort);
-  const downstreamEdge = { route, exitNodes: toNodes, isNetworkSwitch };
-  const upstreamEdge = { route, exitNodes: fromNodes, isNetworkSwitch };
+  const createEdge = (exitNodes: readonly SocketNode[]): RouteEdge => ({
+    route,
+    exitNodes,
+    isNetworkSwitch,
+    isRepeating: isNetworkSwitch || exitNodes.some(({ socket }) => socket.passThrough),
+  });
+  const downstreamEdge = createEdge(toNodes);
+  const upstreamEdge = createEdge(fromNodes);
   for (const { socket } of fromNodes) appendToGroup(index.downstream, socket.id, downstreamEdge);
   for (const { socket } of toNodes) appendToGroup(index.upstream, socket.id, upstreamEdge);
 }

@@ -37,10 +37,14 @@ export const getSocketNodesById = memoizeByPair(
   },
 );
 
-export function findSocketNode(graph: SetupGraph, socketRef: SocketRef): SocketNode | undefined {
-  const instance = graph.instances.get(socketRef.instanceId);
+const findInstanceNodes = memoizeByPair((graph: SetupGraph, instanceId: string) => {
+  const instance = graph.instances.get(instanceId);
   const device = instance && graph.catalogue.findDevice(instance.catalogueDeviceId);
-  return device && getSocketNodesById(instance, device).get(socketRef.socketId);
+  return device && getSocketNodesById(instance, device);
+});
+
+export function findSocketNode(graph: SetupGraph, socketRef: SocketRef): SocketNode | undefined {
+  return findInstanceNodes(graph, socketRef.instanceId)?.get(socketRef.socketId);
 }
 
 /** Returns the instance's sockets in socket order; none when its catalogue device is unknown. */

@@ -20,19 +20,20 @@ interface Traversal {
   graph: SetupGraph;
   options: TraversalOptions;
   steps: TraversalStep[];
+  /** Sockets, and the lists of exits that have been expanded. */
   visitedBySignalId: Map<string | undefined, Set<object>>;
 }
 
-/** Returns false when `item` was already visited with the signal of `originNode`. */
-function markVisited(traversal: Traversal, item: object, originNode: SocketNode): boolean {
-  const signalId = traversal.options.getSignalId?.(originNode);
-  let visited = traversal.visitedBySignalId.get(signalId);
-  if (!visited) {
-    visited = new Set();
-    traversal.visitedBySignalId.set(signalId, visited);
-  }
-  if (visited.has(item)) return false;
-  visited.add(item);
+/** Returns false when `item` was already visited with this signal. */
+function markVisited(
+  { visitedBySignalId }: Traversal,
+  item: object,
+  signalId: string | undefined,
+): boolean {
+  const visited = visitedBySignalId.get(signalId);
+  if (!visited) visitedBySignalId.set(signalId, new Set<object>().add(item));
+  else if (visited.has(item)) return false;
+  else visited.add(item);
   return true;
 }
 
@@ -55,24 +56,29 @@ function isBroken(
 
 function followCables(traversal: Traversal, step: TraversalStep): void {
   const { graph, steps } = traversal;
-  const { originNode } = step;
-  for (const cable of graph.cablesBySocketKey.get(step.node.key) ?? []) {
+  const cables = graph.cablesBySocketKey.get(step.node.key);
+  if (!cables) return;
+  const { originNode, signalId } = step;
+  for (const cable of cables) {
     const node = findSocketNode(graph, getFarSocketRef(cable, getSocketRef(step.node)));
     if (!node) continue;
-    markVisited(traversal, node, originNode);
-    steps.push({ node, previous: step, cable, edge: undefined, originNode });
+    markVisited(traversal, node, signalId);
+    steps.push({ node, previous: step, cable, edge: undefined, originNode, signalId });
   }
 }
 
 function followEdge(traversal: Traversal, step: TraversalStep, edge: RouteEdge): void {
-  const exitNodes = traversal.options.selectExitNodes(edge, step);
-  // Marking the list expands a matrix once, however many of its inputs are reached.
-  if (exitNodes.length === 0 || !markVisited(traversal, exitNodes, step.originNode)) return;
+  const { options, steps } = traversal;
+  const exitNodes = options.selectExitNodes(edge, step);
+  if (exitNodes.length === 0) return;
+  // A matrix is expanded once for each signal that it repeats, however many inputs are reached.
+  if (!markVisited(traversal, exitNodes, edge.isRepeating ? step.signalId : undefined)) return;
   for (const node of exitNodes) {
-    const originNode = node.socket.passThrough || edge.isNetworkSwitch ? step.originNode : node;
-    if (node.key !== step.node.key && markVisited(traversal, node, originNode)) {
-      traversal.steps.push({ node, previous: step, cable: undefined, edge, originNode });
-    }
+    const isOrigin = !node.socket.passThrough && !edge.isNetworkSwitch;
+    const signalId = isOrigin ? options.getSignalId?.(node) : step.signalId;
+    if (node === step.node || !markVisited(traversal, node, signalId)) continue;
+    const originNode = isOrigin ? node : step.originNode;
+    steps.push({ node, previous: step, cable: undefined, edge, originNode, signalId });
   }
 }
 
@@ -90,24 +96,19 @@ function followRoutes(traversal: Traversal, step: TraversalStep): void {
 
 /**
  * The breadth-first search across cables and internal routes that the rules, the signal path and
- * Live share. The first step is `startNode`, and every step follows its `previous`.
+ * Live share. The first step is `node`, and every other step comes after its `previous`.
  */
 export function traverseSockets(
   graph: SetupGraph,
-  startNode: SocketNode,
+  node: SocketNode,
   options: TraversalOptions,
 ): TraversalStep[] {
+  const signalId = options.getSignalId?.(node);
   const steps: TraversalStep[] = [
-    {
-      node: startNode,
-      previous: undefined,
-      cable: undefined,
-      edge: undefined,
-      originNode: startNode,
-    },
+    { node, previous: undefined, cable: undefined, edge: undefined, originNode: node, signalId },
   ];
   const traversal: Traversal = { graph, options, steps, visitedBySignalId: new Map() };
-  markVisited(traversal, startNode, startNode);
+  markVisited(traversal, node, signalId);
 
   for (const step of steps) {
     if (step.edge) {

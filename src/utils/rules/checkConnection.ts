@@ -104,6 +104,5 @@ export function checkTracedCable(
   originNode: SocketNode,
 ): ConnectionCheck | undefined {
   const check = checkCable(graph, cable);
-  if (check?.sourceSocket.passThrough !== 'active' || originNode.socket.passThrough) return check;
-  return checkNodes(graph, check.fromNode, check.toNode, cable, cable, originNode);
+  return check && checkNodes(graph, check.fromNode, check.toNode, cable, cable, originNode);
 }

@@ -21,12 +21,22 @@ function selectNetworkExits(edge: RouteEdge, { node }: TraversalStep): readonly 
   return edge.isNetworkSwitch || isPassiveSocket(node.socket) ? edge.exitNodes : [];
 }
 
+function findSwitchEdge(node: SocketNode): RouteEdge | undefined {
+  if (node.socket.direction !== 'bidi') return undefined;
+  return listRouteEdges(node, 'downstream').find((edge) => edge.isNetworkSwitch);
+}
+
+/** Returns whether the socket is a primary or secondary port, or a switch port that may lead to one. */
+export function canCarryNetworkRole(node: SocketNode): boolean {
+  return node.socket.networkRole !== undefined || findSwitchEdge(node) !== undefined;
+}
+
 /** Returns undefined unless `portNode` belongs to a network switch. */
 export function findSwitchSegment(
   graph: SetupGraph,
   portNode: SocketNode,
 ): NetworkSegment | undefined {
-  const switchEdge = listRouteEdges(portNode, 'downstream').find((edge) => edge.isNetworkSwitch);
+  const switchEdge = findSwitchEdge(portNode);
   if (!switchEdge) return undefined;
   const segmentsBySwitch = getSegmentsBySwitch(graph);
   const knownSegment = segmentsBySwitch.get(switchEdge);

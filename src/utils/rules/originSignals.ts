@@ -32,11 +32,10 @@ export function findRunningSdiSignal(
 }
 
 /** Returns the main signal that `originNode` sends, whatever is connected to it. */
-export function findOriginSignal(
-  graph: SetupGraph,
-  originNode: SocketNode,
-): SignalType | undefined {
-  const { device, socket } = originNode;
-  const signal = findMainSignal(listOutputSignalTypeIds(device, socket));
-  return signal?.standard === 'sdi' ? findRunningSdiSignal(graph, originNode, socket) : signal;
-}
+export const findOriginSignal = memoizeByPair(
+  (graph: SetupGraph, originNode: SocketNode): SignalType | undefined => {
+    const { device, socket } = originNode;
+    const signal = findMainSignal(listOutputSignalTypeIds(device, socket));
+    return signal?.standard === 'sdi' ? findRunningSdiSignal(graph, originNode, socket) : signal;
+  },
+);

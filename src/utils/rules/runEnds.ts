@@ -65,11 +65,13 @@ export function resolveCableSide(
 }
 
 /** Returns the sockets that the cables in `node` lead to, beyond any passive points. */
-export function listPeerNodes(graph: SetupGraph, node: SocketNode): SocketNode[] {
-  if (!graph.cablesBySocketKey.has(node.key)) return [];
-  const steps = traverseSockets(graph, node, {
-    startsWith: 'cables',
-    selectExitNodes: selectPassiveExits,
-  });
-  return steps.filter(isRunEnd).map((step) => step.node);
-}
+export const listPeerNodes = memoizeByPair(
+  (graph: SetupGraph, node: SocketNode): readonly SocketNode[] => {
+    if (!graph.cablesBySocketKey.has(node.key)) return [];
+    const steps = traverseSockets(graph, node, {
+      startsWith: 'cables',
+      selectExitNodes: selectPassiveExits,
+    });
+    return steps.filter(isRunEnd).map((step) => step.node);
+  },
+);

@@ -1,17 +1,19 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
-import type { ConnectionCheck, ConnectionStatus, Violation } from '../../types/rules';
+import type { SignalType } from '../../types/cabling';
+import type { ConnectionCheck, Violation } from '../../types/rules';
 import type { FlowDirection, TraceHop } from '../../types/trace';
 import { listRouteEdges } from '../graph/routeEdges';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { checkCable, checkTracedCable } from '../rules/checkConnection';
+import { areDisjoint } from '../rules/checks/compareValues';
+import { findOriginSignal } from '../rules/originSignals';
 import { mergeViolations } from '../rules/ruleTable';
 
-export interface HopCheck {
-  connection: ConnectionCheck;
-  violations: readonly Violation[];
-  /** A hop with the status `error` is broken. */
-  status: ConnectionStatus;
-}
+/** A hop with the status `error` is broken. */
+export type HopCheck = Pick<
+  ConnectionCheck,
+  'signal' | 'family' | 'lengthM' | 'violations' | 'status'
+>;
 
 const REVERSED_CONVERTER_VIOLATION: Violation = {
   ruleId: 'direction-mismatch',
@@ -28,31 +30,54 @@ function isConverterOutput(node: SocketNode): boolean {
 }
 
 /** A two-way port, such as the computer's on a USB capture device, does not drive the converter. */
-function isConverterReversed({ node, originNode }: TraceHop): boolean {
+function isConverterReversed({ node, nearNode, originNode }: TraceHop): boolean {
   return (
     isConverterOutput(node) &&
-    (originNode.socket.direction === 'out' || isConverterOutput(originNode))
+    (originNode.socket.direction === 'out' || isConverterOutput(nearNode))
+  );
+}
+
+/**
+ * Returns whether a valid cable is certain to be valid for this origin too. Most hops behind a router
+ * are, which spares a large trace thousands of rule evaluations.
+ */
+function isOriginCovered(
+  check: ConnectionCheck,
+  { socket }: SocketNode,
+  signal: SignalType,
+): boolean {
+  const { destinationSocket, sourceSocket } = check;
+  return (
+    check.status === 'ok' &&
+    (signal === check.signal || (signal.standard === 'sdi' && check.signal?.standard === 'sdi')) &&
+    sourceSocket.signalTypeIds.includes(signal.id) &&
+    destinationSocket.signalTypeIds.includes(signal.id) &&
+    socket.hdcp !== 'required' &&
+    !areDisjoint(socket.sdi3gLevels, destinationSocket.sdi3gLevels)
   );
 }
 
 function checkHopCable(
   graph: SetupGraph,
-  hop: TraceHop,
+  { cable, originNode }: TraceHop,
   direction: FlowDirection,
-): ConnectionCheck {
-  const { cable, originNode } = hop;
-  const check =
-    direction === 'downstream'
-      ? checkTracedCable(graph, cable, originNode)
-      : checkCable(graph, cable);
+): HopCheck {
+  const check = checkCable(graph, cable);
   if (!check) throw new Error(`The hop over cable ${cable.id} was not traced in this graph`);
-  return check;
+  const isOriginKnown = direction === 'downstream' && !originNode.socket.passThrough;
+  if (!isOriginKnown || check.sourceSocket.passThrough !== 'active') return check;
+
+  const signal = findOriginSignal(graph, originNode);
+  if (signal && isOriginCovered(check, originNode, signal)) {
+    return { signal, family: check.family, lengthM: check.lengthM, violations: [], status: 'ok' };
+  }
+  return checkTracedCable(graph, cable, originNode) ?? check;
 }
 
 /** A violation of a run through patch points is reported once, at the run's last hop. */
 export function checkHop(graph: SetupGraph, hop: TraceHop, direction: FlowDirection): HopCheck {
-  const connection = checkHopCable(graph, hop, direction);
-  let { violations } = connection;
+  const check = checkHopCable(graph, hop, direction);
+  let { violations } = check;
   if (violations.length > 0 && isPassiveSocket(hop.node.socket)) {
     const laterRuleIds = hop.children
       .flatMap((child) => checkHopCable(graph, child, direction).violations)
@@ -62,5 +87,6 @@ export function checkHop(graph: SetupGraph, hop: TraceHop, direction: FlowDirect
   if (direction === 'downstream' && isConverterReversed(hop)) {
     violations = mergeViolations([REVERSED_CONVERTER_VIOLATION, ...violations]);
   }
-  return { connection, violations, status: violations[0]?.severity ?? 'ok' };
+  if (violations === check.violations) return check;
+  return { ...check, violations, status: violations[0]?.severity ?? 'ok' };
 }

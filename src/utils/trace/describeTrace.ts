@@ -20,9 +20,7 @@ export function findTraceSignal(
   { root, checksByHop }: CheckedTrace,
 ): SignalType | undefined {
   const firstHop = root.children[0];
-  return (
-    (firstHop && checksByHop.get(firstHop)?.connection.signal) ?? findOriginSignal(graph, root.node)
-  );
+  return (firstHop && checksByHop.get(firstHop)?.signal) ?? findOriginSignal(graph, root.node);
 }
 
 /** Returns a line such as "3 destinations · 1 broken hop". */
@@ -47,11 +45,11 @@ export function describeHop(
   localization: Localization,
 ): TextLine[] {
   const { translate, language } = localization;
-  const { connection, violations = [] } = trace.checksByHop.get(hop) ?? {};
+  const { signal, lengthM, violations = [] } = trace.checksByHop.get(hop) ?? {};
   const labels = [hop.nearNode.socket.label, hop.node.socket.label];
   const cableFacts = [
-    connection?.signal && localizeName(connection.signal, language),
-    connection?.lengthM !== undefined && formatLength(connection.lengthM, localization),
+    signal && localizeName(signal, language),
+    lengthM !== undefined && formatLength(lengthM, localization),
     hop.hasMatrix &&
       hop.exitNodes.length > 1 &&
       translate(`signalPath.${trace.direction}.matrix`, { socketCount: hop.exitNodes.length }),

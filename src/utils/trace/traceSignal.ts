@@ -7,15 +7,10 @@ import type {
   TraceHop,
   TraversalStep,
 } from '../../types/trace';
-import { memoizeByPair } from '../collections/memoizePair';
 import { traverseSockets } from '../graph/traverseSockets';
 import { findOriginSignal } from '../rules/originSignals';
 import { getSocketDirection } from '../rules/socketModes';
 import { selectTraceExits } from './selectTraceExits';
-
-const findOriginSignalId = memoizeByPair(
-  (graph: SetupGraph, originNode: SocketNode) => findOriginSignal(graph, originNode)?.id,
-);
 
 function buildTree(
   graph: SetupGraph,
@@ -31,7 +26,7 @@ function buildTree(
     const branch = parent ?? root;
     if (cable) {
       const hop: TraceHop = {
-        id: `${cable.id}/${node.key}/${findOriginSignalId(graph, originNode)}`,
+        id: `${cable.id}/${node.key}/${step.signalId}`,
         node,
         children: [],
         exitNodes: [],
@@ -71,7 +66,7 @@ export function traceSignal(
     startsWith: getSocketDirection(startNode.socket) === entryDirection ? 'routes' : 'cables',
     selectExitNodes: (edge, step) =>
       selectTraceExits({ graph, direction, routerRestriction }, edge, step),
-    getSignalId: isDownstream ? (originNode) => findOriginSignalId(graph, originNode) : undefined,
+    getSignalId: isDownstream ? (originNode) => findOriginSignal(graph, originNode)?.id : undefined,
   });
   const root = {
     id: startNode.key,

@@ -5,7 +5,7 @@ import { listRouteEdges } from '../../graph/routeEdges';
 import { getFarSocketRef, getSocketRef } from '../../graph/socketNodes';
 import { isPassiveSocket } from '../../graph/socketSignals';
 import { traverseSockets } from '../../graph/traverseSockets';
-import { findSwitchSegment } from '../networkSegments';
+import { canCarryNetworkRole, findSwitchSegment } from '../networkSegments';
 import { areDifferent } from './compareValues';
 
 export function checkDirection({ sourceSocket, destinationSocket }: Link): Finding | undefined {
@@ -50,7 +50,8 @@ export function checkPortRole({ sourceSocket, destinationSocket }: Link): Findin
 }
 
 function findOccupancy({ graph, storedCable }: Link, node: SocketNode): Finding | undefined {
-  const cable = graph.cablesBySocketKey.get(node.key)?.find(({ id }) => id !== storedCable?.id);
+  const cables = graph.cablesBySocketKey.get(node.key);
+  const cable = cables?.[0]?.id === storedCable?.id ? cables?.[1] : cables?.[0];
   if (!cable) return undefined;
   const instance = graph.instances.get(getFarSocketRef(cable, getSocketRef(node)).instanceId);
   return { parameters: { device: instance?.name ?? cable.cableNumber }, causeKey: node.key };
@@ -62,7 +63,8 @@ export function checkOccupancy(link: Link): Finding | undefined {
 
 export function checkNetworkRedundancy(link: Link): Finding | undefined {
   const { graph, sourceSocket, destinationSocket } = link;
-  if (sourceSocket.direction !== 'bidi') return undefined;
+  if (!canCarryNetworkRole(link.sourceNode) || !canCarryNetworkRole(link.destinationNode))
+    return undefined;
   const sourceSegment = findSwitchSegment(graph, link.sourceNode);
   const destinationSegment = findSwitchSegment(graph, link.destinationNode);
   for (const sourceRole of sourceSegment?.roles ?? [sourceSocket.networkRole]) {
