@@ -2,6 +2,7 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Segment } from '../../types/rules';
 import type { RouteEdge, TraversalStep } from '../../types/trace';
 import { findCableType } from '../catalogue/cablingTypes';
+import { memoizeByPair } from '../collections/memoizePair';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { traverseSockets } from '../graph/traverseSockets';
 import { estimateCableLength } from '../length/estimateCableLength';
