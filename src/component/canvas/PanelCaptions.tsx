@@ -4,6 +4,7 @@ import { Pressable, Text } from 'react-native';
 
 import type { PanelCaption, RenderFrame } from '../../types/scene';
 import { CAPTION_HEIGHT } from '../../utils/canvas/scene/sceneLabels';
+import { applyOpacity } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
 import { FONTS } from '../theme/typography';
 import { createFrameRectStyle } from './framePosition';
@@ -44,8 +45,10 @@ export const PanelCaptions = memo(function PanelCaptions({
           numberOfLines={1}
           style={[styles.name, isLarge && styles.large, { width, maxWidth: width }]}
         >
-          {name}
-          {isLarge && <Text style={styles.side}>{`\u2002${sideName}`}</Text>}
+          <Text style={styles.backing}>
+            {name}
+            {isLarge && <Text style={styles.side}>{`\u2002${sideName}`}</Text>}
+          </Text>
         </Text>
       </Pressable>
     );
@@ -63,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.text,
     userSelect: 'none',
   },
+  backing: { backgroundColor: applyOpacity(colors.canvas, 0.7) },
   large: { fontSize: 12 },
   side: { fontFamily: FONTS.regular, color: colors.textSecondary },
 }));

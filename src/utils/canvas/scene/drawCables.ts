@@ -15,9 +15,12 @@ import { createCurvePathData, getCurvePoint } from '../cableCurves';
 import { measureDistanceMm } from '../rects';
 import { clampValue } from '../viewport';
 
-const CABLE_WIDTH_MM = 2.4;
+const CABLE_WIDTH_MM = 2.8;
 const MIN_CABLE_WIDTH = 1.2;
-const MAX_CABLE_WIDTH = 5;
+const MAX_CABLE_WIDTH = 4.5;
+/** More cables than this are drawn thinner, so that the panels remain visible between them. */
+const MAX_FULL_WIDTH_CABLE_COUNT = 60;
+const MIN_WIDTH_FACTOR = 0.45;
 const OUTLINE_WIDTH_RATIO = 1.7;
 const PLUG_DIAMETER_MM = 9;
 const HIDDEN_PLUG_SIZE_MM = 5;
@@ -81,7 +84,8 @@ export function drawCables(
   pointsPerMm: number,
   colors: CableColors,
 ): PathShape[] {
-  const widthMm = getCableWidthMm(pointsPerMm);
+  const widthFactor = clampValue(MAX_FULL_WIDTH_CABLE_COUNT / cables.length, MIN_WIDTH_FACTOR, 1);
+  const widthMm = getCableWidthMm(pointsPerMm) * widthFactor;
   return [...groupBy(cables, ({ color }) => color)].flatMap(([color, group]) => {
     const passes = groupBy(group, ({ layout }) => {
       const { device, socket } = layout.from.node;

@@ -127,6 +127,7 @@ export function createSelectionHighlight(
 
   const captionHeightMm = CAPTION_HEIGHT / frame.pointsPerMm;
   const tagObstacles = [
+    ...(selection?.kind === 'device' && selectedDevice ? [selectedDevice.bounds] : []),
     ...litDevices.panels.map(({ rect }) => ({
       ...rect,
       yMm: rect.yMm - captionHeightMm,
