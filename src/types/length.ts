@@ -34,6 +34,7 @@ export interface RouteLeg {
 
 export interface LengthEstimate {
   legs: readonly RouteLeg[];
+  slackM: number;
   /** The sum of the legs plus slack, unrounded. */
   lengthM: number;
   /** The locations whose figures the estimate depends on. */

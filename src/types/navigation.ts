@@ -15,6 +15,7 @@ export type RootStackParamList = {
   Workspace: { setupId: string };
   /** Adds devices to the open setup. */
   DevicePicker: undefined;
+  ReplaceDevice: { instanceId: string };
   DeviceDetail: { deviceId: string };
   About: undefined;
   Licenses: undefined;

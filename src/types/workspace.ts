@@ -16,6 +16,7 @@ export type InspectorTarget =
   | Selection
   | { kind: 'setup' }
   | { kind: 'problems' }
+  | { kind: 'repeat'; cableId: string }
   | {
       kind: 'refusal';
       firstSocketRef: SocketRef;

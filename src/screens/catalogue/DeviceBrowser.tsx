@@ -8,9 +8,10 @@ import { SearchField } from '../../component/controls/SearchField';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
-import type { CatalogueDevice } from '../../types/catalogue';
+import type { CatalogueDevice, DeviceCategory } from '../../types/catalogue';
 import {
   DEVICE_FACETS,
+  type DeviceQuery,
   EMPTY_DEVICE_QUERY,
   searchDevices,
   sortRecentFirst,
@@ -20,14 +21,22 @@ import { FacetFilter } from './FacetFilter';
 interface DeviceBrowserProps {
   /** These devices are listed first. */
   recentDeviceIds?: readonly string[];
+  initialCategory?: DeviceCategory;
   renderCard: (device: CatalogueDevice, cardWidth: number) => ReactElement;
 }
 
 /** The search field, filters and results that the Catalogue tab and the picker share. */
-export function DeviceBrowser({ recentDeviceIds, renderCard }: DeviceBrowserProps): ReactElement {
+export function DeviceBrowser({
+  recentDeviceIds,
+  initialCategory,
+  renderCard,
+}: DeviceBrowserProps): ReactElement {
   const { translate } = useLocalization();
   const catalogue = useAppState(selectCatalogue);
-  const [query, setQuery] = useState(EMPTY_DEVICE_QUERY);
+  const [query, setQuery] = useState<DeviceQuery>({
+    ...EMPTY_DEVICE_QUERY,
+    categories: initialCategory ? [initialCategory] : [],
+  });
 
   // Drawing the new results must not delay the typed character.
   const deferredQuery = useDeferredValue(query);

@@ -12,6 +12,7 @@ import type { RootStackParamList } from '../../types/navigation';
 import { memoizeByObject } from '../../utils/collections/memoize';
 import { DeviceDetailScreen } from '../catalogue/DeviceDetailScreen';
 import { DevicePickerScreen } from '../catalogue/DevicePickerScreen';
+import { ReplaceDeviceScreen } from '../inspector/ReplaceDeviceScreen';
 import { AboutScreen } from '../settings/AboutScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
           options={CANVAS_SCREEN_OPTIONS}
         />
         <Stack.Screen name="DevicePicker" component={DevicePickerScreen} />
+        <Stack.Screen name="ReplaceDevice" component={ReplaceDeviceScreen} />
         <Stack.Screen
           name="DeviceDetail"
           component={DeviceDetailScreen}

@@ -1,13 +1,28 @@
 import type { ReactElement } from 'react';
 
 import type { InspectorTarget } from '../../types/workspace';
+import { CableInspector } from '../inspector/CableInspector';
+import { DeviceInspector } from '../inspector/DeviceInspector';
+import { RefusalInspector } from '../inspector/RefusalInspector';
+import { RepeatInspector } from '../inspector/RepeatInspector';
+import { SocketInspector } from '../inspector/SocketInspector';
 import { ProblemsInspector } from '../problems/ProblemsInspector';
-import { SetupInspector } from './SetupInspector';
 import { MissingTarget } from './MissingTarget';
+import { SetupInspector } from './SetupInspector';
 
 /** Each content component renders an `InspectorPage`, or `MissingTarget` once its record is gone. */
 export function InspectorContent({ target }: { target: InspectorTarget }): ReactElement {
   switch (target.kind) {
+    case 'device':
+      return <DeviceInspector instanceId={target.instanceId} />;
+    case 'socket':
+      return <SocketInspector socketRef={target.socketRef} />;
+    case 'cable':
+      return <CableInspector cableId={target.cableId} />;
+    case 'repeat':
+      return <RepeatInspector cableId={target.cableId} />;
+    case 'refusal':
+      return <RefusalInspector target={target} />;
     case 'setup':
       return <SetupInspector />;
     case 'problems':

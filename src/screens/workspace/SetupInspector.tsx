@@ -6,7 +6,7 @@ import { RowGroup } from '../../component/controls/RowGroup';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { updateSetup } from '../../store/setups/setupCommands';
 import { MAINS_REGIONS } from '../../types/records';
-import { acceptInput, parseName, type ParseResult } from '../../utils/format/parseInput';
+import { parseName, parseOptional } from '../../utils/format/parseInput';
 import { MAINS_VOLTAGE_V } from '../../utils/records/mainsRegion';
 import { InspectorPage } from './InspectorPage';
 import { SdiRateRow } from './SdiRateRow';
@@ -16,10 +16,6 @@ export function SetupInspector(): ReactElement {
   const localization = useLocalization();
   const { translate } = localization;
   const { setup, instances, cables } = useSetupGraph();
-
-  function parseOptionalName(text: string): ParseResult<string | undefined> {
-    return text.trim() === '' ? acceptInput(undefined) : parseName(text, localization);
-  }
 
   const counts = [
     translate('common.deviceCount', { count: instances.size }),
@@ -54,14 +50,14 @@ export function SetupInspector(): ReactElement {
         label={translate('workspace.details.author')}
         autoCapitalize="words"
         value={setup.author ?? ''}
-        parse={parseOptionalName}
+        parse={(text) => parseOptional(text, parseName, localization)}
         onCommit={(author) => updateSetup(store, setup.id, { author })}
       />
       <CommitTextField
         label={translate('workspace.details.revision')}
         hint={translate('workspace.details.printHint')}
         value={setup.revision ?? ''}
-        parse={parseOptionalName}
+        parse={(text) => parseOptional(text, parseName, localization)}
         onCommit={(revision) => updateSetup(store, setup.id, { revision })}
       />
     </InspectorPage>

@@ -29,6 +29,14 @@ export function connectSockets(
   return plan;
 }
 
+/** Stores planned cables as one undo step. */
+export function addCables(store: AppStore, cables: readonly Cable[]): void {
+  commitChanges(
+    store,
+    cables.map((cable) => putRecord('cable', cable)),
+  );
+}
+
 /** An edit that breaks a rule is stored, and the cable then counts as a problem. */
 export function updateCable(store: AppStore, cableId: string, fields: CableFields): void {
   const cable = store.getState().tables.cable.get(cableId);

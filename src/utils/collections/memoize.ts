@@ -4,7 +4,10 @@ export function memoizeByObject<Key extends object, Value>(
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key) as Value;
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined || cache.has(key)) return cachedValue as Value;
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
   };
 }

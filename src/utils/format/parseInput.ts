@@ -12,6 +12,7 @@ export interface NumberRange {
   isInteger?: boolean;
 }
 
+const MAX_NOTE_LENGTH = 500;
 const MIN_LENGTH_M = 0.05;
 const MAX_LENGTH_M = 100_000;
 
@@ -45,6 +46,21 @@ export function parseName(text: string, { translate }: Localization): ParseResul
   if ([...name].length > MAX_NAME_LENGTH)
     return rejectInput(translate('input.nameTooLong', { maximum: MAX_NAME_LENGTH }));
   return acceptInput(name);
+}
+
+export function parseNote(text: string, { translate }: Localization): ParseResult<string> {
+  const note = text.trim();
+  if (note.length <= MAX_NOTE_LENGTH) return acceptInput(note);
+  return rejectInput(translate('input.nameTooLong', { maximum: MAX_NOTE_LENGTH }));
+}
+
+/** Reads blank text as undefined, and any other text with `parse`. */
+export function parseOptional<Value>(
+  text: string,
+  parse: (text: string, localization: Localization) => ParseResult<Value>,
+  localization: Localization,
+): ParseResult<Value | undefined> {
+  return text.trim() === '' ? acceptInput(undefined) : parse(text, localization);
 }
 
 /** Accepts a decimal comma or point in either language. */

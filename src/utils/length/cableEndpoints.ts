@@ -52,5 +52,7 @@ export function findCableEndpoint(
 ): CableEndpoint | undefined {
   const position = findDevicePosition(graph, instance);
   if (position?.kind !== 'rack') return position;
-  return { ...position, facing: getSocketFacing(socket.panel, instance.side, position.rackCase) };
+  const { rackCase, rackUnitTop } = position;
+  const facing = getSocketFacing(socket.panel, instance.side, rackCase);
+  return { kind: 'rack', rackCase, rackUnitTop, facing };
 }

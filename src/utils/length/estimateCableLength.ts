@@ -20,5 +20,5 @@ export function estimateCableLength(
 
   const locations: Location[] = from.kind === 'location' ? [from.location] : [];
   if (to.kind === 'location' && !locations.includes(to.location)) locations.push(to.location);
-  return { legs, lengthM, locations };
+  return { legs, slackM: lengthM - routeMm / MM_PER_M, lengthM, locations };
 }

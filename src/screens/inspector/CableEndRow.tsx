@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../component/controls/AppText';
+import { Button } from '../../component/controls/Button';
+import { Touchable } from '../../component/controls/Touchable';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import { openInspector } from '../../store/core/workspaceCommands';
+import type { Cable } from '../../types/records';
+import { findSocketNode, formatSocketName, getFarSocketRef } from '../../utils/graph/socketNodes';
+import { ConnectSheet } from './ConnectSheet';
+
+interface CableEndRowProps {
+  cable: Cable;
+  end: 'from' | 'to';
+}
+
+export function CableEndRow({ cable, end }: CableEndRowProps): ReactElement {
+  const store = useAppStore();
+  const graph = useSetupGraph();
+  const { translate } = useLocalization();
+  const [isMoving, setIsMoving] = useState(false);
+  const socketRef = end === 'from' ? cable.fromSocketRef : cable.toSocketRef;
+  const node = findSocketNode(graph, socketRef);
+  const farNode = findSocketNode(graph, getFarSocketRef(cable, socketRef));
+  const caption = translate(`inspector.cable.${end}`);
+  const name = node ? formatSocketName(node) : translate('inspector.cable.missingSocket');
+  return (
+    <View style={styles.row}>
+      <Touchable
+        accessibilityLabel={`${caption} ${name}`}
+        isDisabled={!node}
+        onPress={() => openInspector(store, { kind: 'socket', socketRef })}
+        style={styles.texts}
+      >
+        <AppText variant="secondary">{caption}</AppText>
+        <AppText variant="bodyStrong">{name}</AppText>
+      </Touchable>
+      {farNode && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={translate('inspector.cable.move')}
+          accessibilityLabel={translate('inspector.cable.moveEnd', { name })}
+          onPress={() => setIsMoving(true)}
+        />
+      )}
+      {isMoving && farNode && (
+        <ConnectSheet originNode={farNode} movedCable={cable} onClose={() => setIsMoving(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
+  texts: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

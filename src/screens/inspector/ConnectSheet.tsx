@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { type ReactElement, useMemo } from 'react';
+
+import { EmptyState } from '../../component/controls/EmptyState';
+import { OptionSheet } from '../../component/controls/OptionSheet';
+import { Sheet } from '../../component/controls/Sheet';
+import { connectSockets } from '../../store/cables/cableCommands';
+import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import { openInspector } from '../../store/core/workspaceCommands';
+import type { SocketNode } from '../../types/graph';
+import type { RootNavigation } from '../../types/navigation';
+import type { Cable } from '../../types/records';
+import { formatSocketName, getSocketRef } from '../../utils/graph/socketNodes';
+import { listTargetInstances } from '../../utils/patching/listConnectionTargets';
+import { ConnectTargetRow } from './ConnectTargetRow';
+
+interface ConnectSheetProps {
+  originNode: SocketNode;
+  /** When set, the chosen socket becomes this cable's other end. */
+  movedCable?: Cable;
+  onClose: () => void;
+}
+
+/** The tap alternative to dragging a cable. */
+export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetProps): ReactElement {
+  const store = useAppStore();
+  const graph = useSetupGraph();
+  const navigation = useNavigation<RootNavigation>();
+  const { translate } = useLocalization();
+  const deviceOptions = useMemo(
+    () =>
+      listTargetInstances(graph, originNode).map(({ id, name }) => ({ value: id, label: name })),
+    [graph, originNode],
+  );
+  const options = useMemo(
+    () => ({ ignoredCableId: movedCable?.id, overrideLengthM: movedCable?.overrideLengthM }),
+    [movedCable],
+  );
+
+  function connectTarget(targetNode: SocketNode): void {
+    const firstSocketRef = getSocketRef(originNode);
+    const secondSocketRef = getSocketRef(targetNode);
+    const { cable } = connectSockets(store, firstSocketRef, secondSocketRef, options);
+    store.services.triggerHaptic(cable ? 'success' : 'error');
+    onClose();
+    openInspector(
+      store,
+      cable
+        ? { kind: 'cable', cableId: cable.id }
+        : { kind: 'refusal', firstSocketRef, secondSocketRef, movedCableId: movedCable?.id },
+    );
+  }
+
+  function openDevicePicker(): void {
+    onClose();
+    navigation.navigate('DevicePicker');
+  }
+
+  const sheetProps = {
+    title: movedCable
+      ? translate('inspector.connect.moveTitle', { number: movedCable.cableNumber })
+      : translate('inspector.connect.title'),
+    subtitle: formatSocketName(originNode),
+    onClose,
+  };
+  if (deviceOptions.length === 0) {
+    return (
+      <Sheet {...sheetProps}>
+        <EmptyState
+          icon={Unplug}
+          title={translate('inspector.connect.empty')}
+          message={translate('inspector.connect.emptyHint')}
+          action={{ label: translate('inspector.connect.addDevice'), onPress: openDevicePicker }}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <OptionSheet
+      {...sheetProps}
+      options={deviceOptions}
+      renderOption={({ value }) => (
+        <ConnectTargetRow
+          instanceId={value}
+          originNode={originNode}
+          options={options}
+          onSelect={connectTarget}
+        />
+      )}
+    />
+  );
+}

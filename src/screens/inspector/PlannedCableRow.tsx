@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '../../component/controls/Row';
+import { STATUS_ICONS } from '../../component/theme/icons';
+import { useLocalization } from '../../store/core/storeContext';
+import type { ConnectionCheck } from '../../types/rules';
+import { describeViolation } from '../../utils/rules/describeViolation';
+
+interface PlannedCableRowProps {
+  title: string;
+  cableNumber: string | undefined;
+  check: ConnectionCheck;
+}
+
+/** A cable in the preview of a bulk edit, with its first violation. */
+export function PlannedCableRow({ title, cableNumber, check }: PlannedCableRowProps): ReactElement {
+  const localization = useLocalization();
+  const [violation] = check.violations;
+  const tone = violation?.severity ?? 'success';
+  return (
+    <Row
+      icon={STATUS_ICONS[tone]}
+      iconColor={tone}
+      title={title}
+      subtitle={violation && describeViolation(violation, localization).reason}
+      value={cableNumber}
+    />
+  );
+}

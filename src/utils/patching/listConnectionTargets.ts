@@ -1,0 +1,82 @@
+import type { CatalogueDevice } from '../../types/catalogue';
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { DeviceInstance } from '../../types/records';
+import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
+import type { Socket } from '../../types/socket';
+import { groupBy } from '../collections/groupBy';
+import { memoizeByObject } from '../collections/memoize';
+import { sortNaturally } from '../format/textOrder';
+import { listSocketNodes } from '../graph/socketNodes';
+import { getSocketFamily } from '../graph/socketSignals';
+import { checkConnection } from '../rules/checkConnection';
+import { getSocketDirection } from '../rules/socketModes';
+
+export interface ConnectionTarget {
+  node: SocketNode;
+  check: ConnectionCheck;
+}
+
+function canFace(first: Socket, second: Socket): boolean {
+  const direction = getSocketDirection(first);
+  return direction === 'bidi' || direction !== getSocketDirection(second);
+}
+
+function canConnectDirectly(first: Socket, second: Socket): boolean {
+  return (
+    canFace(first, second) && first.signalTypeIds.some((id) => second.signalTypeIds.includes(id))
+  );
+}
+
+/** Includes the sockets that a converter could join, such as HDMI and SDI. */
+function isRelatedSocket(first: Socket, second: Socket): boolean {
+  return (
+    canConnectDirectly(first, second) ||
+    (canFace(first, second) && getSocketFamily(first) === getSocketFamily(second))
+  );
+}
+
+/**
+ * Returns the devices worth offering for `originNode`, those with a common signal first. No rule
+ * runs here, so a list can check each device only when it scrolls into view.
+ */
+export function listTargetInstances(graph: SetupGraph, originNode: SocketNode): DeviceInstance[] {
+  const classifyDevice = memoizeByObject(({ sockets }: CatalogueDevice) => {
+    if (sockets.some((socket) => canConnectDirectly(originNode.socket, socket))) return 'direct';
+    return sockets.some((socket) => isRelatedSocket(originNode.socket, socket))
+      ? 'related'
+      : undefined;
+  });
+  const instancesByKind = groupBy(
+    sortNaturally(graph.instances.values(), ({ name }) => name),
+    (instance) => {
+      if (instance.id === originNode.instance.id)
+        return originNode.socket.passThrough === 'passive' ? 'related' : undefined;
+      const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
+      return device && classifyDevice(device);
+    },
+  );
+  return [...(instancesByKind.get('direct') ?? []), ...(instancesByKind.get('related') ?? [])];
+}
+
+/** Checks the sockets of one device that are related to `originNode`, those with a common signal first. */
+export function listConnectionTargets(
+  graph: SetupGraph,
+  originNode: SocketNode,
+  instanceId: string,
+  options?: ConnectionOptions,
+): ConnectionTarget[] {
+  const instance = graph.instances.get(instanceId);
+  if (!instance) return [];
+  const relatedNodes = listSocketNodes(graph, instance).filter(
+    ({ key, socket }) => key !== originNode.key && isRelatedSocket(originNode.socket, socket),
+  );
+  const nodesByIsDirect = groupBy(relatedNodes, ({ socket }) =>
+    canConnectDirectly(originNode.socket, socket),
+  );
+  return [...(nodesByIsDirect.get(true) ?? []), ...(nodesByIsDirect.get(false) ?? [])].map(
+    (node) => ({
+      node,
+      check: checkConnection(graph, originNode, node, options),
+    }),
+  );
+}

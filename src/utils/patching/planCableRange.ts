@@ -1,0 +1,76 @@
+import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Cable } from '../../types/records';
+import { getNextCableNumber } from '../cables/cableNumbers';
+import { type ConnectionPlan, planConnection } from '../cables/planConnection';
+import { previewChanges } from '../graph/createSetupGraph';
+import { findSocketNode, listSocketNodes } from '../graph/socketNodes';
+import { putRecord } from '../records/recordChanges';
+import { checkCable } from '../rules/checkConnection';
+
+/** Returns the sockets of the same kind that follow `firstNode` in its device's socket order. */
+function listFollowingNodes(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
+  const { panel, connectorTypeId, direction, signalTypeIds } = firstNode.socket;
+  const similarNodes = listSocketNodes(graph, firstNode.instance).filter(
+    ({ socket }) =>
+      socket.panel === panel &&
+      socket.connectorTypeId === connectorTypeId &&
+      socket.direction === direction &&
+      socket.signalTypeIds.some((id) => signalTypeIds.includes(id)),
+  );
+  return similarNodes.slice(similarNodes.findIndex(({ key }) => key === firstNode.key) + 1);
+}
+
+/** Returns the socket pairs that continue `cable` along both of its devices. */
+export function listRangePairs(graph: SetupGraph, cable: Cable): [SocketNode, SocketNode][] {
+  const fromNode = findSocketNode(graph, cable.fromSocketRef);
+  const toNode = findSocketNode(graph, cable.toSocketRef);
+  if (!fromNode || !toNode) return [];
+  const toNodes = listFollowingNodes(graph, toNode);
+  return listFollowingNodes(graph, fromNode).flatMap((node, index): [SocketNode, SocketNode][] => {
+    const partnerNode = toNodes[index];
+    return partnerNode ? [[node, partnerNode]] : [];
+  });
+}
+
+/** Returns how many cables can follow `cable` before the range reaches an occupied socket. */
+export function countFreeRangePairs(graph: SetupGraph, cable: Cable): number {
+  const pairs = listRangePairs(graph, cable);
+  const occupiedIndex = pairs.findIndex((pair) =>
+    pair.some(({ key }) => graph.cablesBySocketKey.has(key)),
+  );
+  return occupiedIndex === -1 ? pairs.length : occupiedIndex;
+}
+
+/** Plans up to `count` further cables like `cable`. A refused pair has a plan without a cable. */
+export function planCableRange(graph: SetupGraph, cable: Cable, count: number): ConnectionPlan[] {
+  const { cableTypeId, overrideLengthM, acceptedRuleIds } = cable;
+  const newCables: Cable[] = [];
+  const plans = listRangePairs(graph, cable)
+    .slice(0, count)
+    .map(([fromNode, toNode]): ConnectionPlan => {
+      const plan = planConnection(graph, fromNode, toNode, {
+        cableTypeId,
+        overrideLengthM,
+        acceptedRuleIds,
+      });
+      if (!plan.cable) return plan;
+      // Each plan is numbered against `graph` alone, so all of one family start out equal.
+      const firstFreeNumber = plan.cable.cableNumber;
+      const cableNumber = newCables.some((newCable) => newCable.cableNumber === firstFreeNumber)
+        ? getNextCableNumber(newCables, plan.check.family)
+        : firstFreeNumber;
+      const newCable = { ...plan.cable, cableNumber };
+      newCables.push(newCable);
+      return { check: plan.check, cable: newCable };
+    });
+
+  // Some rules, such as supply overload, fire only for the cables together.
+  const nextGraph = previewChanges(
+    graph,
+    newCables.map((newCable) => putRecord('cable', newCable)),
+  );
+  return plans.map((plan) => {
+    const check = (plan.cable && checkCable(nextGraph, plan.cable)) ?? plan.check;
+    return { check, cable: check.status === 'error' ? undefined : plan.cable };
+  });
+}
