@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { TextPromptSheet } from '../../component/controls/TextPromptSheet';
 import { useLocalization } from '../../store/core/storeContext';
@@ -10,6 +10,7 @@ interface SetupNameSheetProps {
   initialText?: string;
   onSubmit: (name: string) => void;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 export function SetupNameSheet(props: SetupNameSheetProps): ReactElement {

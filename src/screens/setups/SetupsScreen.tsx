@@ -8,10 +8,9 @@ import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
-import { createSetup } from '../../store/setups/setupCommands';
 import type { RootNavigation } from '../../types/navigation';
+import { NewSetupSheet } from './NewSetupSheet';
 import { SetupList } from './SetupList';
-import { SetupNameSheet } from './SetupNameSheet';
 import { useSetupList } from './useSetupList';
 import { WiringIllustration } from './WiringIllustration';
 
@@ -51,12 +50,7 @@ export function SetupsScreen(): ReactElement {
       )}
       {items && items.length > 0 && <SetupList items={items} onOpen={openWorkspace} />}
       {isCreating && (
-        <SetupNameSheet
-          title={translate('setups.newTitle')}
-          confirmLabel={translate('common.create')}
-          onSubmit={(name) => openWorkspace(createSetup(store, name).id)}
-          onClose={() => setIsCreating(false)}
-        />
+        <NewSetupSheet onCreated={openWorkspace} onClose={() => setIsCreating(false)} />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { CanvasNotice } from '../../component/canvas/CanvasNotice';
 import { Button } from '../../component/controls/Button';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
+import { countFreeRangePairs } from '../../utils/patching/planCableRange';
 import { checkCable } from '../../utils/rules/checkConnection';
 import { describeCheck } from './describeCheck';
 
@@ -31,6 +32,12 @@ export function NewCableBar({ cableId, onDismiss }: NewCableBarProps): ReactElem
   if (!check) return null;
   const { tone, title, message = title } = describeCheck(check, localization);
   const { cableNumber } = cable;
+
+  function openSheet(kind: 'cable' | 'repeat'): void {
+    onDismiss();
+    openInspector(store, { kind, cableId });
+  }
+
   return (
     <CanvasNotice
       tone={tone}
@@ -42,11 +49,16 @@ export function NewCableBar({ cableId, onDismiss }: NewCableBarProps): ReactElem
         accessibilityLabel={translate('wiring.editCable', { cableNumber })}
         variant="plain"
         size="compact"
-        onPress={() => {
-          onDismiss();
-          openInspector(store, { kind: 'cable', cableId });
-        }}
+        onPress={() => openSheet('cable')}
       />
+      {countFreeRangePairs(graph, cable) > 0 && (
+        <Button
+          label={translate('inspector.repeat.action')}
+          variant="secondary"
+          size="compact"
+          onPress={() => openSheet('repeat')}
+        />
+      )}
     </CanvasNotice>
   );
 }

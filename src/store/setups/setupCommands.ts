@@ -1,10 +1,12 @@
 import { type RecordMeta, type Setup, SETUP_CHILD_TYPES } from '../../types/records';
+import type { TemplateId } from '../../types/template';
 import { createDefaultLocation } from '../../utils/records/defaultRecords';
 import { getMainsRegion } from '../../utils/records/mainsRegion';
 import { createRecordMeta, deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { decodeRecord } from '../../utils/records/recordEncoding';
 import { copySetupRecords } from '../../utils/setups/copySetupRecords';
 import { createCopyName } from '../../utils/setups/createCopyName';
+import { expandTemplate } from '../../utils/templates/expandTemplate';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
 import { openSetup } from '../core/openSetup';
@@ -12,16 +14,19 @@ import { readSetupChildren } from '../core/readRecords';
 import { selectGraph, selectSettings } from '../core/selectors';
 import { addDevices } from '../devices/deviceCommands';
 
-export function createSetup(store: AppStore, name: string): Setup {
-  const setup: Setup = {
+export function createSetup(store: AppStore, name: string, templateId?: TemplateId): Setup {
+  const emptySetup: Setup = {
     ...createRecordMeta(),
     name,
     createdAt: Date.now(),
     defaultPaper: selectSettings(store.getState()).defaultPaper,
     mainsRegion: getMainsRegion(store.services.locale.getCountryCode()),
   };
-  const location = createDefaultLocation(setup.id, store.i18n.t('setups.defaultLocation'));
-  commitChanges(store, [putRecord('setup', setup), putRecord('location', location)]);
+  const location = createDefaultLocation(emptySetup.id, store.i18n.t('setups.defaultLocation'));
+  const { setup, children } = templateId
+    ? expandTemplate(templateId, emptySetup, store.getState().preferences.language)
+    : { setup: emptySetup, children: [putRecord('location', location)] };
+  commitChanges(store, [putRecord('setup', setup), ...children]);
   return setup;
 }
 

@@ -1,0 +1,72 @@
+import { createCustomDevice } from '../../../dev/factories/devices';
+import { createWiredGraph, getCable, listRuleIds } from '../../../dev/factories/wiring';
+import { countFreeRangePairs, planCableRange } from './planCableRange';
+
+const routers = { first: 'blackmagic-videohub-20x20-12g', second: 'blackmagic-videohub-10x10-12g' };
+
+function planRange(deviceIds, wires, count) {
+  const graph = createWiredGraph(deviceIds, wires);
+  return planCableRange(graph, [...graph.cables.values()][0], count);
+}
+
+it("continues along both devices' socket order", () => {
+  const plans = planRange(routers, [['first/sdi-out-5', 'second/sdi-in-1']], 2);
+
+  expect(
+    plans.map(({ cable }) => [cable.fromSocketRef.socketId, cable.toSocketRef.socketId]),
+  ).toEqual([
+    ['sdi-out-6', 'sdi-in-2'],
+    ['sdi-out-7', 'sdi-in-3'],
+  ]);
+});
+
+it('numbers the new cables consecutively', () => {
+  const plans = planRange(routers, [['first/sdi-out-1', 'second/sdi-in-1']], 3);
+
+  expect(plans.map(({ cable }) => cable.cableNumber)).toEqual(['V002', 'V003', 'V004']);
+});
+
+it('stops at the last input instead of continuing into the outputs', () => {
+  expect(planRange(routers, [['first/sdi-out-1', 'second/sdi-in-8']], 16)).toHaveLength(2);
+});
+
+it('copies the entered length', () => {
+  const [plan] = planRange(
+    routers,
+    [['first/sdi-out-1', 'second/sdi-in-1', { overrideLengthM: 7.5 }]],
+    1,
+  );
+
+  expect(plan.cable.overrideLengthM).toBe(7.5);
+});
+
+it('plans no cable for a pair that a rule refuses', () => {
+  const signalTypeIds = ['sdi-12g', 'sdi-3g'];
+  const monitor = createCustomDevice('monitor', {
+    sockets: [
+      { id: 'fast', signalTypeIds },
+      { id: 'slow', maxRateGbps: 2.97 },
+    ],
+  });
+  const camera = createCustomDevice('camera', {
+    sockets: ['a', 'b'].map((id) => ({ id, direction: 'out', signalTypeIds })),
+  });
+  const graph = createWiredGraph(
+    { camera: 'camera', monitor: 'monitor' },
+    [['camera/a', 'monitor/fast']],
+    { customDevices: [camera, monitor] },
+  );
+
+  const [plan] = planCableRange(graph, getCable(graph, 'V001'), 1);
+
+  expect([plan.cable, listRuleIds(plan.check)]).toEqual([undefined, ['rate-exceeded']]);
+});
+
+it('counts the free pairs up to the first occupied socket', () => {
+  const graph = createWiredGraph(routers, [
+    ['first/sdi-out-1', 'second/sdi-in-1'],
+    ['first/sdi-out-20', 'second/sdi-in-5'],
+  ]);
+
+  expect(countFreeRangePairs(graph, getCable(graph, 'V001'))).toBe(3);
+});

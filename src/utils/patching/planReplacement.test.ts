@@ -1,0 +1,89 @@
+import { createGraph } from '../../../dev/factories/graph';
+import { createInstance, createRackCase } from '../../../dev/factories/records';
+import { createWiredGraph, getCable, listRuleIds } from '../../../dev/factories/wiring';
+import { previewChanges } from '../graph/createSetupGraph';
+import { planReplacement } from './planReplacement';
+
+const deviceIds = {
+  camera: 'blackmagic-ursa-broadcast-g2',
+  spare: 'marshall-cv503',
+  router: 'blackmagic-videohub-20x20-12g',
+};
+
+function replaceDevice(graph, instanceId, deviceId) {
+  const plan = planReplacement(
+    graph,
+    graph.instances.get(instanceId),
+    graph.catalogue.findDevice(deviceId),
+  );
+  return { ...plan, nextGraph: previewChanges(graph, plan.changes) };
+}
+
+it('keeps a cable on the socket with the same number', () => {
+  const graph = createWiredGraph(deviceIds, [['camera/sdi-out', 'router/sdi-in-7']]);
+
+  const { nextGraph } = replaceDevice(graph, 'router', 'blackmagic-videohub-10x10-12g');
+
+  expect(getCable(nextGraph, 'V001').toSocketRef.socketId).toBe('sdi-in-7');
+});
+
+it("gives a cable without a counterpart a free socket, not another cable's counterpart", () => {
+  const graph = createWiredGraph(deviceIds, [
+    ['camera/sdi-out', 'router/sdi-in-15'],
+    ['spare/sdi-out', 'router/sdi-in-1'],
+  ]);
+
+  const { nextGraph } = replaceDevice(graph, 'router', 'blackmagic-videohub-10x10-12g');
+
+  expect([...nextGraph.cables.values()].map(({ toSocketRef }) => toSocketRef.socketId)).toEqual([
+    'sdi-in-2',
+    'sdi-in-1',
+  ]);
+});
+
+it('reports a cable for which the new model has no socket', () => {
+  const graph = createWiredGraph(deviceIds, [['camera/sdi-out', 'router/sdi-in-1']]);
+
+  const { transfers } = replaceDevice(graph, 'router', 'blackmagic-atem-mini-pro');
+
+  expect(transfers).toMatchObject([{ cable: { cableNumber: 'V001' }, result: undefined }]);
+});
+
+it('keeps a cable that fits but breaks a rule, and reports the rule', () => {
+  const graph = createWiredGraph(deviceIds, [['camera/sdi-out', 'router/sdi-in-1']]);
+
+  const { transfers } = replaceDevice(graph, 'router', 'blackmagic-smartview-duo');
+
+  expect(listRuleIds(transfers[0].result.check)).toEqual(['rate-exceeded']);
+});
+
+it('moves both ends of a patch cord', () => {
+  const graph = createWiredGraph({ panel: 'generic-bnc-patch-panel-24' }, [
+    ['panel/front-1', 'panel/front-2'],
+  ]);
+
+  const { transfers } = replaceDevice(graph, 'panel', 'generic-bnc-patch-panel-16');
+
+  expect(transfers[0].result.socketLabels).toEqual(transfers[0].oldSocketLabels);
+});
+
+describe('in a case', () => {
+  const graph = createGraph({
+    rackCases: [createRackCase({ id: 'case' })],
+    instances: [8, 7].map((rackUnitTop) =>
+      createInstance(`unit-${rackUnitTop}`, deviceIds.router, { caseId: 'case', rackUnitTop }),
+    ),
+  });
+
+  it('keeps the slot for a model of the same height', () => {
+    const { nextGraph } = replaceDevice(graph, 'unit-8', 'blackmagic-smart-videohub-20x20');
+
+    expect(nextGraph.instances.get('unit-8').rackUnitTop).toBe(8);
+  });
+
+  it('takes a model that would overlap its neighbour out of the case', () => {
+    const { nextGraph } = replaceDevice(graph, 'unit-8', 'blackmagic-videohub-80x80-12g');
+
+    expect(nextGraph.instances.get('unit-8').caseId).toBeUndefined();
+  });
+});
