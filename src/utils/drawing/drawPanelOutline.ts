@@ -1,4 +1,4 @@
-import type { CatalogueDevice } from '../../types/catalogue';
+import type { CatalogueDevice, Panel, PanelElement } from '../../types/catalogue';
 import type { Drawing, PathShape } from '../../types/drawing';
 import type { PanelSide } from '../../types/socket';
 import type { ConnectorLayer } from './connectors/connectorShapes';
@@ -31,6 +31,14 @@ function outlineShapes(
   }));
 }
 
+/** A display prints as a plain frame, because the outline of its reflection looks like a crack. */
+function replaceDisplays(panel: Panel): Panel {
+  const panelElements = panel.panelElements.map((element): PanelElement =>
+    element.kind === 'display' ? { ...element, kind: 'slot' } : element,
+  );
+  return { ...panel, panelElements };
+}
+
 /** Returns the geometry of `drawPanel` as black lines on white, for print. */
 export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Drawing {
   return memoizeDrawing(device, `${side} outline`, () => {
@@ -43,7 +51,7 @@ export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Draw
     const paths = [
       ...outlineShapes([{ zIndex: 0, contours: [faceplate] }], FACEPLATE_LINE_WIDTH_MM),
       ...outlineShapes([{ zIndex: 0, contours: earContours }], SOCKET_LINE_WIDTH_MM),
-      ...outlineShapes(drawPanelElements(panel), ELEMENT_LINE_WIDTH_MM),
+      ...outlineShapes(drawPanelElements(replaceDisplays(panel)), ELEMENT_LINE_WIDTH_MM),
       ...outlineShapes(outlinedFills, SOCKET_LINE_WIDTH_MM),
       ...mergeFills(solidFills.map((fill) => ({ ...fill, zIndex: 0, color: black }))),
     ];
