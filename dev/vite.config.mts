@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { defineConfig } from 'vite';
 
+import { createRouterPlugin } from './vite/createRouterPlugin.mts';
 import { createWorkletsPlugin } from './vite/createWorkletsPlugin.mts';
 
 // Libraries ship their browser implementations as `.web.*` files.
@@ -49,7 +50,7 @@ export default defineConfig({
   root: import.meta.dirname,
   cacheDir: path.join(import.meta.dirname, '../.cache/vite'),
   publicDir: path.join(import.meta.dirname, '../assets/fonts'),
-  plugins: [createWorkletsPlugin()],
+  plugins: [createWorkletsPlugin(), createRouterPlugin()],
   define: GLOBALS,
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {

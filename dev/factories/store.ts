@@ -8,6 +8,7 @@ import { type AppStore, createAppStore } from '../../src/store/core/createAppSto
 import { loadLibrary } from '../../src/store/core/loadLibrary';
 import { openSetup } from '../../src/store/core/openSetup';
 import type { Services } from '../../src/types/services';
+import { FakeSockets } from '../router/FakeSockets';
 import { createSqlJsDriver } from '../services/createSqlJsDriver';
 import { createSetupChanges, type SetupContent } from './graph';
 import { TEST_SETUP_ID } from './records';
@@ -29,6 +30,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
         return () => undefined;
       },
     },
+    openSocket: new FakeSockets().openSocket,
     files: {
       shareFile: async () => undefined,
       pickFile: async () => ({ status: 'cancelled' }),

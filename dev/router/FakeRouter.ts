@@ -35,7 +35,10 @@ export class FakeRouter {
   constructor({ protocol = 'videohub', size = DEFAULT_SIZE, replayData }: FakeRouterOptions = {}) {
     this.protocol = protocol;
     this.replayData = replayData;
-    this.inputIndices = Array.from({ length: size }, (_, index) => DEFAULT_INPUT_INDICES[index] ?? 0);
+    this.inputIndices = Array.from(
+      { length: size },
+      (_, index) => DEFAULT_INPUT_INDICES[index] ?? 0,
+    );
   }
 
   get connectionCount(): number {
@@ -81,7 +84,8 @@ export class FakeRouter {
     });
 
     if (this.replayData) this.sendData(socket, this.replayData);
-    else if (this.protocol === 'videohub') this.sendData(socket, formatVideohubDump(this.inputIndices));
+    else if (this.protocol === 'videohub')
+      this.sendData(socket, formatVideohubDump(this.inputIndices));
   }
 
   private createReply(command: string): string {

@@ -19,7 +19,12 @@ const optionsSchema = z.object({
 function readOptions(): z.infer<typeof optionsSchema> {
   const stringOption = { type: 'string' } as const;
   const { values } = parseArgs({
-    options: { port: stringOption, protocol: stringOption, size: stringOption, replay: stringOption },
+    options: {
+      port: stringOption,
+      protocol: stringOption,
+      size: stringOption,
+      replay: stringOption,
+    },
   });
   const result = optionsSchema.safeParse(values);
   if (!result.success) throw new Error(z.prettifyError(result.error));

@@ -24,15 +24,28 @@ export function formatDeviceBlock(
 }
 
 export function formatRoutingBlock(routes: Iterable<Route>): string {
-  return formatBlock('VIDEO OUTPUT ROUTING:', Array.from(routes, (route) => route.join(' ')));
+  return formatBlock(
+    'VIDEO OUTPUT ROUTING:',
+    Array.from(routes, (route) => route.join(' ')),
+  );
 }
 
-function formatPortBlock(header: string, portCount: number, getValue: (portNumber: number) => string): string {
-  return formatBlock(header, Array.from({ length: portCount }, (_, index) => `${index} ${getValue(index + 1)}`));
+function formatPortBlock(
+  header: string,
+  portCount: number,
+  getValue: (portNumber: number) => string,
+): string {
+  return formatBlock(
+    header,
+    Array.from({ length: portCount }, (_, index) => `${index} ${getValue(index + 1)}`),
+  );
 }
 
 /** `inputIndices` has the zero-based input of each output. */
-export function formatVideohubDump(inputIndices: readonly number[], inputCount = inputIndices.length): string {
+export function formatVideohubDump(
+  inputIndices: readonly number[],
+  inputCount = inputIndices.length,
+): string {
   const outputCount = inputIndices.length;
   return [
     formatPreamble(),

@@ -3,6 +3,7 @@ import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import { type Language, LANGUAGES } from '../../src/types/preferences';
 import type { Services, Unsubscribe } from '../../src/types/services';
+import { openBridgedSocket } from '../router/openBridgedSocket';
 import { browserFiles } from './browserFiles';
 import { createSqlJsDriver } from './createSqlJsDriver';
 import { CssLinearGradient } from './CssLinearGradient';
@@ -40,6 +41,7 @@ export function createBrowserServices(): Services {
       onCommit: (database) => saveDatabaseFile(database.export()),
     }),
     network: { subscribe: subscribeToNetwork },
+    openSocket: openBridgedSocket,
     files: browserFiles,
     locale: { getLanguage, getCountryCode },
     triggerHaptic: () => undefined,

@@ -1,28 +1,19 @@
-import type { Plugin } from 'vite';
+import path from 'node:path';
 
-import { attachSocketBridge } from '../router/attachSocketBridge';
-import { FAKE_ROUTER_HOST, FakeRouter } from '../router/FakeRouter';
-import { openNodeSocket } from '../router/openNodeSocket';
+import { type Plugin, runnerImport } from 'vite';
 
-const VIDEOHUB_PORT = 9990;
+type RouterServicesModule = typeof import('../router/attachRouterServices');
 
-/** Gives the preview TCP access to loopback, and a stand-in Videohub to read. */
+const MODULE_PATH = path.join(import.meta.dirname, '../router/attachRouterServices.ts');
+
 export function createRouterPlugin(): Plugin {
   return {
     name: 'loomplan-router',
-    configureServer({ httpServer, config: { logger } }) {
+    async configureServer({ httpServer, config: { logger } }) {
       if (!httpServer) return;
-      attachSocketBridge(httpServer, { openSocket: openNodeSocket, logNotice: logger.info });
-
-      const router = new FakeRouter();
-      httpServer.once('close', () => void router.stopServer());
-      httpServer.once('listening', () => {
-        router.startServer(VIDEOHUB_PORT).then(
-          (port) => logger.info(`Stand-in Videohub for Live: ${FAKE_ROUTER_HOST}:${port}`),
-          // Typically another dev server has the port, and its stand-in serves this preview too.
-          (error: Error) => logger.info(`Stand-in Videohub not started: ${error.message}`),
-        );
-      });
+      // The config may import only native ES modules, and Jest and Playwright share dev/router.
+      const { module } = await runnerImport<RouterServicesModule>(MODULE_PATH);
+      module.attachRouterServices(httpServer, (message) => logger.info(message));
     },
   };
 }

@@ -24,6 +24,29 @@ export interface NetworkService {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
+export type SocketCloseCause = 'permissionDenied';
+
+/** No callback runs before `openSocket` has returned, or after `close`. */
+export interface SocketOptions {
+  host: string;
+  port: number;
+  /** Bounds a native connect, which `close` cannot always abort. */
+  timeoutMs: number;
+  onConnect(): void;
+  /** Chunk boundaries are arbitrary. */
+  onData(chunk: Uint8Array): void;
+  /** Runs at most once: after a failed connect, a socket error or a close by the peer. */
+  onClose(cause?: SocketCloseCause): void;
+}
+
+export interface TcpConnection {
+  /** Call only between `onConnect` and the close. */
+  write(text: string): void;
+  close(): void;
+}
+
+export type OpenSocket = (options: SocketOptions) => TcpConnection;
+
 export interface SharedFile {
   /** Already safe as a file name, with its extension. */
   fileName: string;
@@ -67,6 +90,7 @@ export interface LinearGradientProps {
 export interface Services {
   sqlDriver: SqlDriver;
   network: NetworkService;
+  openSocket: OpenSocket;
   files: FileService;
   locale: LocaleService;
   triggerHaptic(kind: HapticKind): void;

@@ -3,6 +3,7 @@ import LinearGradient from 'react-native-linear-gradient';
 
 import type { Services } from '../../types/services';
 import { createNetworkService } from './createNetworkService';
+import { createOpenSocket } from './createOpenSocket';
 import { createShareFile } from './createShareFile';
 import { createSqlDriver } from './createSqlDriver';
 import { localeService } from './localeService';
@@ -16,6 +17,7 @@ export function createNativeServices(): Services {
   return {
     sqlDriver: createSqlDriver(),
     network: createNetworkService(),
+    openSocket: createOpenSocket(),
     files: { shareFile: createShareFile(), pickFile, readFont },
     locale: localeService,
     triggerHaptic,

@@ -1,7 +1,12 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 
-import type { OpenSocket, SocketCloseCause, SocketOptions, TcpConnection } from '../../types/services';
+import type {
+  OpenSocket,
+  SocketCloseCause,
+  SocketOptions,
+  TcpConnection,
+} from '../../types/services';
 
 /** Android 17 made access to the local network a runtime permission. */
 const LOCAL_NETWORK_PERMISSION_API_LEVEL = 37;
@@ -41,7 +46,12 @@ function openConnection(options: SocketOptions, permission: Promise<boolean>): T
     if (isClosed) return;
     const networkInterface = remainingInterfaces.shift();
     const socket = TcpSocket.createConnection(
-      { host, port, connectTimeout: timeoutMs, ...(networkInterface && { interface: networkInterface }) },
+      {
+        host,
+        port,
+        connectTimeout: timeoutMs,
+        ...(networkInterface && { interface: networkInterface }),
+      },
       () => {
         connectedSocket = socket;
         if (isClosed) close();

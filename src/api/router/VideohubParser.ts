@@ -143,7 +143,8 @@ export class VideohubParser implements ProtocolParser {
       if (!match || Number(match[1]) >= outputCount) continue;
       const outputIndex = outputOffset + Number(match[1]);
       const inputIndex = Number(match[2]);
-      const isValidInput = Number.isInteger(inputIndex) && inputIndex >= 0 && inputIndex < inputCount;
+      const isValidInput =
+        Number.isInteger(inputIndex) && inputIndex >= 0 && inputIndex < inputCount;
       if (isValidInput) table.set(outputIndex, inputIndex);
       else table.delete(outputIndex);
       if (isMain) this.reportedOutputIndices.add(outputIndex);

@@ -23,8 +23,16 @@ interface ProtocolDefinition {
 }
 
 const PROTOCOLS: Record<RouterProtocol, ProtocolDefinition> = {
-  videohub: { keepAliveText: 'PING:\n\n', isPolled: false, createParser: () => new VideohubParser() },
-  lw2: { keepAliveText: '{VC}\r\n', isPolled: true, createParser: () => ({ parseLine: parseLw2Line }) },
+  videohub: {
+    keepAliveText: 'PING:\n\n',
+    isPolled: false,
+    createParser: () => new VideohubParser(),
+  },
+  lw2: {
+    keepAliveText: '{VC}\r\n',
+    isPolled: true,
+    createParser: () => ({ parseLine: parseLw2Line }),
+  },
 };
 
 interface RouterClientOptions {
