@@ -16,7 +16,6 @@ export interface ListOptions {
   patchOrder: PatchOrder;
   patchQuery: string;
   isOnSite: boolean;
-  /** Applies only while `isOnSite` is set. */
   isRemainingOnly: boolean;
 }
 
@@ -80,7 +79,8 @@ export interface PackingList {
   rows: readonly PackingRow[];
   missingRows: readonly PackingRow[];
   requiredCount: number;
-  missingCount: number;
+  /** The number of required cables that are in stock. */
+  coveredCount: number;
 }
 
 export interface DeviceRow {

@@ -106,7 +106,7 @@ export const createPackingList = memoizeByPair(
       rows,
       missingRows: rows.filter(({ missingCount }) => missingCount > 0),
       requiredCount: sumBy(rows, ({ patchRows }) => patchRows.length),
-      missingCount: sumBy(rows, ({ missingCount }) => missingCount),
+      coveredCount: sumBy(rows, ({ patchRows, missingCount }) => patchRows.length - missingCount),
     };
   },
 );

@@ -22,6 +22,13 @@ export function formatCableName(
   return lengthM === undefined ? typeName : `${typeName} ${formatLength(lengthM, localization)}`;
 }
 
+export function formatPatchCableName(
+  { cable, packLengthM }: PatchRow,
+  localization: Localization,
+): string {
+  return formatCableName({ cableTypeId: cable.cableTypeId, lengthM: packLengthM }, localization);
+}
+
 export function getEndDeviceName({ instance }: PatchEnd, { translate }: Localization): string {
   return instance?.name ?? translate('lists.deletedDevice');
 }
@@ -41,6 +48,24 @@ export function describePatchStatus({ check }: PatchRow, { translate }: Localiza
       return translate(`lists.status.${status}`, { rule });
     })
     .join('; ');
+}
+
+/** Returns the whole row as one line, for a screen reader. */
+export function describePatchRow(row: PatchRow, localization: Localization): string {
+  const describeEnd = (end: PatchEnd): string =>
+    `${getEndDeviceName(end, localization)} ${getEndSocketLabel(end)}`;
+  return [
+    row.cable.cableNumber,
+    localization.translate('lists.patch.connection', {
+      from: describeEnd(row.from),
+      to: describeEnd(row.to),
+    }),
+    formatPatchCableName(row, localization),
+    row.cable.label,
+    describePatchStatus(row, localization),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** Returns a line such as "Missing: 2 × BNC 2 m". */

@@ -23,7 +23,7 @@ function getPatchStatus(check: ConnectionCheck | undefined): PatchStatus {
   return check.status === 'ok' && check.acceptedViolations.length > 0 ? 'exception' : check.status;
 }
 
-function createPatchRow(graph: SetupGraph, cable: Cable): PatchRow {
+export function createPatchRow(graph: SetupGraph, cable: Cable): PatchRow {
   const check = checkCable(graph, cable);
   const isPacked = findCableType(cable.cableTypeId)?.isPacked ?? true;
   const lengthM = check?.lengthM ?? cable.overrideLengthM;

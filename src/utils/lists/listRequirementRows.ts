@@ -1,8 +1,9 @@
 import { SIGNAL_FAMILIES } from '../../types/cabling';
 import type { SetupGraph } from '../../types/graph';
-import type { PatchRow, RequirementRow } from '../../types/lists';
+import type { LengthQuantity, PatchRow, RequirementRow } from '../../types/lists';
 import { groupBy } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
+import { sumBy } from '../collections/sumBy';
 import { listPatchRows } from './listPatchRows';
 
 function groupByLength(cableTypeId: string, rowsOfType: readonly PatchRow[]): RequirementRow[] {
@@ -27,3 +28,10 @@ export const listRequirementRows = memoizeByObject(
     );
   },
 );
+
+export function sumRequirements(rows: readonly RequirementRow[]): LengthQuantity {
+  return {
+    quantity: sumBy(rows, ({ patchRows }) => patchRows.length),
+    lengthM: sumBy(rows, ({ patchRows, lengthM }) => patchRows.length * lengthM),
+  };
+}

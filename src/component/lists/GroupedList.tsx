@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../theme/theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+
+export interface ListGroup {
+  id: string;
+  renderHeading: () => ReactNode;
+  rowCount: number;
+  renderRow: (rowIndex: number) => ReactNode;
+}
+
+interface ListItem {
+  group: ListGroup;
+  rowIndex: number;
+}
+
+interface GroupedListProps {
+  /** A group without rows is not shown. */
+  groups: readonly ListGroup[];
+  header?: ReactNode;
+  footer?: ReactNode;
+  maxWidth?: number;
+}
+
+/** Hides the row type, so that one list can hold groups of different types. */
+export function createListGroup<Row>(
+  id: string,
+  renderHeading: () => ReactNode,
+  rows: readonly Row[],
+  renderRow: (row: Row) => ReactElement,
+): ListGroup {
+  return {
+    id,
+    renderHeading,
+    rowCount: rows.length,
+    renderRow: (rowIndex) => rows[rowIndex] !== undefined && renderRow(rows[rowIndex]),
+  };
+}
+
+/** A virtualised column of headed cards. The header and the footer scroll with them. */
+export function GroupedList({
+  groups,
+  header,
+  footer,
+  maxWidth = MAX_CONTENT_WIDTH,
+}: GroupedListProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const columnStyle = [styles.column, { maxWidth }];
+  const items = groups.flatMap((group) =>
+    Array.from({ length: group.rowCount }, (_, rowIndex): ListItem => ({ group, rowIndex })),
+  );
+
+  function renderItem({ group, rowIndex }: ListItem): ReactElement {
+    const isFirst = rowIndex === 0;
+    const isLast = rowIndex === group.rowCount - 1;
+    return (
+      <View style={columnStyle}>
+        {isFirst && group.renderHeading()}
+        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+          {group.renderRow(rowIndex)}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ group, rowIndex }) => `${group.id}/${rowIndex}`}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={<View style={[columnStyle, styles.header]}>{header}</View>}
+      ListFooterComponent={<View style={[columnStyle, styles.footer]}>{footer}</View>}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  column: { alignSelf: 'center', width: '100%', paddingHorizontal: SCREEN_MARGIN },
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.md, paddingBottom: SPACING.lg },
+  row: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    overflow: 'hidden',
+  },
+  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastRow: {
+    marginBottom: SPACING.lg + SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+}));

@@ -1,0 +1,79 @@
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipBar } from '../../component/controls/ChipBar';
+import { FilterChip } from '../../component/controls/FilterChip';
+import { ScreenFooter } from '../../component/controls/ScreenFooter';
+import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisible';
+import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
+import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
+import { selectListOptions, updateListOptions } from '../../store/lists/listOptions';
+import { LIST_KINDS, type ListKind } from '../../types/lists';
+import { DeviceList } from './DeviceList';
+import { ExportButtons } from './ExportButtons';
+import { PackingList } from './PackingList';
+import { PatchList } from './PatchList';
+import { RequirementsList } from './RequirementsList';
+
+const LIST_COMPONENTS: Record<ListKind, ComponentType> = {
+  patch: PatchList,
+  requirements: RequirementsList,
+  packing: PackingList,
+  devices: DeviceList,
+};
+
+export function ListsView(): ReactElement {
+  const store = useAppStore();
+  const { translate } = useLocalization();
+  const selectedKind = useAppState((state) => selectListOptions(state).kind);
+  const isWide = useIsWideLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const SelectedList = LIST_COMPONENTS[selectedKind];
+  return (
+    <View style={styles.fill}>
+      <View style={styles.toolbar}>
+        <View style={styles.kinds}>
+          <ChipBar>
+            {LIST_KINDS.map((kind) => (
+              <FilterChip
+                key={kind}
+                label={translate(`lists.${kind}.tab`)}
+                accessibilityLabel={translate(`lists.${kind}.title`)}
+                isSelected={kind === selectedKind}
+                onPress={() => updateListOptions(store, { kind })}
+              />
+            ))}
+          </ChipBar>
+        </View>
+        {isWide && (
+          <View style={styles.toolbarButtons}>
+            <ExportButtons kind={selectedKind} size="compact" />
+          </View>
+        )}
+      </View>
+      <View style={styles.fill}>
+        <SelectedList />
+      </View>
+      {!isWide && !isKeyboardVisible && (
+        <ScreenFooter>
+          <ExportButtons kind={selectedKind} size="regular" />
+        </ScreenFooter>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  kinds: { maxWidth: '100%' },
+  toolbarButtons: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,42 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../component/controls/AppText';
+import { Icon } from '../../component/controls/Icon';
+import { FamilyDot } from '../../component/lists/FamilyDot';
+import { SPACING } from '../../component/theme/tokens';
+import { useLocalization } from '../../store/core/storeContext';
+import type { PatchRow } from '../../types/lists';
+import { getEndDeviceName, getEndSocketLabel } from '../../utils/lists/describeRows';
+
+interface PatchEndTextProps {
+  row: PatchRow;
+  end: 'from' | 'to';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PatchEndText({ row, end, style }: PatchEndTextProps): ReactElement {
+  const localization = useLocalization();
+  return (
+    <View style={[styles.end, style]}>
+      <View style={styles.marker}>
+        {end === 'from' ? (
+          <FamilyDot family={row.family} />
+        ) : (
+          <Icon icon={ArrowRight} color={row.family} size={14} />
+        )}
+      </View>
+      <AppText variant="bodyMedium" style={styles.text}>
+        {getEndDeviceName(row[end], localization)}
+        <AppText color="textSecondary">{` · ${getEndSocketLabel(row[end])}`}</AppText>
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  marker: { width: 14, alignItems: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../component/controls/Button';
+import { Card } from '../../component/controls/Card';
+import { ConfirmDialog } from '../../component/controls/ConfirmDialog';
+import { IconButton } from '../../component/controls/IconButton';
+import { PickerRow } from '../../component/controls/PickerRow';
+import { Sheet } from '../../component/controls/Sheet';
+import { TextField } from '../../component/controls/TextField';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppStore, useLocalization } from '../../store/core/storeContext';
+import { addToStock, deleteStockItem, updateStockItem } from '../../store/stock/stockCommands';
+import type { StockItem } from '../../types/records';
+import { formatCableName } from '../../utils/lists/describeRows';
+import { useCableTypeOptions } from './useCableTypeOptions';
+import { useStockItemForm } from './useStockItemForm';
+import { useStockUndoToast } from './useStockUndoToast';
+
+interface StockItemSheetProps {
+  /** Unset when adding. */
+  item?: StockItem;
+  onClose: () => void;
+}
+
+export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactElement {
+  const store = useAppStore();
+  const localization = useLocalization();
+  const { translate, lengthUnit } = localization;
+  const cableTypeOptions = useCableTypeOptions();
+  const showUndoToast = useStockUndoToast();
+  const form = useStockItemForm(item);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function saveItem(): void {
+    const fields = form.validateFields();
+    if (!fields) return;
+    onClose();
+    if (item) {
+      updateStockItem(store, item.id, fields);
+    } else {
+      const cable = formatCableName(fields, localization);
+      const undo = addToStock(store, [fields]);
+      showUndoToast(translate('stock.added', { quantity: fields.quantity, cable }), undo);
+    }
+  }
+
+  function deleteItem(deletedItem: StockItem): void {
+    onClose();
+    const cable = formatCableName(deletedItem, localization);
+    const undo = deleteStockItem(store, deletedItem.id);
+    showUndoToast(translate('stock.deleted', { cable }), undo);
+  }
+
+  return (
+    <Sheet
+      title={item ? formatCableName(item, localization) : translate('stock.addCables')}
+      headerAccessory={
+        item && (
+          <IconButton
+            icon={Trash2}
+            color="error"
+            accessibilityLabel={translate('common.delete')}
+            onPress={() => deleteItem(item)}
+          />
+        )
+      }
+      footer={<Button label={translate('common.save')} onPress={saveItem} />}
+      onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <Card>
+        <PickerRow
+          title={translate('stock.fields.name')}
+          options={cableTypeOptions}
+          value={form.values.cableTypeId}
+          onChange={(cableTypeId) => form.updateValues({ cableTypeId })}
+        />
+      </Card>
+      <View style={styles.fields}>
+        <TextField
+          selectTextOnFocus
+          label={translate('stock.fields.length')}
+          inputMode="decimal"
+          suffix={lengthUnit}
+          value={form.values.lengthText}
+          errorMessage={form.lengthError}
+          onChangeText={(lengthText) => form.updateValues({ lengthText })}
+          onSubmitEditing={saveItem}
+          style={styles.field}
+        />
+        <TextField
+          selectTextOnFocus
+          label={translate('stock.fields.quantity')}
+          inputMode="numeric"
+          value={form.values.quantityText}
+          errorMessage={form.quantityError}
+          onChangeText={(quantityText) => form.updateValues({ quantityText })}
+          onSubmitEditing={saveItem}
+          style={styles.field}
+        />
+      </View>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          isDestructive
+          title={translate('stock.discard.title')}
+          message={translate('stock.discard.message')}
+          confirmLabel={translate('stock.discard.confirm')}
+          cancelLabel={translate('stock.discard.cancel')}
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: SPACING.md },
+  field: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../component/controls/Row';
+import { Stepper } from '../../component/controls/Stepper';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppStore, useLocalization } from '../../store/core/storeContext';
+import { updateStockItem } from '../../store/stock/stockCommands';
+import type { StockItem } from '../../types/records';
+import { formatCableName } from '../../utils/lists/describeRows';
+import { describeCoveredBucket } from '../../utils/stock/describeCoveredBucket';
+import { QUANTITY_RANGE } from '../../utils/stock/parseStockFields';
+
+interface StockRowProps {
+  item: StockItem;
+  onPress: () => void;
+}
+
+export function StockRow({ item, onPress }: StockRowProps): ReactElement {
+  const store = useAppStore();
+  const localization = useLocalization();
+  const name = formatCableName(item, localization);
+  return (
+    <View style={styles.row}>
+      <View style={styles.name}>
+        <Row
+          title={name}
+          subtitle={describeCoveredBucket(item.lengthM, localization)}
+          hasChevron={false}
+          onPress={onPress}
+        />
+      </View>
+      <Stepper
+        accessibilityLabel={name}
+        value={item.quantity}
+        minimum={QUANTITY_RANGE.minimum}
+        maximum={QUANTITY_RANGE.maximum}
+        onChange={(quantity) => updateStockItem(store, item.id, { quantity })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 58, paddingRight: SPACING.sm },
+  name: { flex: 1 },
+});
