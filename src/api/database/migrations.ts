@@ -1,31 +1,27 @@
 import type { SqlDriver } from '../../types/services';
 
-// No foreign keys: sync may deliver a child before its parent.
-function createRecordTableSql(tableName: string): string {
-  return `CREATE TABLE ${tableName} (
-    id TEXT PRIMARY KEY NOT NULL,
-    modifiedAt INTEGER NOT NULL,
-    writerId TEXT NOT NULL,
-    isDeleted INTEGER NOT NULL,
-    schemaVersion INTEGER NOT NULL,
-    setupId TEXT,
-    payload TEXT NOT NULL
-  )`;
-}
-
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
 const MIGRATIONS: readonly (readonly string[])[] = [
   [
-    ...['setup', 'settings', 'customDevice', 'panelImage', 'stockItem'].map(createRecordTableSql),
-    ...['instance', 'rackCase', 'rackItem', 'location', 'cable'].flatMap((tableName) => [
-      createRecordTableSql(tableName),
-      `CREATE INDEX ${tableName}BySetup ON ${tableName} (setupId)`,
-    ]),
-    `CREATE TABLE outbox (
+    // One table serves every type, also those that only a newer version of the app knows.
+    // It has no foreign keys, because sync may deliver a child before its parent.
+    `CREATE TABLE record (
       type TEXT NOT NULL,
       id TEXT NOT NULL,
       modifiedAt INTEGER NOT NULL,
+      writerId TEXT NOT NULL,
+      isDeleted INTEGER NOT NULL,
+      schemaVersion INTEGER NOT NULL,
+      setupId TEXT,
+      payload TEXT NOT NULL,
       PRIMARY KEY (type, id)
+    )`,
+    'CREATE INDEX recordBySetup ON record (setupId, type)',
+    `CREATE TABLE outbox (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      UNIQUE (type, id)
     )`,
     'CREATE TABLE localValue (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
     `CREATE TABLE setupSummary (

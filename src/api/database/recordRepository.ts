@@ -1,15 +1,18 @@
 import type { RecordType, StoredRecord } from '../../types/records';
 import type { SqlDriver, SqlStatement } from '../../types/services';
-import { groupBy } from '../../utils/collections/groupBy';
-
-// A record type is also its table's name. Only those constants are ever interpolated into SQL.
+import type { RecordIdentity, RecordVersion } from '../../utils/records/recordVersions';
+import { createStaleSummaryStatement } from './setupSummaryRepository';
 
 export interface RecordFilter {
   column: 'id' | 'setupId';
   value: string;
 }
 
-type RecordRow = Omit<StoredRecord, 'type' | 'isDeleted'> & { isDeleted: number };
+export type RecordRow = Omit<StoredRecord, 'isDeleted'> & { isDeleted: number };
+
+export function convertRowToRecord(row: RecordRow): StoredRecord {
+  return { ...row, isDeleted: row.isDeleted !== 0 };
+}
 
 /** Returns the records of one type, without tombstones, in the order of their creation. */
 export async function queryRecords(
@@ -19,21 +22,67 @@ export async function queryRecords(
 ): Promise<StoredRecord[]> {
   const condition = filter ? `AND ${filter.column} = ?` : '';
   const rows = await driver.queryRows<RecordRow>(
-    `SELECT * FROM ${type} WHERE isDeleted = 0 ${condition} ORDER BY rowid`,
-    filter ? [filter.value] : [],
+    `SELECT * FROM record WHERE type = ? AND isDeleted = 0 ${condition} ORDER BY rowid`,
+    filter ? [type, filter.value] : [type],
   );
-  return rows.map((row) => ({ ...row, type, isDeleted: row.isDeleted !== 0 }));
+  return rows.map(convertRowToRecord);
 }
 
-export function createUpsertStatements(records: readonly StoredRecord[]): SqlStatement[] {
-  return [...groupBy(records, (record) => record.type)].map(([type, recordsOfType]) => ({
-    sql: `INSERT INTO ${type} (id, modifiedAt, writerId, isDeleted, schemaVersion, setupId, payload)
-      VALUES (?, ?, ?, ?, ?, ?, ?)
-      ON CONFLICT (id) DO UPDATE SET
+export async function queryAllRecords(driver: SqlDriver): Promise<StoredRecord[]> {
+  const rows = await driver.queryRows<RecordRow>('SELECT * FROM record ORDER BY rowid');
+  return rows.map(convertRowToRecord);
+}
+
+/** Returns the stored version of each of `records` that has one, tombstones included. */
+export function queryVersions(
+  driver: SqlDriver,
+  records: readonly RecordIdentity[],
+): Promise<(RecordIdentity & RecordVersion)[]> {
+  // One JSON parameter has no count limit. CROSS JOIN makes `entry` the outer loop.
+  return driver.queryRows(
+    `SELECT record.type, record.id, modifiedAt, writerId
+      FROM json_each(?) AS entry CROSS JOIN record
+      ON record.type = entry.value ->> 0 AND record.id = entry.value ->> 1`,
+    [JSON.stringify(records.map(({ type, id }) => [type, id]))],
+  );
+}
+
+/** Returns the tombstones of setups whose contents were edited after the deletion. */
+export async function queryEditedDeletedSetups(driver: SqlDriver): Promise<StoredRecord[]> {
+  const rows = await driver.queryRows<RecordRow>(
+    `SELECT * FROM record AS setup WHERE type = 'setup' AND isDeleted = 1 AND EXISTS (
+      SELECT 1 FROM record AS child
+      WHERE child.setupId = setup.id AND child.isDeleted = 0 AND child.modifiedAt > setup.modifiedAt
+    )`,
+  );
+  return rows.map(convertRowToRecord);
+}
+
+/** Returns the tombstones of custom devices that an existing setup uses. */
+export async function queryUsedDeletedDevices(driver: SqlDriver): Promise<StoredRecord[]> {
+  const rows = await driver.queryRows<RecordRow>(
+    `SELECT * FROM record WHERE type = 'customDevice' AND isDeleted = 1 AND id IN (
+      SELECT payload ->> 'catalogueDeviceId' FROM record
+      WHERE type = 'instance' AND isDeleted = 0 AND json_valid(payload)
+        AND setupId IN (SELECT id FROM record WHERE type = 'setup' AND isDeleted = 0)
+    )`,
+  );
+  return rows.map(convertRowToRecord);
+}
+
+/** Stores each record unless the stored version is newer, in the order of `isNewerVersion`. */
+export function createMergeStatements(records: readonly StoredRecord[]): SqlStatement[] {
+  const upsertStatement = {
+    sql: `INSERT INTO record
+        (type, id, modifiedAt, writerId, isDeleted, schemaVersion, setupId, payload)
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+      ON CONFLICT (type, id) DO UPDATE SET
         modifiedAt = excluded.modifiedAt, writerId = excluded.writerId,
         isDeleted = excluded.isDeleted, schemaVersion = excluded.schemaVersion,
-        setupId = excluded.setupId, payload = excluded.payload`,
-    parameterRows: recordsOfType.map((record) => [
+        setupId = excluded.setupId, payload = excluded.payload
+      WHERE (excluded.modifiedAt, excluded.writerId) >= (record.modifiedAt, record.writerId)`,
+    parameterRows: records.map((record) => [
+      record.type,
       record.id,
       record.modifiedAt,
       record.writerId,
@@ -42,26 +91,6 @@ export function createUpsertStatements(records: readonly StoredRecord[]): SqlSta
       record.setupId,
       record.payload,
     ]),
-  }));
-}
-
-export function createOutboxStatement(records: readonly StoredRecord[]): SqlStatement {
-  return {
-    sql: 'INSERT OR REPLACE INTO outbox (type, id, modifiedAt) VALUES (?, ?, ?)',
-    parameterRows: records.map(({ type, id, modifiedAt }) => [type, id, modifiedAt]),
   };
-}
-
-/** Marks the cached summary of every setup that `records` can affect. */
-export function createStaleSummaryStatement(records: readonly StoredRecord[]): SqlStatement {
-  if (records.some(({ type }) => type === 'settings' || type === 'customDevice')) {
-    return { sql: 'UPDATE setupSummary SET isStale = 1' };
-  }
-  const setupIds = new Set(
-    records.map((record) => (record.type === 'setup' ? record.id : record.setupId)),
-  );
-  return {
-    sql: 'UPDATE setupSummary SET isStale = 1 WHERE setupId = ?',
-    parameterRows: [...setupIds].map((setupId) => [setupId]),
-  };
+  return [upsertStatement, createStaleSummaryStatement(records)];
 }

@@ -1,4 +1,4 @@
-import { SETUP_CHILD_TYPES } from '../../types/records';
+import type { StoredRecord } from '../../types/records';
 import type { SqlDriver, SqlStatement } from '../../types/services';
 
 /** `isStale` during a recomputation. A write resets it to 1, which outdates the result. */
@@ -13,19 +13,17 @@ interface SummaryRow {
 export function querySummaryRows(driver: SqlDriver): Promise<SummaryRow[]> {
   return driver.queryRows<SummaryRow>(
     `SELECT setupId, isStale, payload FROM setupSummary
-      WHERE setupId IN (SELECT id FROM setup WHERE isDeleted = 0)`,
+      WHERE setupId IN (SELECT id FROM record WHERE type = 'setup' AND isDeleted = 0)`,
   );
 }
 
 /** Includes tombstones, because a deletion is an edit. Returns 0 for a setup without records. */
 export async function queryLastChildEditAt(driver: SqlDriver, setupId: string): Promise<number> {
-  const rows = await driver.queryRows<{ modifiedAt: number | null }>(
-    SETUP_CHILD_TYPES.map(
-      (type) => `SELECT MAX(modifiedAt) AS modifiedAt FROM ${type} WHERE setupId = ?`,
-    ).join(' UNION ALL '),
-    SETUP_CHILD_TYPES.map(() => setupId),
+  const [row] = await driver.queryRows<{ modifiedAt: number | null }>(
+    'SELECT MAX(modifiedAt) AS modifiedAt FROM record WHERE setupId = ?',
+    [setupId],
   );
-  return Math.max(...rows.map(({ modifiedAt }) => modifiedAt ?? 0));
+  return row?.modifiedAt ?? 0;
 }
 
 export function createBeginSummaryStatement(setupId: string): SqlStatement {
@@ -41,5 +39,19 @@ export function createFinishSummaryStatement(setupId: string, payload: string): 
   return {
     sql: `UPDATE setupSummary SET payload = ?, isStale = (isStale != ${RECOMPUTING}) WHERE setupId = ?`,
     parameterRows: [[payload, setupId]],
+  };
+}
+
+/** Marks the cached summary of every setup that `records` can affect. */
+export function createStaleSummaryStatement(records: readonly StoredRecord[]): SqlStatement {
+  if (records.some(({ type }) => type === 'settings' || type === 'customDevice')) {
+    return { sql: 'UPDATE setupSummary SET isStale = 1' };
+  }
+  const setupIds = new Set(
+    records.map((record) => (record.type === 'setup' ? record.id : record.setupId)),
+  );
+  return {
+    sql: 'UPDATE setupSummary SET isStale = 1 WHERE setupId = ?',
+    parameterRows: [...setupIds].map((setupId) => [setupId]),
   };
 }

@@ -1,30 +1,23 @@
-import type { RecordChange } from '../../types/records';
-import { applyChanges, getChangedSetupId } from '../../utils/records/recordChanges';
+import type { RecordChange, StoredRecord } from '../../types/records';
+import { getChangedSetupId } from '../../utils/records/recordChanges';
 import { invertEdits, listEdits, type RecordEdit } from '../../utils/records/recordEdits';
-import { encodeRecord } from '../../utils/records/recordEncoding';
+import { assertValidRecord, encodeRecord } from '../../utils/records/recordEncoding';
+import { applyChangesToMemory, applyRecordsToMemory, findKnownVersion } from './applyToMemory';
 import type { AppStore } from './createAppStore';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
-/** Applies versioned changes, local or pulled, to memory. Records of closed setups are skipped. */
-export function applyChangesToMemory(store: AppStore, changes: readonly RecordChange[]): void {
-  for (const { record } of changes) {
-    if (record.isDeleted) store.tombstoneTimesById.set(record.id, record.modifiedAt);
+function assertLibraryLoaded(store: AppStore): void {
+  const { status } = store.getState().libraryLoad;
+  if (status !== 'ready') {
+    throw new Error(`Cannot commit changes while libraryLoad.status is ${status}`);
   }
-  const { tables, openSetupId } = store.getState();
-  const residentChanges = changes.filter(
-    ({ record }) => !('setupId' in record) || record.setupId === openSetupId,
-  );
-  store.setState({ tables: applyChanges(tables, residentChanges) });
 }
 
-/** An edit always gets a later version than the one that it replaces, whatever the clock says. */
-function stampEdit(store: AppStore, { type, before, after }: RecordEdit): RecordChange {
-  const previousModifiedAt = Math.max(
-    before.modifiedAt,
-    store.tombstoneTimesById.get(after.id) ?? 0,
-  );
-  const modifiedAt = Math.max(Date.now(), previousModifiedAt + 1);
+/** Whatever the clock says, the new version is later than the known one and than that of `after`. */
+function stampEdit(store: AppStore, { type, after }: RecordEdit): RecordChange {
+  const knownModifiedAt = findKnownVersion(store, type, after.id)?.modifiedAt ?? 0;
+  const modifiedAt = Math.max(Date.now(), knownModifiedAt + 1, after.modifiedAt + 1);
   return {
     type,
     record: { ...after, modifiedAt, writerId: store.getState().writerId },
@@ -32,13 +25,11 @@ function stampEdit(store: AppStore, { type, before, after }: RecordEdit): Record
 }
 
 function writeChanges(store: AppStore, changes: readonly RecordChange[]): RecordEdit[] {
-  const { libraryLoad, tables } = store.getState();
-  if (libraryLoad.status !== 'ready') {
-    throw new Error(`Cannot commit changes while libraryLoad.status is ${libraryLoad.status}`);
-  }
-  const edits = listEdits(tables, changes);
+  assertLibraryLoaded(store);
+  const edits = listEdits(store.getState().tables, changes);
   if (edits.length > 0) {
     const stampedChanges = edits.map((edit) => stampEdit(store, edit));
+    stampedChanges.forEach(assertValidRecord);
     store.database.enqueueRecords(stampedChanges.map(encodeRecord));
     applyChangesToMemory(store, stampedChanges);
   }
@@ -64,6 +55,14 @@ export function commitChanges(
   }
 }
 
+/** Saves restored records in one transaction. They keep their versions, so newer records win. */
+export function commitVersionedRecords(store: AppStore, records: readonly StoredRecord[]): void {
+  assertLibraryLoaded(store);
+  if (records.length === 0) return;
+  store.database.enqueueRecords(records);
+  applyRecordsToMemory(store, records);
+}
+
 type StackName = 'undoStack' | 'redoStack';
 
 /** The inverse is committed as a new edit; restoring the old version would lose the next merge. */
@@ -74,7 +73,8 @@ function revertLastStep(store: AppStore, sourceName: StackName, targetName: Stac
   const inverseEdits = writeChanges(store, invertEdits(state.tables, edits));
   store.setState({
     [sourceName]: state[sourceName].slice(0, -1),
-    [targetName]: [...state[targetName], inverseEdits],
+    // A step has no inverse when another device has already reverted or deleted its records.
+    ...(inverseEdits.length > 0 && { [targetName]: [...state[targetName], inverseEdits] }),
   });
 }
 

@@ -1,5 +1,6 @@
 import { SETUP_CHILD_TYPES } from '../../types/records';
-import { applyChanges, EMPTY_TABLES } from '../../utils/records/recordChanges';
+import { EMPTY_TABLES } from '../../utils/records/recordChanges';
+import { applyChangesToMemory } from './applyToMemory';
 import { CLOSED_SETUP_STATE, createFailedLoad, type LoadState } from './appState';
 import type { AppStore } from './createAppStore';
 import { readSetupChildren } from './readRecords';
@@ -24,10 +25,8 @@ export async function openSetup(store: AppStore, setupId: string): Promise<void>
   try {
     const changes = await readSetupChildren(store, setupId);
     if (isSuperseded()) return;
-    store.setState(({ tables }) => ({
-      tables: applyChanges(tables, changes),
-      setupLoad: { status: 'ready' },
-    }));
+    applyChangesToMemory(store, changes);
+    store.setState({ setupLoad: { status: 'ready' } });
   } catch (error) {
     if (!isSuperseded()) store.setState({ setupLoad: createFailedLoad(error) });
   }

@@ -8,23 +8,28 @@ import {
 } from '../../types/records';
 import { createSetupGraph } from '../../utils/graph/createSetupGraph';
 import { applyChanges, EMPTY_TABLES } from '../../utils/records/recordChanges';
-import { decodeRecord } from '../../utils/records/recordEncoding';
+import { createUnreadableRecordError, decodeRecord } from '../../utils/records/recordEncoding';
 import type { AppStore } from './createAppStore';
 import { selectCatalogue, selectSettings } from './selectors';
 
-/** Reads stored records, unsaved edits included. Rejects rather than return an incomplete set. */
+/**
+ * Reads stored records, with unsaved edits and without the contents of deleted setups. Rejects
+ * rather than return an incomplete set.
+ */
 export async function readRecords(
   store: AppStore,
   types: readonly RecordType[],
   filter?: RecordFilter,
 ): Promise<RecordChange[]> {
   const storedRecords = await store.database.readRecords(types, filter);
-  return storedRecords.map((storedRecord) => {
-    const change = decodeRecord(storedRecord);
-    if (change) return change;
-    const { type, id, schemaVersion } = storedRecord;
-    throw new Error(`Invalid payload in ${type} record ${id} with schemaVersion ${schemaVersion}`);
-  });
+  const setups = store.getState().tables.setup;
+  return storedRecords
+    .filter(({ setupId }) => setupId === null || setups.has(setupId))
+    .map((storedRecord) => {
+      const change = decodeRecord(storedRecord);
+      if (!change) throw createUnreadableRecordError(storedRecord);
+      return change;
+    });
 }
 
 /** Reads the devices, cables, cases and locations of any setup, open or not. */

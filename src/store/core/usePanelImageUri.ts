@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { applyChangesToMemory } from './commitChanges';
+import { applyChangesToMemory } from './applyToMemory';
 import { readRecords } from './readRecords';
 import { useAppState, useAppStore } from './storeContext';
 

@@ -1,4 +1,5 @@
 import type { RecordChange, RecordMeta, RecordTables, RecordType } from '../../types/records';
+import { getRecordKey } from './recordVersions';
 
 /** One record before and after a command. A created record has a tombstone as `before`. */
 export interface RecordEdit {
@@ -28,12 +29,12 @@ function hasEffect({ before, after }: RecordEdit): boolean {
 
 /** Returns one edit for each record that `changes` alters; of two changes to a record, the last counts. */
 export function listEdits(tables: RecordTables, changes: readonly RecordChange[]): RecordEdit[] {
-  const editsById = new Map<string, RecordEdit>();
+  const editsByKey = new Map<string, RecordEdit>();
   for (const { type, record } of changes) {
     const before = tables[type].get(record.id) ?? { ...record, isDeleted: true };
-    editsById.set(record.id, { type, before, after: record });
+    editsByKey.set(getRecordKey({ type, id: record.id }), { type, before, after: record });
   }
-  return [...editsById.values()].filter(hasEffect);
+  return [...editsByKey.values()].filter(hasEffect);
 }
 
 /**

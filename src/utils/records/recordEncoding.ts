@@ -1,11 +1,33 @@
-import { RECORD_SCHEMAS, type RecordChange, type StoredRecord } from '../../types/records';
+import { z } from 'zod';
+
+import {
+  RECORD_SCHEMAS,
+  type RecordChange,
+  type RecordType,
+  type StoredRecord,
+} from '../../types/records';
 
 /** The version of the record payloads. Adding an optional field does not raise it. */
 export const RECORD_SCHEMA_VERSION = 1;
 
+export function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(RECORD_SCHEMAS, type);
+}
+
+export function isFromNewerApp({ type, schemaVersion }: StoredRecord): boolean {
+  return !isRecordType(type) || schemaVersion > RECORD_SCHEMA_VERSION;
+}
+
+/** Throws for a record that could not be read back, such as one with NaN in a number field. */
+export function assertValidRecord({ type, record }: RecordChange): void {
+  const { error } = RECORD_SCHEMAS[type].safeParse(record);
+  if (error) throw new Error(`Invalid ${type} record ${record.id}: ${z.prettifyError(error)}`);
+}
+
 export function encodeRecord({ type, record }: RecordChange): StoredRecord {
   const { id, modifiedAt, writerId, isDeleted, setupId, ...fields } = { setupId: null, ...record };
-  const payload = JSON.stringify(fields);
+  // Tombstones are permanent, so that of a picture drops its data.
+  const payload = JSON.stringify(isDeleted && type === 'panelImage' ? {} : fields);
   return {
     type,
     id,
@@ -18,16 +40,19 @@ export function encodeRecord({ type, record }: RecordChange): StoredRecord {
   };
 }
 
-function parsePayload(payload: string): object | undefined {
+/** Returns undefined unless `payload` is the JSON of an object. */
+export function parsePayload(payload: string): object | undefined {
   try {
-    return JSON.parse(payload) as object;
+    const value: unknown = JSON.parse(payload);
+    return typeof value === 'object' && value !== null ? value : undefined;
   } catch {
     return undefined;
   }
 }
 
-/** Returns undefined when the payload is damaged or has a shape that this version does not know. */
+/** Returns undefined when the payload is damaged or needs a newer version of the app. */
 export function decodeRecord(storedRecord: StoredRecord): RecordChange | undefined {
+  if (isFromNewerApp(storedRecord)) return undefined;
   const { type, id, modifiedAt, writerId, isDeleted, setupId, payload } = storedRecord;
   const record = {
     ...parsePayload(payload),
@@ -37,8 +62,11 @@ export function decodeRecord(storedRecord: StoredRecord): RecordChange | undefin
     writerId,
     isDeleted,
   };
+  const change = { type, record } as RecordChange;
   // The input is returned, not zod's copy, so that fields from a newer app version survive.
-  return RECORD_SCHEMAS[type].safeParse(record).success
-    ? ({ type, record } as RecordChange)
-    : undefined;
+  return RECORD_SCHEMAS[change.type].safeParse(record).success ? change : undefined;
+}
+
+export function createUnreadableRecordError({ type, id, schemaVersion }: StoredRecord): Error {
+  return new Error(`Invalid payload in ${type} record ${id} with schemaVersion ${schemaVersion}`);
 }

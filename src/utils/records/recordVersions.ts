@@ -1,0 +1,28 @@
+import type { RecordMeta, StoredRecord } from '../../types/records';
+
+export type RecordVersion = Pick<RecordMeta, 'modifiedAt' | 'writerId'>;
+export type RecordIdentity = Pick<StoredRecord, 'type' | 'id'>;
+
+/** An id is unique only within its type. */
+export function getRecordKey({ type, id }: RecordIdentity): string {
+  return `${type}/${id}`;
+}
+
+export function indexByRecordKey<Item extends RecordIdentity>(
+  items: readonly Item[],
+): Map<string, Item> {
+  return new Map(items.map((item) => [getRecordKey(item), item]));
+}
+
+/** The merge rule: the later `modifiedAt` wins, and `writerId` breaks a tie. */
+export function isNewerVersion(version: RecordVersion, other: RecordVersion | undefined): boolean {
+  if (!other) return true;
+  return version.modifiedAt === other.modifiedAt
+    ? version.writerId > other.writerId
+    : version.modifiedAt > other.modifiedAt;
+}
+
+/** The result is only just newer than `tombstone`, so any later edit or deletion still wins. */
+export function undeleteRecord(tombstone: StoredRecord, writerId: string): StoredRecord {
+  return { ...tombstone, isDeleted: false, modifiedAt: tombstone.modifiedAt + 1, writerId };
+}
