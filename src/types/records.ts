@@ -177,7 +177,8 @@ export type RecordTables = { readonly [Type in RecordType]: ReadonlyMap<string, 
 
 /** A record as one database row. `payload` is the JSON of all remaining fields. */
 export interface StoredRecord extends RecordMeta {
-  type: RecordType;
+  /** A `RecordType`, or a type that only a newer version of the app knows. */
+  type: string;
   setupId: string | null;
   schemaVersion: number;
   payload: string;

@@ -1,10 +1,12 @@
 import type { i18n as I18n } from 'i18next';
+import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Database } from '../../api/database/Database';
 import type { Services } from '../../types/services';
 import { createI18n } from '../../utils/i18n/createI18n';
 import { EMPTY_TABLES } from '../../utils/records/recordChanges';
+import type { RecordVersion } from '../../utils/records/recordVersions';
 import { type AppState, CLOSED_SETUP_STATE } from './appState';
 
 /** A command is a plain function that takes this as its first parameter. */
@@ -12,8 +14,10 @@ export interface AppStore extends StoreApi<AppState> {
   services: Services;
   database: Database;
   i18n: I18n;
-  /** The `modifiedAt` of each record deleted since launch, which its restoration must exceed. */
-  tombstoneTimesById: Map<string, number>;
+  /** The version with which each record left `tables`, which its restoration must exceed. */
+  removedVersionsByKey: Map<string, RecordVersion>;
+  /** The keys of the records that `unreadableRecordCount` counts. */
+  unreadableRecordKeys: Set<string>;
 }
 
 /** Call `loadLibrary` next. */
@@ -23,7 +27,8 @@ export function createAppStore(services: Services): AppStore {
     libraryLoad: { status: 'loading' },
     unreadableRecordCount: 0,
     hasSaveFailed: false,
-    writerId: '',
+    // Never stored: a device transfer would copy it, and two devices could write equal versions.
+    writerId: createUuid(),
     preferences: { language, lengthUnit: 'm', appearance: 'system', recentDeviceIds: [] },
     tables: EMPTY_TABLES,
     ...CLOSED_SETUP_STATE,
@@ -36,6 +41,7 @@ export function createAppStore(services: Services): AppStore {
     services,
     database,
     i18n: createI18n(language),
-    tombstoneTimesById: new Map(),
+    removedVersionsByKey: new Map(),
+    unreadableRecordKeys: new Set(),
   };
 }

@@ -59,9 +59,7 @@ async function computeSummary(
 
 /** A failed write leaves the row stale, so the next refresh computes it again. */
 function writeCache(store: AppStore, statement: SqlStatement): Promise<void> {
-  return store.database
-    .runExclusive((driver) => driver.executeTransaction([statement]))
-    .catch(() => undefined);
+  return store.database.executeTransaction([statement]).catch(() => undefined);
 }
 
 /** Reports the cached summaries, then recomputes the stale and missing ones, one at a time. */

@@ -1,9 +1,9 @@
-import { type RecordMeta, type Setup, SETUP_CHILD_TYPES } from '../../types/records';
+import { queryLastChildEditAt } from '../../api/database/setupSummaryRepository';
+import type { RecordMeta, Setup } from '../../types/records';
 import type { TemplateId } from '../../types/template';
 import { createDefaultLocation } from '../../utils/records/defaultRecords';
 import { getMainsRegion } from '../../utils/records/mainsRegion';
 import { createRecordMeta, deleteRecord, putRecord } from '../../utils/records/recordChanges';
-import { decodeRecord } from '../../utils/records/recordEncoding';
 import { copySetupRecords } from '../../utils/setups/copySetupRecords';
 import { createCopyName } from '../../utils/setups/createCopyName';
 import { expandTemplate } from '../../utils/templates/expandTemplate';
@@ -50,21 +50,17 @@ export async function duplicateSetup(store: AppStore, original: Setup): Promise<
   return copy.setup;
 }
 
-/** Unreadable records are skipped, so that a damaged setup can still be deleted. */
+/**
+ * Deletes only the setup record, which hides its contents. They stay stored, so that the setup is
+ * complete if a later edit on another device restores it.
+ */
 export async function deleteSetup(store: AppStore, setup: Setup): Promise<void> {
-  const storedRecords = await store.database.readRecords(SETUP_CHILD_TYPES, {
-    column: 'setupId',
-    value: setup.id,
-  });
-  const children = storedRecords.flatMap((storedRecord) => decodeRecord(storedRecord) ?? []);
-  commitChanges(
-    store,
-    [
-      deleteRecord('setup', setup),
-      ...children.map(({ type, record }) => deleteRecord(type, record)),
-    ],
-    { isUndoable: false },
+  const lastChildEditAt = await store.database.runExclusive((driver) =>
+    queryLastChildEditAt(driver, setup.id),
   );
+  // The tombstone must be later than every known edit, even one from a device with a fast clock.
+  const deletion = deleteRecord('setup', { ...setup, modifiedAt: lastChildEditAt });
+  commitChanges(store, [deletion], { isUndoable: false });
 }
 
 /** Adds nothing when the setup fails to load; `setupLoad` then holds the cause. */
