@@ -7,6 +7,7 @@ import type {
 export type TabParamList = {
   Setups: undefined;
   Catalogue: undefined;
+  Stock: undefined;
   Settings: undefined;
 };
 

@@ -1,5 +1,6 @@
 import type { SignalFamily } from './cabling';
 import type { ScreenSize, Viewport } from './canvas';
+import type { ListOptions } from './lists';
 import type { RackViewState } from './rack';
 import type { SocketRef } from './records';
 
@@ -43,4 +44,5 @@ export interface WorkspaceState {
   /** Where the wiring canvas was last drawn, so that it returns there after another view. */
   canvasPosition?: { viewport: Viewport; size: ScreenSize };
   rackView?: RackViewState;
+  listOptions?: ListOptions;
 }

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import Cable from 'lucide-react-native/icons/cable';
 import Library from 'lucide-react-native/icons/library';
+import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,7 @@ import type { TabParamList } from '../../types/navigation';
 import { CatalogueScreen } from '../catalogue/CatalogueScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SetupsScreen } from '../setups/SetupsScreen';
+import { StockScreen } from '../stock/StockScreen';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -58,6 +60,11 @@ export function TabNavigator(): ReactElement {
         name="Catalogue"
         component={CatalogueScreen}
         options={createTabOptions(translate('catalogue.title'), Library)}
+      />
+      <Tab.Screen
+        name="Stock"
+        component={StockScreen}
+        options={createTabOptions(translate('stock.title'), Package)}
       />
       <Tab.Screen
         name="Settings"

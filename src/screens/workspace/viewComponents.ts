@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { WorkspaceView } from '../../types/workspace';
+import { ListsView } from '../lists/ListsView';
 import { SignalPathView } from '../signalPath/SignalPathView';
 import { WiringView } from '../wiring/WiringView';
 
@@ -8,4 +9,5 @@ import { WiringView } from '../wiring/WiringView';
 export const VIEW_COMPONENTS: Partial<Record<WorkspaceView, ComponentType>> = {
   wiring: WiringView,
   signalPath: SignalPathView,
+  lists: ListsView,
 };
