@@ -1,6 +1,14 @@
+import type { ScreenPoint } from './canvas';
 import type { CatalogueDevice, Panel, WidthFraction } from './catalogue';
 import type { RectMm } from './drawing';
-import type { DeviceInstance, RackCase, RackItem, RackSide, RecordChange } from './records';
+import type {
+  DeviceInstance,
+  Location,
+  RackCase,
+  RackItem,
+  RackSide,
+  RecordChange,
+} from './records';
 
 export type RackItemKind = RackItem['kind'];
 
@@ -20,8 +28,9 @@ export interface RackFootprint extends UnitRange {
   depthMm?: number;
 }
 
-interface DeviceContent {
+export interface DeviceContent {
   kind: 'device';
+  id: string;
   instance: DeviceInstance;
   /** Undefined when the catalogue does not know the device. */
   device: CatalogueDevice | undefined;
@@ -29,11 +38,12 @@ interface DeviceContent {
 
 interface RackItemContent {
   kind: 'rackItem';
+  id: string;
   rackItem: RackItem;
 }
 
 /** `id` is that of the instance or rack item. */
-export type RackContent = { id: string } & (DeviceContent | RackItemContent);
+export type RackContent = DeviceContent | RackItemContent;
 
 /** A device, shelf, drawer or blanking panel on the rails. A device on a shelf is not an occupant. */
 export type RackOccupant = RackContent & RackFootprint;
@@ -101,6 +111,52 @@ export interface CaseLayout {
    */
   items: readonly CaseLayoutItem[];
 }
+
+/** What a release or a tap on one unit and column of a case would do. */
+export interface CaseDrop {
+  kind: 'case';
+  rackCase: RackCase;
+  target: PlacementTarget;
+  /** The space that the subject would take, or the shelf or drawer that would hold it. */
+  footprint: RackOccupant;
+  conflict?: RackConflict;
+  /** Set when "Mount behind" would resolve `conflict`. */
+  behindDrop?: CaseDrop;
+}
+
+export type Drop = CaseDrop | { kind: 'location'; location: Location; target: PlacementTarget };
+
+/** One unit and column of a case, as wide as the subject of a placement. */
+export interface SlotCell {
+  unit: number;
+  /** Zero-based, from the viewer's left. */
+  viewColumnIndex: number;
+  rect: RectMm;
+  drop: CaseDrop;
+}
+
+/** What a finger holds during a drag. */
+export interface DragItem {
+  subject: PlacementSubject;
+  content: RackContent;
+  /** Where it is held, in fractions of its size from the top left corner. */
+  grabFraction: { x: number; y: number };
+  /** The panel that showed when it was picked up. */
+  panel?: Panel;
+}
+
+/** A page's part in a drag. Points are relative to the top left corner of the page. */
+export interface DropZone {
+  resolveDrop(item: DragItem, point: ScreenPoint): Drop | undefined;
+  /** Scrolls one step if `point` is near the upper or lower edge. */
+  scrollAtEdge?(point: ScreenPoint, elapsedMs: number): void;
+}
+
+export type RackPage = { id: string } & (
+  | { kind: 'case'; rackCase: RackCase }
+  | { kind: 'location'; location: Location }
+  | { kind: 'noCases' }
+);
 
 export interface FigureTotal {
   sum: number;

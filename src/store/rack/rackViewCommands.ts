@@ -1,9 +1,15 @@
 import type { PlacementSubject, RackViewState } from '../../types/rack';
-import { findDevicePosition } from '../../utils/length/cableEndpoints';
+import type { RackSide } from '../../types/records';
 import { sortCases } from '../../utils/rack/rackIndex';
+import { findPageId } from '../../utils/rack/rackPages';
+import type { AppState } from '../core/appState';
 import type { AppStore } from '../core/createAppStore';
 import { getOpenGraph } from '../core/selectors';
 import { showView, updateWorkspace } from '../core/workspaceCommands';
+
+export function selectViewSide({ workspace }: AppState): RackSide {
+  return workspace.rackView?.viewSide ?? 'front';
+}
 
 export function updateRackView(store: AppStore, fields: RackViewState): void {
   updateWorkspace(store, { rackView: { ...store.getState().workspace.rackView, ...fields } });
@@ -18,12 +24,8 @@ export function showRackPage(store: AppStore, pageId: string): void {
 /** Returns the subject's own case, or else the case in view, or else the first case. */
 function findStartCaseId(store: AppStore, subject: PlacementSubject): string | undefined {
   const graph = getOpenGraph(store);
-  if (subject.kind === 'rackItem') return graph.rackItems.get(subject.rackItemId)?.caseId;
-  const instance = subject.kind === 'device' ? graph.instances.get(subject.instanceId) : undefined;
-  const position = instance && findDevicePosition(graph, instance);
-  if (position?.kind === 'rack') return position.rackCase.id;
-  const pageId = store.getState().workspace.rackView?.pageId;
-  return pageId && graph.rackCases.has(pageId) ? pageId : sortCases(graph.rackCases)[0]?.id;
+  const pageIds = [findPageId(graph, subject), store.getState().workspace.rackView?.pageId];
+  return pageIds.find((id) => id && graph.rackCases.has(id)) ?? sortCases(graph.rackCases)[0]?.id;
 }
 
 /** Opens the rack view with the slots, shelves and locations that can take `subject` highlighted. */

@@ -1,5 +1,6 @@
 import type { RectMm } from '../../types/drawing';
 import type { CaseLayout, RackFootprint, UnitRange } from '../../types/rack';
+import { clampValue } from '../canvas/viewport';
 import { RACK_PANEL_WIDTHS_MM } from '../catalogue/panelSize';
 import { RACK_UNIT_MM } from '../length/listRouteLegs';
 import { COLUMN_COUNTS } from './occupants';
@@ -21,6 +22,12 @@ export function getCaseHeightMm(heightRU: number): number {
 /** Returns the y coordinate of the upper edge of `unit`. */
 export function getUnitTopMm(caseHeightRU: number, unit: number): number {
   return END_WALL_MM + (caseHeightRU - unit) * RACK_UNIT_MM;
+}
+
+/** Returns the unit at `yMm`. The walls above and below count as the nearest unit. */
+export function getUnitAt(caseHeightRU: number, yMm: number): number {
+  const unit = caseHeightRU - Math.floor((yMm - END_WALL_MM) / RACK_UNIT_MM);
+  return clampValue(unit, 1, caseHeightRU);
 }
 
 /** Converts between a stored column and its position from the viewer's left, in either direction. */

@@ -1,8 +1,8 @@
 import type { Localization } from '../../types/localization';
 import type { RackConflict, RackIssue, RackOccupant, UnitRange } from '../../types/rack';
 import { sumDepthsMm } from './conflicts';
-import { describeUnits, getContentName } from './describePosition';
-import { getBottomUnit } from './occupants';
+import { describeRackPosition, describeUnits, getContentName } from './describePosition';
+import { canHoldDevices, getBottomUnit } from './occupants';
 
 type Overlap = Extract<RackConflict, { kind: 'overlap' }>;
 
@@ -23,7 +23,8 @@ function describeDepthConflict(overlap: Overlap, localization: Localization): st
   const { translate } = localization;
   const { occupant, rackCase } = overlap;
   const [obstacle] = overlap.obstacles;
-  if (occupant.side === obstacle.side) return undefined;
+  if (occupant.side === obstacle.side || [occupant, obstacle].some(canHoldDevices))
+    return undefined;
   const depthMm = sumDepthsMm(occupant, obstacle);
   if (depthMm === undefined) {
     const unmeasured = [occupant, obstacle].filter((entry) => entry.depthMm === undefined);
@@ -83,6 +84,6 @@ export function describeRackIssue(
       caseHeightRU: rackCase.heightRU,
       caseDepthMm: rackCase.depthMm,
     }),
-    position: `${rackCase.name} · ${describeUnits(occupant, localization)}`,
+    position: describeRackPosition(rackCase, occupant, localization),
   };
 }

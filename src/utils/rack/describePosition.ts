@@ -1,9 +1,9 @@
 import type { SetupGraph } from '../../types/graph';
 import type { Localization } from '../../types/localization';
-import type { RackContent, UnitRange } from '../../types/rack';
-import type { DeviceInstance } from '../../types/records';
+import type { RackContent, RackOccupant, UnitRange } from '../../types/rack';
+import type { DeviceInstance, RackCase } from '../../types/records';
 import { findDevicePosition } from '../length/cableEndpoints';
-import { createDeviceOccupant, getBottomUnit } from './occupants';
+import { createDeviceOccupant, createItemOccupant, getBottomUnit } from './occupants';
 
 type Translation = Pick<Localization, 'translate'>;
 
@@ -21,22 +21,31 @@ export function getContentName(content: RackContent, { translate }: Translation)
     : translate(`rack.itemKind.${content.rackItem.kind}`);
 }
 
+export function describeRackPosition(
+  rackCase: RackCase,
+  occupant: RackOccupant,
+  localization: Translation,
+): string {
+  const parts = [rackCase.name, describeUnits(occupant, localization)];
+  if (occupant.kind === 'rackItem') parts.push(getContentName(occupant, localization));
+  if (occupant.side === 'rear') parts.push(localization.translate('rack.rearMounted'));
+  return parts.join(' · ');
+}
+
 /** Returns "Video case · U 8", "Video case · U 8 · rear", "Video case · U 3 · Shelf" or "Stage". */
 export function describePosition(
   graph: SetupGraph,
   instance: DeviceInstance,
   localization: Translation,
 ): string {
-  const { translate } = localization;
   const position = findDevicePosition(graph, instance);
-  if (!position) return translate('rack.notInCase');
+  if (!position) return localization.translate('rack.notInCase');
   if (position.kind === 'location') return position.location.name;
 
   const shelf = instance.shelfId ? graph.rackItems.get(instance.shelfId) : undefined;
   const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
-  const range = shelf ?? createDeviceOccupant(instance, device, position.rackUnitTop);
-  const parts = [position.rackCase.name, describeUnits(range, localization)];
-  if (shelf) parts.push(translate(`rack.itemKind.${shelf.kind}`));
-  else if (instance.side === 'rear') parts.push(translate('rack.rearMounted'));
-  return parts.join(' · ');
+  const occupant = shelf
+    ? createItemOccupant(shelf)
+    : createDeviceOccupant(instance, device, position.rackUnitTop);
+  return describeRackPosition(position.rackCase, occupant, localization);
 }

@@ -3,9 +3,8 @@ import type { RectMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
 import type { CaseLayoutItem } from '../../types/rack';
 import type { DeviceInstance, RackItem, RackSide } from '../../types/records';
-import { sortNaturally } from '../format/textOrder';
 import { RAIL_WIDTH_MM } from './caseGeometry';
-import { listContainedInstances } from './rackIndex';
+import { listContainedDevices } from './rackIndex';
 
 export const SHELF_FLOOR_MM = 5;
 const DEVICE_GAP_MM = 8;
@@ -31,36 +30,26 @@ export function layoutShelf(
 ): CaseLayoutItem[] {
   const clearWidthMm = shelfRect.widthMm - 2 * RAIL_WIDTH_MM;
   const clearHeightMm = shelfRect.heightMm - SHELF_FLOOR_MM;
-  const instances = sortNaturally(listContainedInstances(graph, shelf.id), ({ name }) => name);
-  if (caseSide === 'rear') instances.reverse();
+  const contents = listContainedDevices(graph, shelf.id);
+  if (caseSide === 'rear') contents.reverse();
 
-  const entries = instances.flatMap((instance) => {
-    const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
-    if (!device) return [];
-    const panel = selectShelfPanel(device, getVisiblePanelSide(instance, caseSide));
+  const entries = contents.flatMap((content) => {
+    if (!content.device) return [];
+    const panel = selectShelfPanel(content.device, getVisiblePanelSide(content.instance, caseSide));
     const heightScale = Math.min(1, clearHeightMm / panel.heightMm);
-    const pitchMm = panel.widthMm * heightScale + DEVICE_GAP_MM;
-    return [{ instance, device, panel, heightScale, pitchMm }];
+    return [{ content, panel, heightScale, pitchMm: panel.widthMm * heightScale + DEVICE_GAP_MM }];
   });
   const rowWidthMm = entries.reduce((sum, { pitchMm }) => sum + pitchMm, 0);
   const widthScale = Math.min(1, clearWidthMm / rowWidthMm);
 
+  const { rackUnitTop, heightRU } = shelf;
   let xMm = shelfRect.xMm + (shelfRect.widthMm - (rowWidthMm - DEVICE_GAP_MM) * widthScale) / 2;
-  return entries.map(({ instance, device, panel, heightScale, pitchMm }) => {
+  return entries.map(({ content, panel, heightScale, pitchMm }) => {
     const scale = heightScale * widthScale;
     const heightMm = panel.heightMm * scale;
     const yMm = shelfRect.yMm + clearHeightMm - heightMm;
     const rect = { xMm, yMm, widthMm: panel.widthMm * scale, heightMm };
     xMm += pitchMm * widthScale;
-    return {
-      kind: 'device',
-      id: instance.id,
-      instance,
-      device,
-      rackUnitTop: shelf.rackUnitTop,
-      heightRU: shelf.heightRU,
-      rect,
-      visiblePanel: { panel, rect, scale },
-    };
+    return { ...content, rackUnitTop, heightRU, rect, visiblePanel: { panel, rect, scale } };
   });
 }

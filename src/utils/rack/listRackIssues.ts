@@ -1,6 +1,7 @@
 import type { SetupGraph } from '../../types/graph';
 import type { RackIssue } from '../../types/rack';
 import type { DeviceInstance } from '../../types/records';
+import { appendToGroup } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
 import { findDevicePosition } from '../length/cableEndpoints';
 import { listConflicts } from './conflicts';
@@ -24,3 +25,18 @@ export const listRackIssues = memoizeByObject((graph: SetupGraph): readonly Rack
   ...listConflicts(graph),
   ...[...graph.instances.values()].flatMap((instance) => findDepthIssue(graph, instance) ?? []),
 ]);
+
+const groupIssuesByContentId = memoizeByObject((graph: SetupGraph) => {
+  const issuesByContentId = new Map<string, RackIssue[]>();
+  for (const issue of listRackIssues(graph)) {
+    const obstacles = issue.kind === 'overlap' ? issue.obstacles : [];
+    for (const { id } of [issue.occupant, ...obstacles])
+      appendToGroup(issuesByContentId, id, issue);
+  }
+  return issuesByContentId;
+});
+
+/** Returns the first issue that involves the instance or rack item with the id `contentId`. */
+export function findRackIssue(graph: SetupGraph, contentId: string): RackIssue | undefined {
+  return groupIssuesByContentId(graph).get(contentId)?.[0];
+}

@@ -52,3 +52,7 @@ export function createItemOccupant(rackItem: RackItem): RackOccupant {
 export function getContentRef({ kind, id }: RackContent): RackContentRef {
   return kind === 'device' ? { kind, instanceId: id } : { kind, rackItemId: id };
 }
+
+export function canHoldDevices(content: RackContent): boolean {
+  return content.kind === 'rackItem' && content.rackItem.kind !== 'blank';
+}

@@ -9,7 +9,7 @@ import type {
   RackOccupant,
   SlotTarget,
 } from '../../types/rack';
-import type { DeviceInstance, RackItem, RecordChange } from '../../types/records';
+import type { DeviceInstance, RackItem, RackSide, RecordChange } from '../../types/records';
 import { RACK_UNIT_MM } from '../length/listRouteLegs';
 import { createRecordMeta, putRecord } from '../records/recordChanges';
 import { findConflict } from './conflicts';

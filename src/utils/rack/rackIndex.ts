@@ -1,8 +1,9 @@
 import type { SetupGraph } from '../../types/graph';
-import type { RackOccupant } from '../../types/rack';
+import type { DeviceContent, RackOccupant } from '../../types/rack';
 import type { DeviceInstance, RackCase } from '../../types/records';
 import { appendToGroup } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
+import { sortNaturally } from '../format/textOrder';
 import { findDevicePosition } from '../length/cableEndpoints';
 import { createDeviceOccupant, createItemOccupant } from './occupants';
 
@@ -56,6 +57,16 @@ export function listContainedInstances(
   containerId: string,
 ): readonly DeviceInstance[] {
   return getRackIndex(graph).instancesByContainerId.get(containerId) ?? [];
+}
+
+/** Returns the devices of a location, shelf or drawer in name order. */
+export function listContainedDevices(graph: SetupGraph, containerId: string): DeviceContent[] {
+  return sortNaturally(listContainedInstances(graph, containerId), ({ name }) => name).map(
+    (instance) => {
+      const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
+      return { kind: 'device', id: instance.id, instance, device };
+    },
+  );
 }
 
 /** Returns the row of cases from left to right. The id breaks a tie after a merge. */

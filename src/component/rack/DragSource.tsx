@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  GestureDetector,
+  type PanGestureActiveEvent,
+  useCompetingGestures,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { ScreenPoint } from '../../types/canvas';
+
+const LONG_PRESS_MS = 250;
+/** Exceeds the movement at which a long press fails, so that only its timer can activate it. */
+const LONG_PRESS_MIN_DISTANCE = 50;
+const PULL_DISTANCE = 8;
+const PULL_RANGE: [number, number] = [-PULL_DISTANCE, PULL_DISTANCE];
+
+const PULL_CRITERIA = {
+  vertical: { activeOffsetY: PULL_RANGE },
+  horizontal: { activeOffsetX: PULL_RANGE },
+};
+/** The directions in which a browser may still scroll. Phones ignore this property. */
+const TOUCH_ACTIONS = { vertical: 'pan-x', horizontal: 'pan-y' } as const;
+
+/** Points are relative to the window. The callbacks run on the JavaScript thread. */
+export interface DragTracker {
+  pointer: SharedValue<ScreenPoint>;
+  onMove: (point: ScreenPoint) => void;
+  onEnd: (isCancelled: boolean) => void;
+}
+
+interface DragSourceProps {
+  tracker: DragTracker;
+  /** `localPoint` is relative to this view. `tracker.onMove` follows at once. */
+  onStart: (localPoint: ScreenPoint) => void;
+  /** Movement on this axis, which must not be the one that scrolls, needs no long press. */
+  pullAxis?: keyof typeof PULL_CRITERIA;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Starts a drag on a long press. It must stay mounted until the drag ends. */
+export function DragSource({
+  tracker: { pointer, onMove, onEnd },
+  onStart,
+  pullAxis,
+  isDisabled = false,
+  style,
+  children,
+}: DragSourceProps): ReactElement {
+  const onUpdate = ({ absoluteX, absoluteY }: PanGestureActiveEvent): void => {
+    'worklet';
+    pointer.set({ x: absoluteX, y: absoluteY });
+    scheduleOnRN(onMove, { x: absoluteX, y: absoluteY });
+  };
+  const onActivate = (event: PanGestureActiveEvent): void => {
+    'worklet';
+    scheduleOnRN(onStart, { x: event.x, y: event.y });
+    onUpdate(event);
+  };
+  const onDeactivate = ({ canceled }: { canceled: boolean }): void => {
+    'worklet';
+    scheduleOnRN(onEnd, canceled);
+  };
+
+  const longPress = usePanGesture({
+    enabled: !isDisabled,
+    activateAfterLongPress: LONG_PRESS_MS,
+    minDistance: LONG_PRESS_MIN_DISTANCE,
+    maxPointers: 1,
+    onActivate,
+    onUpdate,
+    onDeactivate,
+  });
+  const pull = usePanGesture({
+    enabled: !isDisabled && pullAxis !== undefined,
+    ...(pullAxis && PULL_CRITERIA[pullAxis]),
+    maxPointers: 1,
+    onActivate,
+    onUpdate,
+    onDeactivate,
+  });
+  const gesture = useCompetingGestures(longPress, pull);
+
+  return (
+    <GestureDetector
+      gesture={gesture}
+      touchAction={pullAxis ? TOUCH_ACTIONS[pullAxis] : 'manipulation'}
+    >
+      <View collapsable={false} style={style}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}

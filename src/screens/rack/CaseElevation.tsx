@@ -1,0 +1,111 @@
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCanvasPalette } from '../../component/canvas/canvasPalette';
+import { DrawingTexts } from '../../component/panel/DrawingTexts';
+import { DragSource } from '../../component/rack/DragSource';
+import { SlotGrid } from '../../component/rack/SlotGrid';
+import { TiledDrawing } from '../../component/rack/TiledDrawing';
+import { useAppState, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import type { ScreenPoint } from '../../types/canvas';
+import type { RectMm } from '../../types/drawing';
+import type { CaseDrop, CaseLayout, CaseLayoutItem } from '../../types/rack';
+import { intersectsRect } from '../../utils/canvas/rects';
+import { drawCaseCables } from '../../utils/drawing/drawCaseCables';
+import { drawCaseFrame } from '../../utils/drawing/drawCaseFrame';
+import { findDragItem } from '../../utils/rack/dragItems';
+import { findRackIssue } from '../../utils/rack/listRackIssues';
+import { listContainedInstances } from '../../utils/rack/rackIndex';
+import { listSlotCells } from '../../utils/rack/resolveDrop';
+import { CaseItem } from './CaseItem';
+import { useRackActions } from './rackContext';
+import { usePendingPlacement } from './usePendingPlacement';
+
+interface CaseElevationProps {
+  layout: CaseLayout;
+  pointsPerMm: number;
+  /** Only what intersects this part of the case is drawn. */
+  region: RectMm;
+}
+
+/** A case with its contents and cables, true to scale. */
+export const CaseElevation = memo(function CaseElevation({
+  layout,
+  pointsPerMm,
+  region,
+}: CaseElevationProps): ReactElement {
+  const graph = useSetupGraph();
+  const localization = useLocalization();
+  const palette = useCanvasPalette();
+  const { tracker, startDrag, applyDrop } = useRackActions();
+  const placement = usePendingPlacement();
+  const areCablesVisible = useAppState((state) => state.workspace.rackView?.areCablesVisible);
+  const { heightRU } = layout.rackCase;
+
+  const frame = useMemo(() => drawCaseFrame(heightRU, 'color'), [heightRU]);
+  const cables = useMemo(
+    () => (areCablesVisible ? drawCaseCables(graph, layout, palette.cable) : undefined),
+    [areCablesVisible, graph, layout, palette],
+  );
+  const cells = useMemo(
+    () => placement && listSlotCells(graph, layout, placement.content),
+    [graph, layout, placement],
+  );
+  const selectSlot = useCallback(
+    (drop: CaseDrop) => placement && applyDrop(placement.subject, drop),
+    [applyDrop, placement],
+  );
+
+  function startDragAt({ x, y }: ScreenPoint): void {
+    const item = findDragItem(layout, { xMm: x / pointsPerMm, yMm: y / pointsPerMm });
+    if (item) startDrag(item);
+  }
+
+  function getCaption(item: CaseLayoutItem): string | undefined {
+    if (item.kind === 'device') return item.instance.name;
+    const count =
+      item.rackItem.kind === 'drawer' ? listContainedInstances(graph, item.id).length : 0;
+    return count > 0 ? localization.translate('common.deviceCount', { count }) : undefined;
+  }
+
+  const size = { width: layout.widthMm * pointsPerMm, height: layout.heightMm * pointsPerMm };
+  return (
+    <DragSource
+      tracker={tracker}
+      onStart={startDragAt}
+      isDisabled={placement !== undefined}
+      style={size}
+    >
+      <TiledDrawing drawing={frame} pointsPerMm={pointsPerMm} region={region} />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.unitNumbers]}>
+        <DrawingTexts drawing={frame} pointsPerMm={pointsPerMm} />
+      </View>
+      <View aria-hidden={placement !== undefined} style={StyleSheet.absoluteFill}>
+        {layout.items.map((item) => (
+          <CaseItem
+            key={item.id}
+            item={item}
+            caseSide={layout.caseSide}
+            pointsPerMm={pointsPerMm}
+            caption={getCaption(item)}
+            issueKind={findRackIssue(graph, item.id)?.kind}
+            isDrawn={intersectsRect(region, item.rect)}
+          />
+        ))}
+      </View>
+      {cables && <TiledDrawing drawing={cables} pointsPerMm={pointsPerMm} region={region} />}
+      {cells && (
+        <SlotGrid
+          cells={cells}
+          pointsPerMm={pointsPerMm}
+          localization={localization}
+          onSelect={selectSlot}
+        />
+      )}
+    </DragSource>
+  );
+});
+
+const styles = StyleSheet.create({
+  unitNumbers: { pointerEvents: 'none' },
+});

@@ -1,0 +1,93 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DropHighlight } from '../../component/rack/DropHighlight';
+import { SCROLL_STEP, useCaseScroll } from '../../component/rack/useCaseScroll';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppState, useSetupGraph } from '../../store/core/storeContext';
+import { selectViewSide } from '../../store/rack/rackViewCommands';
+import type { CaseDrop } from '../../types/rack';
+import type { RackCase } from '../../types/records';
+import { layoutCase } from '../../utils/rack/layoutCase';
+import { resolveCaseDrop } from '../../utils/rack/resolveDrop';
+import { CaseElevation } from './CaseElevation';
+import { CaseHeader } from './CaseHeader';
+import { useDropZone } from './rackContext';
+
+/** How far beyond the viewport a visible case is drawn, so that scrolling meets no blank units. */
+const OVERSCAN = 150;
+
+interface CasePageProps {
+  rackCase: RackCase;
+  width: number;
+  pointsPerMm: number;
+  /** The hovered or refused drop in this case. */
+  drop: CaseDrop | undefined;
+  hasSideSwitch: boolean;
+  isVisible: boolean;
+  isScrollEnabled: boolean;
+}
+
+export const CasePage = memo(function CasePage({
+  rackCase,
+  width,
+  pointsPerMm,
+  drop,
+  hasSideSwitch,
+  isVisible,
+  isScrollEnabled,
+}: CasePageProps): ReactElement {
+  const graph = useSetupGraph();
+  const viewSide = useAppState(selectViewSide);
+  const layout = useMemo(() => layoutCase(graph, rackCase, viewSide), [graph, rackCase, viewSide]);
+  const { scrollViewProps, steppedOffset, viewportHeight, getContentY, scrollAtEdge } =
+    useCaseScroll();
+  const { widthMm, heightMm } = layout;
+  const margin = (width - widthMm * pointsPerMm) / 2;
+
+  const region = useMemo(() => {
+    const overscan = isVisible ? OVERSCAN : 0;
+    return {
+      xMm: 0,
+      yMm: (steppedOffset - overscan) / pointsPerMm,
+      widthMm,
+      heightMm: (viewportHeight + SCROLL_STEP + 2 * overscan) / pointsPerMm,
+    };
+  }, [isVisible, steppedOffset, viewportHeight, pointsPerMm, widthMm]);
+
+  useDropZone(rackCase.id, {
+    scrollAtEdge,
+    resolveDrop: ({ content, grabFraction }, { x, y }) => {
+      const contentY = getContentY(y);
+      if (contentY === undefined || contentY > heightMm * pointsPerMm) return undefined;
+      const point = { xMm: (x - margin) / pointsPerMm, yMm: contentY / pointsPerMm };
+      return resolveCaseDrop(graph, layout, content, point, grabFraction.y);
+    },
+  });
+
+  return (
+    <View role="group" aria-label={rackCase.name} style={styles.page}>
+      <CaseHeader rackCase={rackCase} hasSideSwitch={hasSideSwitch} margin={margin} />
+      <ScrollView
+        {...scrollViewProps}
+        testID="case-scroll-view"
+        scrollEnabled={isScrollEnabled}
+        scrollEventThrottle={16}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View testID="case-elevation">
+          <CaseElevation layout={layout} pointsPerMm={pointsPerMm} region={region} />
+          {drop && <DropHighlight layout={layout} drop={drop} pointsPerMm={pointsPerMm} />}
+        </View>
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  // The lowest units can be scrolled clear of the placement notice.
+  content: { alignItems: 'center', paddingBottom: 3 * SPACING.xl },
+});

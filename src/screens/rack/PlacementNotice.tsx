@@ -1,0 +1,83 @@
+import Move from 'lucide-react-native/icons/move';
+import Pointer from 'lucide-react-native/icons/pointer';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../component/controls/Banner';
+import { useAnnouncement } from '../../component/controls/useAnnouncement';
+import { useAppStore, useLocalization } from '../../store/core/storeContext';
+import { stopPlacement } from '../../store/rack/rackViewCommands';
+import type { Localization } from '../../types/localization';
+import type { DragItem, Drop } from '../../types/rack';
+import { describeDrop } from '../../utils/rack/describeDrop';
+import { describeRefusal } from '../../utils/rack/describeIssue';
+import { getContentName } from '../../utils/rack/describePosition';
+import { useRackActions } from './rackContext';
+import type { Refusal } from './useDropCommit';
+import { usePendingPlacement } from './usePendingPlacement';
+
+type Notice = ComponentProps<typeof Banner>;
+
+interface PlacementNoticeProps {
+  dragItem: DragItem | undefined;
+  hoveredDrop: Drop | undefined;
+  refusal: Refusal | undefined;
+  onDismissRefusal: () => void;
+}
+
+function createDropNotice(drop: Drop, localization: Localization): Notice {
+  if (drop.kind === 'location' || !drop.conflict) {
+    return { tone: 'success', title: describeDrop(drop, localization) };
+  }
+  const { title, detail } = describeRefusal(drop.conflict, localization);
+  return { tone: 'error', title, message: detail };
+}
+
+/** Says what a release would do, why a drop was refused, or what to tap next. */
+export function PlacementNotice({
+  dragItem,
+  hoveredDrop,
+  refusal,
+  onDismissRefusal,
+}: PlacementNoticeProps): ReactElement | undefined {
+  const store = useAppStore();
+  const localization = useLocalization();
+  const { translate } = localization;
+  const { applyDrop } = useRackActions();
+  const placement = usePendingPlacement();
+
+  function createRefusalNotice({ subject, drop }: Refusal): Notice {
+    const { behindDrop } = drop;
+    return {
+      ...createDropNotice(drop, localization),
+      action: behindDrop && {
+        label: translate('rack.placement.mountBehind'),
+        onPress: () => applyDrop(subject, behindDrop),
+      },
+      onDismiss: onDismissRefusal,
+    };
+  }
+
+  function selectNotice(): Notice | undefined {
+    if (hoveredDrop) return createDropNotice(hoveredDrop, localization);
+    if (dragItem)
+      return { tone: 'neutral', icon: Move, title: translate('rack.placement.dragHint') };
+    if (refusal) return createRefusalNotice(refusal);
+    if (!placement) return undefined;
+    const name = getContentName(placement.content, localization);
+    return {
+      tone: 'neutral',
+      icon: Pointer,
+      title: translate('rack.placement.tapHint', { name }),
+      action: { label: translate('common.cancel'), onPress: () => stopPlacement(store) },
+    };
+  }
+
+  const notice = selectNotice();
+  useAnnouncement(notice?.title);
+  return notice && <Banner {...notice} style={styles.banner} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { width: '100%', maxWidth: 560 },
+});
