@@ -3,7 +3,7 @@ import { type FrameInfo, type SharedValue, useFrameCallback } from 'react-native
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ScreenPoint, ScreenSize, Viewport } from '../../types/canvas';
-import { clampValue, panViewport } from '../../utils/canvas/viewport';
+import { getEdgeProximity, panViewport } from '../../utils/canvas/viewport';
 import type { ItemDrag } from './useCanvasGestures';
 
 const EDGE_ZONE_WIDTH = 32;
@@ -12,13 +12,6 @@ const MAX_POINTS_PER_MS = 0.7;
 const MAX_FRAME_MS = 50;
 /** A drag that starts near an edge pans only once the finger has moved this far. */
 const MIN_DRAG_DISTANCE = 24;
-
-/** Returns 1 at the start edge, −1 at the end edge and 0 between their zones. */
-function getEdgeProximity(position: number, length: number, zoneSize: number): number {
-  'worklet';
-  const startProximity = clampValue(1 - position / zoneSize, 0, 1);
-  return startProximity - clampValue(1 - (length - position) / zoneSize, 0, 1);
-}
 
 /** Pans while a dragged item is near an edge. `startPoint` is undefined while nothing is dragged. */
 export function useEdgePan(

@@ -20,6 +20,7 @@ import type { RootNavigation } from '../../types/navigation';
 import { localizeModel } from '../../utils/catalogue/localizeName';
 import { parseName } from '../../utils/format/parseInput';
 import { isSdiSource } from '../../utils/patching/isSdiSource';
+import { DevicePositionSection } from '../rack/DevicePositionSection';
 import { InspectorPage } from '../workspace/InspectorPage';
 import { MissingTarget } from '../workspace/MissingTarget';
 import { SdiRateRow } from '../workspace/SdiRateRow';
@@ -74,6 +75,7 @@ export function DeviceInspector({ instanceId }: { instanceId: string }): ReactEl
         parse={(text) => parseName(text, localization)}
         onCommit={(newName) => updateInstance(store, instanceId, { name: newName })}
       />
+      <DevicePositionSection instance={instance} />
       {device && (
         <RowGroup>
           <DeviceSocketsRow instance={instance} />

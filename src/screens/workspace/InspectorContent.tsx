@@ -7,6 +7,9 @@ import { RefusalInspector } from '../inspector/RefusalInspector';
 import { RepeatInspector } from '../inspector/RepeatInspector';
 import { SocketInspector } from '../inspector/SocketInspector';
 import { ProblemsInspector } from '../problems/ProblemsInspector';
+import { CaseInspector } from '../rack/CaseInspector';
+import { LocationInspector } from '../rack/LocationInspector';
+import { RackItemInspector } from '../rack/RackItemInspector';
 import { MissingTarget } from './MissingTarget';
 import { SetupInspector } from './SetupInspector';
 
@@ -23,6 +26,12 @@ export function InspectorContent({ target }: { target: InspectorTarget }): React
       return <RepeatInspector cableId={target.cableId} />;
     case 'refusal':
       return <RefusalInspector target={target} />;
+    case 'rackCase':
+      return <CaseInspector caseId={target.caseId} />;
+    case 'rackItem':
+      return <RackItemInspector rackItemId={target.rackItemId} />;
+    case 'location':
+      return <LocationInspector locationId={target.locationId} />;
     case 'setup':
       return <SetupInspector />;
     case 'problems':

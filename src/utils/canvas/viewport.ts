@@ -102,3 +102,10 @@ export function keepInArea(viewport: Viewport, bounds: RectMm, area: ScreenRect)
   const isSlightZoom = zoomFactor < 1 && zoomFactor >= MIN_AUTOMATIC_ZOOM_FACTOR;
   return isSlightZoom ? fittedViewport : panIntoArea(viewport, bounds, area);
 }
+
+/** Returns 1 at the start edge, −1 at the end edge and 0 between their zones. */
+export function getEdgeProximity(position: number, length: number, zoneSize: number): number {
+  'worklet';
+  const startProximity = clampValue(1 - position / zoneSize, 0, 1);
+  return startProximity - clampValue(1 - (length - position) / zoneSize, 0, 1);
+}
