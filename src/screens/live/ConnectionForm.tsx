@@ -1,0 +1,128 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Radio from 'lucide-react-native/icons/radio';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../component/controls/AppText';
+import { Banner } from '../../component/controls/Banner';
+import { Button } from '../../component/controls/Button';
+import { Icon } from '../../component/controls/Icon';
+import { ScrollColumn } from '../../component/controls/ScrollColumn';
+import { Section } from '../../component/controls/Section';
+import { SegmentedControl } from '../../component/controls/SegmentedControl';
+import { TextField } from '../../component/controls/TextField';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import { saveRouterEndpoint } from '../../store/live/liveCommands';
+import { useLinkState, useRouterLink } from '../../store/live/routerLinkContext';
+import { type DeviceInstance, ROUTER_PROTOCOLS, type RouterProtocol } from '../../types/records';
+import {
+  DEFAULT_PORTS,
+  getRouterEndpoint,
+  parseHost,
+  parsePort,
+} from '../../utils/live/routerEndpoint';
+import { RouterPickerCard } from './RouterPickerCard';
+
+interface ConnectionFormProps {
+  router: DeviceInstance;
+  onSelectRouter: (instanceId: string) => void;
+}
+
+export function ConnectionForm({ router, onSelectRouter }: ConnectionFormProps): ReactElement {
+  const store = useAppStore();
+  const link = useRouterLink();
+  const localization = useLocalization();
+  const { translate } = localization;
+  const isOnline = useLinkState((state) => state.isOnline);
+  const savedEndpoint = getRouterEndpoint(useSetupGraph(), router);
+  const [protocol, setProtocol] = useState(savedEndpoint.protocol);
+  const [hostText, setHostText] = useState(savedEndpoint.host);
+  const [portText, setPortText] = useState(String(savedEndpoint.port));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const host = parseHost(hostText, localization);
+  const port = parsePort(portText, localization);
+
+  function selectProtocol(newProtocol: RouterProtocol): void {
+    if (portText === String(DEFAULT_PORTS[protocol]))
+      setPortText(String(DEFAULT_PORTS[newProtocol]));
+    setProtocol(newProtocol);
+  }
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    if (!host.isValid || !port.isValid) return;
+    const target = { instanceId: router.id, protocol, host: host.value, port: port.value };
+    saveRouterEndpoint(store, target);
+    link.connect(target);
+  }
+
+  return (
+    <ScrollColumn>
+      <View style={styles.form}>
+        <RouterPickerCard router={router} onSelect={onSelectRouter} />
+        {!isOnline && (
+          <Banner
+            tone="warning"
+            icon={WifiOff}
+            title={translate('live.failure.offline.title')}
+            message={translate('live.failure.offline.hint')}
+          />
+        )}
+        <Section title={translate('live.form.protocol')}>
+          <SegmentedControl
+            accessibilityLabel={translate('live.form.protocol')}
+            options={ROUTER_PROTOCOLS.map((value) => ({
+              value,
+              label: translate(`live.protocol.${value}`),
+            }))}
+            value={protocol}
+            onChange={selectProtocol}
+          />
+        </Section>
+        <View style={styles.row}>
+          <TextField
+            label={translate('live.form.host')}
+            placeholder={translate('live.form.hostPlaceholder')}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="go"
+            value={hostText}
+            onChangeText={setHostText}
+            onSubmitEditing={submitForm}
+            errorMessage={hasSubmitted && !host.isValid ? host.message : undefined}
+            style={styles.hostField}
+          />
+          <TextField
+            label={translate('live.form.port')}
+            inputMode="numeric"
+            enterKeyHint="go"
+            selectTextOnFocus
+            value={portText}
+            onChangeText={setPortText}
+            onSubmitEditing={submitForm}
+            errorMessage={hasSubmitted && !port.isValid ? port.message : undefined}
+            style={styles.portField}
+          />
+        </View>
+        <Button label={translate('live.form.connect')} icon={Radio} onPress={submitForm} />
+        <View style={styles.row}>
+          <Icon icon={Lock} color="textSecondary" size={18} />
+          <AppText variant="secondary" style={styles.note}>
+            {translate('live.form.readOnly')}
+          </AppText>
+        </View>
+      </View>
+    </ScrollColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.lg, paddingTop: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  hostField: { flex: 2 },
+  portField: { flex: 1 },
+  note: { flex: 1 },
+});

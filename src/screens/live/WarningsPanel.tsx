@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../component/controls/Banner';
+import { Button } from '../../component/controls/Button';
+import { Section } from '../../component/controls/Section';
+import { Sheet } from '../../component/controls/Sheet';
+import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useLocalization } from '../../store/core/storeContext';
+import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
+import type { CabledPorts, LiveWarning } from '../../types/live';
+import { WarningBanner } from './WarningBanner';
+
+/** More than this would push the table off a phone's screen. */
+const MAX_INLINE_WARNING_COUNT = 4;
+
+interface WarningsPanelProps {
+  warnings: readonly LiveWarning[];
+  ports: CabledPorts;
+}
+
+export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactElement {
+  const { translate } = useLocalization();
+  const isReceiving = useLinkState(selectIsReceiving);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Section title={translate('live.warning.title')}>
+      {warnings.length === 0 && (
+        <Banner
+          tone={isReceiving ? 'success' : 'neutral'}
+          title={translate('live.warning.none')}
+          style={styles.lastItem}
+        />
+      )}
+      {warnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
+        <WarningBanner key={warning.id} warning={warning} ports={ports} />
+      ))}
+      {warnings.length > MAX_INLINE_WARNING_COUNT && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={translate('live.warning.showAll', { count: warnings.length })}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.lastItem}
+        />
+      )}
+      {isSheetOpen && (
+        <Sheet
+          hasList
+          title={translate('common.warningCount', { count: warnings.length })}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <FlashList
+            data={warnings}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <WarningBanner warning={item} ports={ports} />}
+            contentContainerStyle={styles.list}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastItem: { marginBottom: SPACING.sm },
+  list: { paddingHorizontal: SCREEN_MARGIN },
+});
