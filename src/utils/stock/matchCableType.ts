@@ -5,7 +5,7 @@ import { parseSearchTerms } from '../search/textSearch';
 
 /** Ignores case, punctuation, "Ω" and the word for cable, so that "BNC-Kabel" equals "bnc". */
 export function createNameKey(name: string): string {
-  return parseSearchTerms(name)
+  return parseSearchTerms(name.normalize('NFKC'))
     .join('')
     .replace(/cables?|kabel|ohms?|ω/g, '');
 }

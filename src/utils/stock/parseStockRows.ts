@@ -3,7 +3,7 @@ import type { OmittedLine, StockFile, StockFileEntry } from '../../types/stock';
 import type { CsvRow } from '../csv/readCsvRows';
 import { acceptInput, type ParseResult, rejectInput } from '../format/parseInput';
 import { parseStockLengthM, parseStockQuantity } from './parseStockFields';
-import { parseStockHeader, type StockHeader } from './stockHeader';
+import { parseColumnTitle, parseStockHeader, type StockHeader } from './stockHeader';
 
 type RowTexts = Record<'name' | 'length' | 'quantity', string>;
 
@@ -20,6 +20,10 @@ function readRowTexts(cells: readonly string[], header: StockHeader): RowTexts {
   }
   const length = LENGTH_IN_NAME_PATTERN.exec(name.slice(0, MAX_TEXT_LENGTH))?.[0] ?? '';
   return { name: name.replace(length, '').trim(), quantity, length };
+}
+
+function hasFigures({ length, quantity }: RowTexts): boolean {
+  return /\d/.test(length + quantity);
 }
 
 function parseEntry(
@@ -46,6 +50,17 @@ function parseEntry(
   return acceptInput({ name: texts.name, lengthM: lengthM.value, quantity: quantity.value });
 }
 
+/** Recognises a further header, or a row that gives only the unit of the length column. */
+function findHeaderUpdate(
+  cells: readonly string[],
+  texts: RowTexts,
+  header: StockHeader,
+): StockHeader | undefined {
+  if (hasFigures(texts)) return undefined;
+  const lengthSuffix = parseColumnTitle(texts.length).suffix;
+  return parseStockHeader(cells) ?? (lengthSuffix ? { ...header, lengthSuffix } : undefined);
+}
+
 function createOmittedLine({ lineNumber, cells }: CsvRow, cause: string): OmittedLine {
   return { lineNumber, cause, text: cells.filter(Boolean).join(' · ').slice(0, MAX_TEXT_LENGTH) };
 }
@@ -69,13 +84,13 @@ export function parseStockRows(
   for (const row of rows) {
     const texts = readRowTexts(row.cells, header);
     const [firstValue = '', ...otherValues] = row.cells.filter(Boolean);
-    const nextHeader = /\d/.test(texts.quantity) ? undefined : parseStockHeader(row.cells);
+    const nextHeader = findHeaderUpdate(row.cells, texts, header);
     if (nextHeader) {
       header = nextHeader;
       skipRow(row, 'header');
     } else if (TOTAL_PATTERN.test(texts.name || firstValue)) {
       skipRow(row, 'total');
-    } else if (otherValues.length === 0 && !/\d/.test(texts.length + texts.quantity)) {
+    } else if (otherValues.length === 0 && !hasFigures(texts)) {
       sectionName = firstValue;
       skipRow(row, 'heading');
     } else if (row.cells.slice(header.columnCount).some(Boolean)) {

@@ -25,7 +25,7 @@ const LENGTH_SUFFIX_PATTERN = /^(m|cm|mm|meters?|metres?|ft|feet|fuss)$/;
 const COUNT_SUFFIX_PATTERN = /^(stk|stuck|pcs)$/;
 
 /** Splits "Länge in m" into the key "lange" and the suffix "m". A unit alone is a length title. */
-function parseTitle(cell: string): { key: string; suffix?: string } {
+export function parseColumnTitle(cell: string): { key: string; suffix?: string } {
   const words = normalizeText(cell.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[a-z]+/g) ?? [];
   const lastWord = words.at(-1) ?? '';
   const stem = words
@@ -40,7 +40,7 @@ function parseTitle(cell: string): { key: string; suffix?: string } {
 
 /** Returns undefined unless `cells` has titles for the cable type and the quantity. */
 export function parseStockHeader(cells: readonly string[]): StockHeader | undefined {
-  const titles = cells.map(parseTitle);
+  const titles = cells.map(parseColumnTitle);
   const findColumnIndex = (keys: readonly string[]): number | undefined =>
     keys.map((key) => titles.findIndex((title) => title.key === key)).find((index) => index >= 0);
 
