@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { ButtonAction } from './Button';
@@ -21,21 +21,27 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
-  const [pendingAction, setPendingAction] = useState<SheetAction>();
+  const [isHidden, setIsHidden] = useState(false);
+  const pendingAction = useRef<SheetAction>(undefined);
 
   function runAction(action: SheetAction): void {
     sheetProps.onClose();
     action.onPress();
   }
 
+  function deferAction(action: SheetAction): void {
+    pendingAction.current = action;
+    setIsHidden(true);
+  }
+
   // iOS cannot present another sheet, a picker or the share sheet until this one is dismissed.
-  const selectAction = Platform.OS === 'ios' ? setPendingAction : runAction;
+  const selectAction = Platform.OS === 'ios' ? deferAction : runAction;
 
   return (
     <Sheet
       {...sheetProps}
-      isHidden={pendingAction !== undefined}
-      onHidden={() => pendingAction && runAction(pendingAction)}
+      isHidden={isHidden}
+      onHidden={() => pendingAction.current && runAction(pendingAction.current)}
     >
       <RowGroup>
         {actions.map((action) => {

@@ -39,6 +39,8 @@ export function CardGrid<Item extends { id: string }>({
   return (
     <View style={styles.grid} onLayout={handleLayout}>
       <FlashList
+        // FlashList keeps the row heights of the previous column count.
+        key={columnCount}
         ref={listRef}
         data={items}
         numColumns={columnCount}

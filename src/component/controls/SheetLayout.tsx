@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
   list: { flexShrink: 1 },
   content: { gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },

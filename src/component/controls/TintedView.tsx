@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { applyOpacity, getToneColorName, type Tone } from '../theme/colors';
+import { applyOpacity, type Tone } from '../theme/colors';
 import { Gradient } from '../theme/Gradient';
 import { createThemedStyles, useTheme } from '../theme/theme';
 
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 0 };
+const END_STRENGTH = 0.6;
 
 /** The fill of chips and banners. Its base is opaque, so contrast is the same on any background. */
 export function TintedView({
@@ -17,11 +18,17 @@ export function TintedView({
 }: ViewProps & { tone: Tone }): ReactElement {
   const styles = useStyles();
   const { colors, tintOpacity } = useTheme();
-  const color = colors[getToneColorName(tone)];
+  const gradientColors =
+    tone === 'neutral'
+      ? [colors.raised, colors.raised]
+      : [
+          applyOpacity(colors[tone], tintOpacity),
+          applyOpacity(colors[tone], tintOpacity * END_STRENGTH),
+        ];
   return (
     <View {...viewProps} style={[styles.base, style]}>
       <Gradient
-        colors={[applyOpacity(color, tintOpacity), applyOpacity(color, tintOpacity / 2)]}
+        colors={gradientColors}
         start={GRADIENT_START}
         end={GRADIENT_END}
         style={StyleSheet.absoluteFill}

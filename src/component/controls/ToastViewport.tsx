@@ -3,16 +3,11 @@ import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createFloatingSurfaceStyle } from '../canvas/floatingSurface';
 import { getToneColorName } from '../theme/colors';
 import { STATUS_ICONS } from '../theme/icons';
 import { createThemedStyles } from '../theme/theme';
-import {
-  FLOATING_SHADOW,
-  RADIUS,
-  SCREEN_MARGIN,
-  SPACING,
-  TRANSITION_DURATION_MS,
-} from '../theme/tokens';
+import { RADIUS, SCREEN_MARGIN, SPACING, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -60,7 +55,7 @@ export function ToastViewport({ edge }: { edge: 'top' | 'bottom' }): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles((theme) => ({
   viewport: {
     position: 'absolute',
     left: SCREEN_MARGIN,
@@ -74,11 +69,8 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     gap: SPACING.sm,
     maxWidth: 480,
     paddingHorizontal: SPACING.lg,
-    backgroundColor: isDark ? colors.raised : colors.surface,
+    ...createFloatingSurfaceStyle(theme),
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    boxShadow: FLOATING_SHADOW,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
   action: { marginRight: -SPACING.md },

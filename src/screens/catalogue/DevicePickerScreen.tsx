@@ -38,6 +38,8 @@ export function DevicePickerScreen({ navigation }: RootScreenProps<'DevicePicker
   }
 
   function addPickedDevices(): void {
+    // A second press can arrive while the screen closes.
+    if (!navigation.isFocused()) return;
     addDevices(
       store,
       pickedDevices.map(({ device, count }) => ({ catalogueDeviceId: device.id, count })),

@@ -5,12 +5,19 @@ import { useMeasuredWidth } from '../../component/controls/useMeasuredWidth';
 import { createThemedStyles } from '../../component/theme/theme';
 import { ZoomablePanels, type ZoomablePanelsProps } from './ZoomablePanels';
 
-const WINDOW_HEIGHT_FRACTION = 0.3;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.62;
 
 export function PanelViewer(props: Omit<ZoomablePanelsProps, 'size'>): ReactElement {
   const styles = useStyles();
   const [width, handleLayout] = useMeasuredWidth();
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const windowSize = useWindowDimensions();
+  const height = Math.round(
+    Math.min(
+      windowSize.height * MAX_WINDOW_HEIGHT_FRACTION,
+      (width ?? windowSize.width) * MAX_HEIGHT_TO_WIDTH_RATIO,
+    ),
+  );
   const size = useMemo(
     () => (width === undefined ? undefined : { width, height }),
     [width, height],

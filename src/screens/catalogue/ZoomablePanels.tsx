@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { createFloatingSurfaceStyle } from '../../component/canvas/floatingSurface';
 import { FrameView } from '../../component/canvas/FrameView';
 import { type ItemDrag, useCanvasGestures } from '../../component/canvas/useCanvasGestures';
 import { useViewport } from '../../component/canvas/useViewport';
 import { IconButton } from '../../component/controls/IconButton';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { createThemedStyles } from '../../component/theme/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { ScreenSize } from '../../types/canvas';
 import type { CatalogueDevice } from '../../types/catalogue';
@@ -56,6 +58,7 @@ export function ZoomablePanels({
   selectedSocket,
   onSelectSocket,
 }: ZoomablePanelsProps): ReactElement {
+  const styles = useStyles();
   const { translate, language } = useLocalization();
   const { width, height } = size;
   const layout = layoutPanels(device);
@@ -108,7 +111,7 @@ export function ZoomablePanels({
       <View style={styles.buttons}>
         <IconButton
           icon={ZoomIn}
-          variant="secondary"
+
           accessibilityLabel={translate('catalogue.viewer.zoomIn')}
           onPress={() =>
             animateTo(
@@ -118,7 +121,7 @@ export function ZoomablePanels({
         />
         <IconButton
           icon={Maximize}
-          variant="secondary"
+
           accessibilityLabel={translate('catalogue.viewer.fit')}
           onPress={() => animateTo(fittedViewport)}
         />
@@ -127,12 +130,13 @@ export function ZoomablePanels({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   buttons: {
     position: 'absolute',
     right: SPACING.sm,
     bottom: SPACING.sm,
     flexDirection: 'row',
-    gap: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    ...createFloatingSurfaceStyle(theme),
   },
-});
+}));

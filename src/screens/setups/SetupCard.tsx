@@ -76,7 +76,9 @@ export function SetupCard({ item, onOpen, onOpenMenu }: SetupCardProps): ReactEl
           <AppText variant="heading" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
-          {summary && <WarningCountChip warningCount={summary.warningCount} />}
+          {summary && summary.deviceCount + summary.cableCount > 0 && (
+            <WarningCountChip warningCount={summary.warningCount} />
+          )}
         </View>
         <AppText variant="secondary" style={styles.description}>
           {description}

@@ -22,6 +22,7 @@ export const CATEGORY_ALIASES: Partial<Record<DeviceCategory, readonly string[]>
   audioMixer: ['console', 'desk', 'Tonpult', 'Audiomischer'],
   loudspeaker: ['speaker', 'Box'],
   intercom: ['comms', 'talkback', 'Kommando'],
+  network: ['network switch', 'Netzwerk-Switch'],
   computer: ['PC', 'Rechner'],
   patchPanel: ['patchbay', 'Patchfeld'],
   power: ['Strom'],

@@ -25,6 +25,8 @@ export const EMPTY_DEVICE_QUERY: DeviceQuery = {
 
 export const DEVICE_FACETS: readonly DeviceFacet[] = ['categories', 'makers', 'connectorTypeIds'];
 
+const MIN_SINGULAR_LENGTH = 3;
+
 type Scores = Map<DeviceSearchEntry, number>;
 
 function listFacetValues(entry: DeviceSearchEntry, facet: DeviceFacet): readonly string[] {
@@ -32,7 +34,7 @@ function listFacetValues(entry: DeviceSearchEntry, facet: DeviceFacet): readonly
   return [facet === 'makers' ? entry.header.maker : entry.header.category];
 }
 
-/** Scores each matching device by its best field. */
+/** Scores each matching device by its best field. A plural without a match falls back to its singular. */
 function scoreTerm({ fields }: DeviceSearchIndex, term: string): Scores {
   const scores: Scores = new Map();
   for (const { searchText, weight, entries } of fields) {
@@ -40,24 +42,26 @@ function scoreTerm({ fields }: DeviceSearchIndex, term: string): Scores {
     if (score === 0) continue;
     for (const entry of entries) scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
   }
-  return scores;
+  return scores.size === 0 && term.length > MIN_SINGULAR_LENGTH && term.endsWith('s')
+    ? scoreTerm(index, term.slice(0, -1))
+    : scores;
 }
 
 function rankEntries(index: DeviceSearchIndex, text: string): readonly DeviceSearchEntry[] {
   const terms = parseSearchTerms(text);
   if (terms.length === 0) return index.entries;
   const termScores = terms.map((term) => scoreTerm(index, term));
-  // The terms as one word: "x 32" means "X32" rather than any device with an X and a 32.
-  const phraseScores = terms.length > 1 ? scoreTerm(index, terms.join('')) : undefined;
+  // Neighbouring terms score again as one word, so "x 32" prefers "X32" to any X with a 32.
+  const pairScores = terms
+    .slice(1)
+    .map((term, previousIndex) => scoreTerm(index, `${terms[previousIndex]}${term}`));
+  const allScores = [...termScores, ...pairScores];
 
   return index.entries
-    .filter((entry) => phraseScores?.has(entry) || termScores.every((scores) => scores.has(entry)))
+    .filter((entry) => termScores.every((scores) => scores.has(entry)))
     .map((entry) => ({
       entry,
-      score: termScores.reduce(
-        (sum, scores) => sum + (scores.get(entry) ?? 0),
-        (phraseScores?.get(entry) ?? 0) * terms.length,
-      ),
+      score: allScores.reduce((sum, scores) => sum + (scores.get(entry) ?? 0), 0),
     }))
     .sort((first, second) => second.score - first.score)
     .map(({ entry }) => entry);
