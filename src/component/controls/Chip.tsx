@@ -16,6 +16,8 @@ interface ChipProps {
   icon?: IconComponent;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
+  /** Shows only the icon; screen readers still get the label. */
+  isLabelHidden?: boolean;
   onPress?: () => void;
 }
 
@@ -25,6 +27,7 @@ export function Chip({
   tone = 'neutral',
   icon,
   accessibilityLabel = label,
+  isLabelHidden = false,
   onPress,
 }: ChipProps): ReactElement {
   const color = getToneColorName(tone);
@@ -35,16 +38,18 @@ export function Chip({
       aria-label={onPress ? undefined : accessibilityLabel}
       style={styles.chip}
     >
-      {icon && <Icon icon={icon} color={color} size={14} />}
-      <AppText
-        variant="label"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {icon && <Icon icon={icon} color={color} size={isLabelHidden ? 18 : 14} />}
+      {!isLabelHidden && (
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </TintedView>
   );
   if (!onPress) return chip;

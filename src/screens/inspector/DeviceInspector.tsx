@@ -19,7 +19,9 @@ import {
 import type { RootNavigation } from '../../types/navigation';
 import { localizeModel } from '../../utils/catalogue/localizeName';
 import { parseName } from '../../utils/format/parseInput';
+import { isRouter } from '../../utils/live/routerSockets';
 import { isSdiSource } from '../../utils/patching/isSdiSource';
+import { PlannedRoutingRow } from '../live/PlannedRoutingRow';
 import { DevicePositionSection } from '../rack/DevicePositionSection';
 import { InspectorPage } from '../workspace/InspectorPage';
 import { MissingTarget } from '../workspace/MissingTarget';
@@ -79,6 +81,7 @@ export function DeviceInspector({ instanceId }: { instanceId: string }): ReactEl
       {device && (
         <RowGroup>
           <DeviceSocketsRow instance={instance} />
+          {isRouter(graph, instance) && <PlannedRoutingRow router={instance} />}
           {isSdiSource(device) && (
             <SdiRateRow
               unsetLabel={translate('inspector.device.setupRate')}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../component/controls/Screen';
+import { RouterLinkProvider } from '../live/RouterLinkProvider';
 import { ActiveView } from './ActiveView';
 import { Inspector } from './Inspector';
 import { WorkspaceHeader } from './WorkspaceHeader';
@@ -9,15 +10,17 @@ import { WorkspaceHeader } from './WorkspaceHeader';
 /** The tree is the same in both layouts, so rotation and split view keep every view's state. */
 export const Workspace = memo(function Workspace(): ReactElement {
   return (
-    <Screen>
-      <WorkspaceHeader />
-      <View style={styles.body}>
-        <View style={styles.view}>
-          <ActiveView />
+    <RouterLinkProvider>
+      <Screen>
+        <WorkspaceHeader />
+        <View style={styles.body}>
+          <View style={styles.view}>
+            <ActiveView />
+          </View>
+          <Inspector />
         </View>
-        <Inspector />
-      </View>
-    </Screen>
+      </Screen>
+    </RouterLinkProvider>
   );
 });
 

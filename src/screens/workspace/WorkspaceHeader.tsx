@@ -18,6 +18,7 @@ import {
   useLocalization,
   useSetupGraph,
 } from '../../store/core/storeContext';
+import { HeaderLinkChip } from '../live/HeaderLinkChip';
 import { ProblemsChip } from './ProblemsChip';
 import { ViewSwitch } from './ViewSwitch';
 import { WorkspaceMenu } from './WorkspaceMenu';
@@ -50,6 +51,7 @@ export function WorkspaceHeader(): ReactElement {
             {setup.name}
           </AppText>
           <ProblemsChip />
+          <HeaderLinkChip />
         </View>
         {isWide && <ViewSwitch style={styles.inlineSwitch} />}
         <View style={[styles.buttons, isWide && styles.wideButtons]}>
