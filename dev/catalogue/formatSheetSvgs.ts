@@ -20,7 +20,7 @@ export interface Tile {
   pictureUri?: string;
 }
 
-export interface SheetOptions {
+interface SheetOptions {
   widthPx: number;
   maxHeightPx: number;
   pixelsPerMm: number;
