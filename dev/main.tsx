@@ -2,12 +2,12 @@ import { createRoot } from 'react-dom/client';
 
 import iconUrl from '../assets/icon/icon.svg';
 import { App } from '../src/App';
-import { preventLockedScroll } from './preventLockedScroll';
+import { emulateScrollLock } from './emulateScrollLock';
 import { saveRequestedSample } from './samples/saveRequestedSample';
 import { createBrowserServices } from './services/createBrowserServices';
 
 document.querySelector('link[rel=icon]')!.setAttribute('href', iconUrl);
-document.addEventListener('touchmove', preventLockedScroll, { passive: false });
+emulateScrollLock();
 
 const services = createBrowserServices();
 await saveRequestedSample(services, location.search);

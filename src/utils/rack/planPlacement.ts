@@ -92,7 +92,10 @@ export function createSlotOccupant(
 }
 
 function listSlotChanges(content: RackContent, occupant: RackOccupant): RecordChange[] {
-  if (occupant.kind === 'device') return [putRecord('instance', occupant.instance)];
+  if (occupant.kind === 'device') {
+    const columnIndex = occupant.widthFraction === 'full' ? undefined : occupant.columnIndex;
+    return [putRecord('instance', { ...occupant.instance, columnIndex })];
+  }
   const itemChange = putRecord('rackItem', occupant.rackItem);
   if (content.kind === 'rackItem') return [itemChange];
   const instance = replacePlacement(content.instance, { shelfId: occupant.id });
