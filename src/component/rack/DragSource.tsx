@@ -17,10 +17,6 @@ const LONG_PRESS_MIN_DISTANCE = 50;
 const PULL_DISTANCE = 8;
 const PULL_RANGE: [number, number] = [-PULL_DISTANCE, PULL_DISTANCE];
 
-const PULL_CRITERIA = {
-  vertical: { activeOffsetY: PULL_RANGE },
-  horizontal: { activeOffsetX: PULL_RANGE },
-};
 /** The directions in which a browser may still scroll. Phones ignore this property. */
 const TOUCH_ACTIONS = { vertical: 'pan-x', horizontal: 'pan-y' } as const;
 
@@ -36,7 +32,7 @@ interface DragSourceProps {
   /** `localPoint` is relative to this view. `tracker.onMove` follows at once. */
   onStart: (localPoint: ScreenPoint) => void;
   /** Movement on this axis, which must not be the one that scrolls, needs no long press. */
-  pullAxis?: keyof typeof PULL_CRITERIA;
+  pullAxis?: 'horizontal' | 'vertical';
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -77,7 +73,8 @@ export function DragSource({
   });
   const pull = usePanGesture({
     enabled: !isDisabled && pullAxis !== undefined,
-    ...(pullAxis && PULL_CRITERIA[pullAxis]),
+    activeOffsetX: pullAxis === 'horizontal' ? PULL_RANGE : undefined,
+    activeOffsetY: pullAxis === 'vertical' ? PULL_RANGE : undefined,
     maxPointers: 1,
     onActivate,
     onUpdate,
