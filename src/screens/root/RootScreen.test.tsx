@@ -71,13 +71,13 @@ it('explains a library that fails to load', async () => {
 });
 
 it('counts unreadable library records in a banner', async () => {
-  await renderRootScreen("UPDATE setup SET payload = '{}'");
+  await renderRootScreen("UPDATE record SET payload = '{}' WHERE type = 'setup'");
 
   expect(await screen.findByText('1 item could not be read')).toBeOnTheScreen();
 });
 
 it('explains a setup that fails to open', async () => {
-  await renderRootScreen("UPDATE location SET payload = '{}'");
+  await renderRootScreen("UPDATE record SET payload = '{}' WHERE type = 'location'");
 
   await pressControl(/^Studio A/);
 

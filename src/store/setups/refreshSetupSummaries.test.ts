@@ -90,7 +90,9 @@ it('reports a summary when the cache cannot be written', async () => {
 
 it('reports a setup with a damaged record as unreadable', async () => {
   const store = await createWiredStore();
-  await store.services.sqlDriver.executeTransaction([{ sql: "UPDATE cable SET payload = '{}'" }]);
+  await store.services.sqlDriver.executeTransaction([
+    { sql: "UPDATE record SET payload = '{}' WHERE type = 'cable'" },
+  ]);
 
   expect(await collectSummaries(store)).toEqual(['unreadable']);
 });

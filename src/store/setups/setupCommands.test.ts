@@ -23,7 +23,7 @@ async function createClosedSetup() {
 
 function corruptInstances(store) {
   return store.services.sqlDriver.executeTransaction([
-    { sql: "UPDATE instance SET payload = '{}'" },
+    { sql: "UPDATE record SET payload = '{}' WHERE type = 'instance'" },
   ]);
 }
 
