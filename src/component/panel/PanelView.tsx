@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { CatalogueDevice } from '../../types/catalogue';
+import type { PanelDetail } from '../../types/drawing';
 import type { PanelSide } from '../../types/socket';
 import { drawPanel } from '../../utils/drawing/drawPanel';
 import { DrawingPaths } from './DrawingPaths';
@@ -19,6 +20,8 @@ interface PanelViewProps {
   pointsPerMm: number;
   /** The picture that `panel.imageId` refers to. */
   imageUri?: string;
+  /** Defaults to what is legible at `pointsPerMm`. */
+  detail?: PanelDetail;
 }
 
 /** One panel, true to scale. It is decorative: the parent handles touch and accessibility. */
@@ -27,12 +30,9 @@ export const PanelView = memo(function PanelView({
   side,
   pointsPerMm,
   imageUri,
+  detail = pointsPerMm < MIN_FULL_DETAIL_POINTS_PER_MM ? 'dots' : 'full',
 }: PanelViewProps): ReactElement {
-  const drawing = drawPanel(
-    device,
-    side,
-    pointsPerMm < MIN_FULL_DETAIL_POINTS_PER_MM ? 'dots' : 'full',
-  );
+  const drawing = drawPanel(device, side, detail);
   const panel = device.panels.find((candidate) => candidate.side === side);
   const size = { width: drawing.widthMm * pointsPerMm, height: drawing.heightMm * pointsPerMm };
   // A panel with a picture has no faceplate fill, so this colour shows wherever the picture does not.
