@@ -5,9 +5,12 @@ import { App } from '../src/App';
 import { emulateScrollLock } from './emulateScrollLock';
 import { saveRequestedSample } from './samples/saveRequestedSample';
 import { createBrowserServices } from './services/createBrowserServices';
+import { emulateTrackpadPan } from './services/emulateTrackpadPan';
 
 document.querySelector('link[rel=icon]')!.setAttribute('href', iconUrl);
 emulateScrollLock();
+
+emulateTrackpadPan();
 
 const services = createBrowserServices();
 await saveRequestedSample(services, location.search);
