@@ -3,7 +3,8 @@ import type { Cable } from '../../src/types/records';
 import type { ConnectionCheck, ConnectionOptions, RuleId } from '../../src/types/rules';
 import { checkConnection } from '../../src/utils/rules/checkConnection';
 import { createGraph, getSocketNode, type SetupContent } from './graph';
-import { createCable, createInstance } from './records';
+import { createCable, createInstance, parseSocketRef } from './records';
+import { DEVICE_IDS } from './testDeviceIds';
 
 /** Two `instanceId/socketId` keys, and fields of the cable between them. */
 export type Wire = readonly [string, string, Partial<Cable>?];
@@ -57,4 +58,59 @@ export function getCable(graph: SetupGraph, cableNumber: string): Cable {
   const cable = [...graph.cables.values()].find((record) => record.cableNumber === cableNumber);
   if (!cable) throw new Error(`No cable with cableNumber ${cableNumber}`);
   return cable;
+}
+
+/** An instance name is a catalogue id, or a key of `DEVICE_IDS` with an optional suffix such as `-2`. */
+function inferDevices(socketKeys: readonly string[]): Record<string, string> {
+  const deviceIdsByType: Record<string, string> = DEVICE_IDS;
+  const names = socketKeys.map((key) => parseSocketRef(key).instanceId);
+  return Object.fromEntries(
+    names.map((name) => [name, deviceIdsByType[name.replace(/-\d+$/, '')] ?? name]),
+  );
+}
+
+/** Creates the devices of `wires` and of `uncabledKeys`; see `inferDevices`. */
+export function createGraphFromWires(
+  wires: readonly Wire[],
+  uncabledKeys: readonly string[] = [],
+  content?: SetupContent,
+): SetupGraph {
+  const socketKeys = [...wires.flatMap(([fromKey, toKey]) => [fromKey, toKey]), ...uncabledKeys];
+  return createWiredGraph(inferDevices(socketKeys), wires, content);
+}
+
+/** Checks `candidate` as a new cable in a setup that already has `wires`. */
+export function checkCandidate(
+  [firstKey, secondKey, options]: Wire,
+  wires: readonly Wire[] = [],
+  content?: SetupContent,
+): ConnectionCheck {
+  return checkWire(
+    createGraphFromWires(wires, [firstKey, secondKey], content),
+    firstKey,
+    secondKey,
+    options,
+  );
+}
+
+/** Two 80 × 80 routers with every port cabled: to the other router, a camera or a monitor. */
+export function createCrossConnectedRouters(): SetupContent {
+  const content = createWiredContent(
+    {
+      Camera: DEVICE_IDS.camera12g,
+      'Router A': DEVICE_IDS.largeRouter,
+      'Router B': DEVICE_IDS.largeRouter,
+      Monitor: DEVICE_IDS.monitor12g,
+    },
+    [
+      ['Camera/sdi-out', 'Router A/sdi-in-80'],
+      ['Router A/sdi-out-80', 'Router B/sdi-in-80'],
+      ['Router B/sdi-out-80', 'Monitor/sdi-in-1'],
+    ],
+  );
+  const tieLines = Array.from({ length: 79 }, (_, index) => [
+    createCable(`Router A/sdi-out-${index + 1}`, `Router B/sdi-in-${index + 1}`),
+    createCable(`Router B/sdi-out-${index + 1}`, `Router A/sdi-in-${index + 1}`),
+  ]);
+  return { ...content, cables: [...(content.cables ?? []), ...tieLines.flat()] };
 }

@@ -2,6 +2,7 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable } from '../../types/records';
 import type { ConnectionCheck, ConnectionOptions, Violation } from '../../types/rules';
 import { findCableType } from '../catalogue/cablingTypes';
+import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
 import { previewChanges } from '../graph/createSetupGraph';
 import { findSocketNode } from '../graph/socketNodes';
@@ -84,18 +85,25 @@ export function checkConnection(
   return checkNodes(checkedGraph, firstNode, secondNode, options);
 }
 
+export const getCableCheckCache = memoizeByObject<SetupGraph, Map<Cable, ConnectionCheck>>(
+  () => new Map(),
+);
+
 /**
  * Checks a stored cable, or an edited copy of one with the same id and ends. Returns undefined when
  * an end is missing.
  */
-export const checkCable = memoizeByPair(
-  (graph: SetupGraph, cable: Cable): ConnectionCheck | undefined => {
-    const fromNode = findSocketNode(graph, cable.fromSocketRef);
-    const toNode = findSocketNode(graph, cable.toSocketRef);
-    if (!fromNode || !toNode) return undefined;
-    return checkNodes(graph, fromNode, toNode, cable, cable);
-  },
-);
+export function checkCable(graph: SetupGraph, cable: Cable): ConnectionCheck | undefined {
+  const cache = getCableCheckCache(graph);
+  const cachedCheck = cache.get(cable);
+  if (cachedCheck) return cachedCheck;
+  const fromNode = findSocketNode(graph, cable.fromSocketRef);
+  const toNode = findSocketNode(graph, cable.toSocketRef);
+  if (!fromNode || !toNode) return undefined;
+  const check = checkNodes(graph, fromNode, toNode, cable, cable);
+  cache.set(cable, check);
+  return check;
+}
 
 /** Checks a stored cable for the signal of `originNode`, whatever else a matrix could route to it. */
 export function checkTracedCable(

@@ -44,6 +44,11 @@ function listRunEndModes(
   return listSocketModes(node.socket, segments[0] ? segments[0].plugs?.[0] : touchedPlug);
 }
 
+/** A wrong direction or signal suppresses other violations, so its count must not win. */
+function isUsableModePair({ link, violations }: Evaluation): boolean {
+  return link.signal !== undefined && violations[0]?.ruleId !== 'direction-mismatch';
+}
+
 /** Returns the result for the best pair of socket modes. */
 function evaluateRun(
   { graph, storedCable, tracedOriginNode }: Connection,
@@ -79,9 +84,8 @@ function evaluateRun(
       evaluations.push(evaluation);
     }
   }
-  // A mode without a common signal reports one error only, which must not hide a closer mode.
-  const sameSignalEvaluations = evaluations.filter(({ link }) => link.signal);
-  return (sameSignalEvaluations.length > 0 ? sameSignalEvaluations : evaluations).reduce(
+  const usableEvaluations = evaluations.filter(isUsableModePair);
+  return (usableEvaluations.length > 0 ? usableEvaluations : evaluations).reduce(
     selectBetterEvaluation,
   );
 }

@@ -1,14 +1,13 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Socket } from '../../types/socket';
-import type { RouteEdge, TraversalStep } from '../../types/trace';
+import type { RouteEdge } from '../../types/trace';
 import { memoizeByObject } from '../collections/memoize';
 import { listRouteEdges } from '../graph/routeEdges';
-import { isPassiveSocket } from '../graph/socketSignals';
-import { traverseSockets } from '../graph/traverseSockets';
+import { listPeerNodes } from './runEnds';
 
 /** Sockets that cables and network switches join. */
 interface NetworkSegment {
-  /** The lowest socket key in the segment. */
+  /** The lowest key among the segment's switch ports. */
   key: string;
   roles: Set<Socket['networkRole']>;
 }
@@ -16,10 +15,6 @@ interface NetworkSegment {
 const getSegmentsBySwitch = memoizeByObject<SetupGraph, Map<RouteEdge, NetworkSegment>>(
   () => new Map(),
 );
-
-function selectNetworkExits(edge: RouteEdge, { node }: TraversalStep): readonly SocketNode[] {
-  return edge.isNetworkSwitch || isPassiveSocket(node.socket) ? edge.exitNodes : [];
-}
 
 function findSwitchEdge(node: SocketNode): RouteEdge | undefined {
   if (node.socket.direction !== 'bidi') return undefined;
@@ -43,15 +38,16 @@ export function findSwitchSegment(
   if (knownSegment) return knownSegment;
 
   const segment: NetworkSegment = { key: portNode.key, roles: new Set() };
-  for (const startsWith of ['routes', 'cables'] as const) {
-    const steps = traverseSockets(graph, portNode, {
-      startsWith,
-      selectExitNodes: selectNetworkExits,
-    });
-    for (const { node, edge } of steps) {
-      if (edge?.isNetworkSwitch) segmentsBySwitch.set(edge, segment);
-      if (node.socket.networkRole) segment.roles.add(node.socket.networkRole);
-      if (node.key < segment.key) segment.key = node.key;
+  const switchEdges = new Set([switchEdge]);
+  for (const edge of switchEdges) {
+    segmentsBySwitch.set(edge, segment);
+    for (const port of edge.exitNodes) {
+      if (port.key < segment.key) segment.key = port.key;
+      for (const peerNode of listPeerNodes(graph, port)) {
+        const peerEdge = findSwitchEdge(peerNode);
+        if (peerEdge) switchEdges.add(peerEdge);
+        else segment.roles.add(peerNode.socket.networkRole);
+      }
     }
   }
   return segment;

@@ -21,8 +21,8 @@ interface SignalQuery {
 }
 
 /** Returns undefined when the source socket cannot repeat what `node` sends. */
-function findOrigin(
-  query: SignalQuery,
+export function findOrigin(
+  query: Pick<SignalQuery, 'graph' | 'sourceSocket' | 'destinationSocket'>,
   node: SocketNode,
   socket: Socket,
 ): SignalOrigin | undefined {

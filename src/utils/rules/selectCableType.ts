@@ -29,21 +29,27 @@ function findExpectedSignal(
   return undefined;
 }
 
-/** No rule forbids an AES3 cable on a microphone or a TRS lead on a guitar, but nobody packs one. */
-function isCustomary(cableType: CableType, signal: SignalType, sourceSocket: Socket): boolean {
-  const isUnbalancedMono =
-    sourceSocket.isBalanced === false && (sourceSocket.channelCount ?? 1) === 1;
-  if (cableType.isBalanced && isUnbalancedMono) return false;
-  return cableType.preferredSignalTypeIds?.includes(signal.id) ?? true;
+function isUnbalancedMono(sourceSocket: Socket, destinationSocket: Socket): boolean {
+  const isUnbalanced = sourceSocket.isBalanced === false || destinationSocket.isBalanced === false;
+  return isUnbalanced && (sourceSocket.channelCount ?? 1) === 1;
 }
 
+/** No rule forbids an AES3 cable on a microphone or a TRS lead on a guitar, but nobody packs one. */
 function listCandidateCableTypes({ sourceSide, destinationSide }: OrientedSides): CableType[] {
   const sourceSocket = getRunEndSocket(sourceSide);
-  const signal = findExpectedSignal(sourceSocket, getRunEndSocket(destinationSide));
+  const destinationSocket = getRunEndSocket(destinationSide);
+  const signal = findExpectedSignal(sourceSocket, destinationSocket);
   if (!signal) return [];
   const matingTypes = listMatingCableTypes(sourceSide.touchedNode, destinationSide.touchedNode);
-  const customaryTypes = matingTypes.filter((type) => isCustomary(type, signal, sourceSocket));
-  return customaryTypes.length > 0 ? customaryTypes : matingTypes;
+  const suitedTypes = matingTypes.filter(
+    (type) => type.preferredSignalTypeIds?.includes(signal.id) ?? true,
+  );
+  const cableTypes = suitedTypes.length > 0 ? suitedTypes : matingTypes;
+  if (!isUnbalancedMono(sourceSocket, destinationSocket)) return cableTypes;
+  return [
+    ...cableTypes.filter((type) => !type.isBalanced),
+    ...cableTypes.filter((type) => type.isBalanced),
+  ];
 }
 
 /** Selects the cable type with the fewest errors, then the fewest warnings, then by catalogue order. */

@@ -6,7 +6,7 @@ import { listRouteEdges } from '../graph/routeEdges';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { checkCable, checkTracedCable } from '../rules/checkConnection';
 import { areDisjoint } from '../rules/checks/compareValues';
-import { findOriginSignal } from '../rules/originSignals';
+import { findOrigin } from '../rules/resolveLinkSignals';
 import { mergeViolations } from '../rules/ruleTable';
 
 /** A hop with the status `error` is broken. */
@@ -46,11 +46,10 @@ function isOriginCovered(
   { socket }: SocketNode,
   signal: SignalType,
 ): boolean {
-  const { destinationSocket, sourceSocket } = check;
+  const { destinationSocket } = check;
   return (
     check.status === 'ok' &&
-    (signal === check.signal || (signal.standard === 'sdi' && check.signal?.standard === 'sdi')) &&
-    sourceSocket.signalTypeIds.includes(signal.id) &&
+    (signal.standard ?? signal.id) === (check.signal?.standard ?? check.signal?.id) &&
     destinationSocket.signalTypeIds.includes(signal.id) &&
     socket.hdcp !== 'required' &&
     !areDisjoint(socket.sdi3gLevels, destinationSocket.sdi3gLevels)
@@ -67,7 +66,12 @@ function checkHopCable(
   const isOriginKnown = direction === 'downstream' && !originNode.socket.passThrough;
   if (!isOriginKnown || check.sourceSocket.passThrough !== 'active') return check;
 
-  const signal = findOriginSignal(graph, originNode);
+  const { sourceSocket, destinationSocket } = check;
+  const signal = findOrigin(
+    { graph, sourceSocket, destinationSocket },
+    originNode,
+    originNode.socket,
+  )?.signal;
   if (signal && isOriginCovered(check, originNode, signal)) {
     return { signal, family: check.family, lengthM: check.lengthM, violations: [], status: 'ok' };
   }

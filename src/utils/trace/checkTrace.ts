@@ -1,6 +1,6 @@
 import type { DeviceCategory } from '../../types/catalogue';
 import type { SetupGraph } from '../../types/graph';
-import type { Trace, TraceBranch, TraceHop } from '../../types/trace';
+import type { FlowDirection, Trace, TraceBranch, TraceHop } from '../../types/trace';
 import { listRouteEdges } from '../graph/routeEdges';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { checkHop, type HopCheck } from './checkHop';
@@ -15,13 +15,11 @@ interface BranchSummary {
   brokenHopCount: number;
 }
 
-/** These devices use a signal even where they also pass it on. */
-const DESTINATION_CATEGORIES: readonly DeviceCategory[] = [
-  'monitor',
-  'recorder',
-  'audioMonitor',
-  'loudspeaker',
-];
+/** These devices use or create a signal even where the path continues through them. */
+const ENDPOINT_CATEGORIES: Record<FlowDirection, readonly DeviceCategory[]> = {
+  downstream: ['monitor', 'recorder', 'audioMonitor', 'loudspeaker'],
+  upstream: ['camera', 'recorder'],
+};
 
 export function checkTrace(graph: SetupGraph, trace: Trace): CheckedTrace {
   const checksByHop = new Map(
@@ -42,8 +40,7 @@ export function isListedElsewhere({ direction }: Trace, { node, exitNodes }: Tra
 
 function isEndpoint(trace: Trace, hop: TraceHop): boolean {
   const { device, socket } = hop.node;
-  if (trace.direction === 'downstream' && DESTINATION_CATEGORIES.includes(device.category))
-    return true;
+  if (ENDPOINT_CATEGORIES[trace.direction].includes(device.category)) return true;
   return hop.children.length === 0 && !isPassiveSocket(socket) && !isListedElsewhere(trace, hop);
 }
 

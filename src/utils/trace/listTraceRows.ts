@@ -37,7 +37,8 @@ export function listTraceRows(
       rows.push({ kind: 'hop', id: hop.id, continuingLevels, hop, isExpanded });
       // The unused loop output of a monitor needs no row, but a router that leads nowhere does.
       const isDeadEnd =
-        hop.children.length === 0 && (hop.hasMatrix || isPassiveSocket(hop.node.socket));
+        hop.children.length === 0 &&
+        ((hop.hasMatrix && hop.exitNodes.length > 1) || isPassiveSocket(hop.node.socket));
       if (isExpanded || isDeadEnd) appendChildRows(hop, continuingLevels);
     }
     if (nodes.length === 0) return;

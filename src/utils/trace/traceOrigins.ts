@@ -24,6 +24,14 @@ function findTraceDirection({ socket }: SocketNode): FlowDirection | undefined {
   return direction === 'out' ? 'downstream' : 'upstream';
 }
 
+/** A camera's output starts a video path, although its microphone input feeds it. */
+function isPathEnd(node: SocketNode, direction: FlowDirection): boolean {
+  const family = getSocketFamily(node.socket);
+  return !listRouteEdges(node, direction).some(({ exitNodes }) =>
+    exitNodes.some(({ socket }) => getSocketFamily(socket) === family),
+  );
+}
+
 /** Orders by signal family; within one, sockets at the very end of a path come first. */
 function sortOrigins(nodes: readonly SocketNode[], direction: FlowDirection): SocketNode[] {
   const oppositeDirection = getOppositeDirection(direction);
@@ -32,9 +40,8 @@ function sortOrigins(nodes: readonly SocketNode[], direction: FlowDirection): So
     ({ socket }) => getSocketFamily(socket),
   );
   return SIGNAL_FAMILIES.flatMap((family) => {
-    const nodesByIsEnd = groupBy(
-      nodesByFamily.get(family) ?? [],
-      (node) => listRouteEdges(node, oppositeDirection).length === 0,
+    const nodesByIsEnd = groupBy(nodesByFamily.get(family) ?? [], (node) =>
+      isPathEnd(node, oppositeDirection),
     );
     return [...(nodesByIsEnd.get(true) ?? []), ...(nodesByIsEnd.get(false) ?? [])];
   });

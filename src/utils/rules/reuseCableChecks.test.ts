@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+
+import { graphHistoryArbitrary } from '../../../dev/factories/randomEdits';
+import { createGraphFromWires, getCable } from '../../../dev/factories/wiring';
+import type { SetupGraph } from '../../types/graph';
+import { previewChanges } from '../graph/createSetupGraph';
+import { deleteRecord } from '../records/recordChanges';
+import { checkCable } from './checkConnection';
+import { reuseCableChecks } from './reuseCableChecks';
+
+function checkAllCables(graph: SetupGraph) {
+  return [...graph.cables.values()].map((cable) => checkCable(graph, cable));
+}
+
+it('keeps the result of a cable that an edit does not affect', () => {
+  const graph = createGraphFromWires([
+    ['camera3g/sdi-out', 'router/sdi-in-1'],
+    ['microphone/out', 'preamplifier/mic-in-1'],
+  ]);
+  reuseCableChecks(graph);
+  const [videoCheck] = checkAllCables(graph);
+
+  const editedGraph = previewChanges(graph, [deleteRecord('cable', getCable(graph, 'V002'))]);
+  reuseCableChecks(editedGraph);
+
+  expect(checkAllCables(editedGraph)[0]).toBe(videoCheck);
+});
+
+it('equals a fresh computation after any series of edits', () => {
+  const property = fc.property(graphHistoryArbitrary, (graphs) => {
+    for (const graph of graphs) {
+      reuseCableChecks(graph);
+
+      // A copy of the graph has no cached results.
+      expect(checkAllCables(graph)).toEqual(checkAllCables({ ...graph }));
+    }
+  });
+
+  fc.assert(property, { seed: 28, numRuns: 100, endOnFailure: true });
+});
