@@ -24,6 +24,7 @@ export async function openMemoryDatabase(): Promise<Database> {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     sqlDriver: createSqlJsDriver({ openDatabase: openMemoryDatabase }),
+    syncStore: undefined,
     network: {
       subscribe: (listener) => {
         listener(true);
@@ -37,6 +38,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       readFont: async (fileName) =>
         new Uint8Array(await readFile(path.join(FONT_DIRECTORY, fileName))),
     },
+    subscribeToOpenedFiles: () => () => undefined,
     locale: { getLanguage: () => 'en', getCountryCode: () => 'DE' },
     triggerHaptic: () => undefined,
     setKeepAwake: () => undefined,

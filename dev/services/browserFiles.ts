@@ -20,11 +20,14 @@ export function openFileDialog(accept = ''): Promise<File | undefined> {
   });
 }
 
-async function pickFile({ maxSizeBytes }: { maxSizeBytes: number }): Promise<PickFileResult> {
-  const file = await openFileDialog();
-  if (!file) return { status: 'cancelled' };
+export async function readBrowserFile(file: File, maxSizeBytes: number): Promise<PickFileResult> {
   if (file.size > maxSizeBytes) return { status: 'tooLarge', fileName: file.name };
   return { status: 'picked', fileName: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+}
+
+async function pickFile({ maxSizeBytes }: { maxSizeBytes: number }): Promise<PickFileResult> {
+  const file = await openFileDialog();
+  return file ? readBrowserFile(file, maxSizeBytes) : { status: 'cancelled' };
 }
 
 /** The dev server serves `assets/fonts` at its root. */

@@ -4,14 +4,37 @@ import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { type Language, LANGUAGES } from '../../src/types/preferences';
 import type { Services, Unsubscribe } from '../../src/types/services';
 import { openBridgedSocket } from '../router/openBridgedSocket';
+import { createPreviewSyncStore } from '../sync/createPreviewSyncStore';
 import { browserFiles } from './browserFiles';
 import { createSqlJsDriver } from './createSqlJsDriver';
 import { CssLinearGradient } from './CssLinearGradient';
 import { loadDatabaseFile, saveDatabaseFile } from './databaseFileStorage';
+import { FaultySqlDriver } from './FaultySqlDriver';
+import { subscribeToDroppedFiles } from './subscribeToDroppedFiles';
+
+declare global {
+  interface Window {
+    /** While the storage is full, every write fails. */
+    setStorageFull(isFull: boolean): void;
+  }
+}
 
 async function openStoredDatabase(): Promise<Database> {
   const sqlJs = await initSqlJs({ locateFile: () => sqliteWasmUrl });
   return new sqlJs.Database(await loadDatabaseFile());
+}
+
+function createPreviewSqlDriver(): FaultySqlDriver {
+  const driver = new FaultySqlDriver(
+    createSqlJsDriver({
+      openDatabase: openStoredDatabase,
+      onCommit: (database) => saveDatabaseFile(database.export()),
+    }),
+  );
+  window.setStorageFull = (isFull) => {
+    driver.isStorageFull = isFull;
+  };
+  return driver;
 }
 
 function subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe {
@@ -36,13 +59,12 @@ function getCountryCode(): string {
 /** The preview's stand-ins for the native services. */
 export function createBrowserServices(): Services {
   return {
-    sqlDriver: createSqlJsDriver({
-      openDatabase: openStoredDatabase,
-      onCommit: (database) => saveDatabaseFile(database.export()),
-    }),
+    sqlDriver: createPreviewSqlDriver(),
+    syncStore: createPreviewSyncStore(location.search),
     network: { subscribe: subscribeToNetwork },
     openSocket: openBridgedSocket,
     files: browserFiles,
+    subscribeToOpenedFiles: subscribeToDroppedFiles,
     locale: { getLanguage, getCountryCode },
     triggerHaptic: () => undefined,
     setKeepAwake: () => undefined,

@@ -43,6 +43,8 @@ const setupSchema = recordMetaSchema.extend({
   maxSdiRateGbps: z.number().positive().optional(),
   author: z.string().optional(),
   revision: z.string().optional(),
+  /** Marks the copy that a restore made, so that restoring the same backup again adds no second. */
+  backupKey: z.string().optional(),
 });
 export type Setup = z.infer<typeof setupSchema>;
 

@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Language } from './preferences';
+import type { SyncStore } from './sync';
 
 export type SqlValue = string | number | null;
 
@@ -59,11 +60,13 @@ export type PickFileResult =
   | { status: 'tooLarge'; fileName: string }
   | { status: 'cancelled' };
 
+/** A file above `maxSizeBytes` is refused without being read. */
+export type ReadFile = (options: { maxSizeBytes: number }) => Promise<PickFileResult>;
+
 export interface FileService {
   /** Resolves when the share sheet closes, also when the user dismisses it. */
   shareFile(file: SharedFile): Promise<void>;
-  /** A file above `maxSizeBytes` is refused without being read. */
-  pickFile(options: { maxSizeBytes: number }): Promise<PickFileResult>;
+  pickFile: ReadFile;
   /** Reads a file of `assets/fonts`, such as `IBMPlexSans-Regular.ttf`. */
   readFont(fileName: string): Promise<Uint8Array>;
 }
@@ -89,9 +92,13 @@ export interface LinearGradientProps {
 /** Everything that needs native code. The entry point creates it and passes it to `App`. */
 export interface Services {
   sqlDriver: SqlDriver;
+  /** Undefined on a device without iCloud. */
+  syncStore: SyncStore | undefined;
   network: NetworkService;
   openSocket: OpenSocket;
   files: FileService;
+  /** Reports each file that another app opens in this one, also the file that launched it. */
+  subscribeToOpenedFiles(listener: (readFile: ReadFile) => void): Unsubscribe;
   locale: LocaleService;
   triggerHaptic(kind: HapticKind): void;
   setKeepAwake(isEnabled: boolean): void;

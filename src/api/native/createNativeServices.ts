@@ -6,19 +6,23 @@ import { createNetworkService } from './createNetworkService';
 import { createOpenSocket } from './createOpenSocket';
 import { createShareFile } from './createShareFile';
 import { createSqlDriver } from './createSqlDriver';
+import { createSyncStore } from './createSyncStore';
 import { localeService } from './localeService';
 import { pickFile } from './pickFile';
 import { readFont } from './readFont';
 import { setKeepAwake } from './setKeepAwake';
+import { subscribeToOpenedFiles } from './subscribeToOpenedFiles';
 import { triggerHaptic } from './triggerHaptic';
 
 /** Call once, at launch. */
 export function createNativeServices(): Services {
   return {
     sqlDriver: createSqlDriver(),
+    syncStore: createSyncStore(),
     network: createNetworkService(),
     openSocket: createOpenSocket(),
     files: { shareFile: createShareFile(), pickFile, readFont },
+    subscribeToOpenedFiles,
     locale: localeService,
     triggerHaptic,
     setKeepAwake,

@@ -14,8 +14,13 @@ import type { PickFileResult } from '../../types/services';
 /** Fixed, because react-native-fs on Android misreads a path with #, ? or %. */
 const COPY_FILE_NAME = 'import';
 
+interface ReadOptions {
+  fileName: string;
+  maxSizeBytes: number;
+}
+
 /** The picker percent-encodes its URIs; react-native-fs expects plain paths. */
-function convertUriToPath(fileUri: string): string {
+export function convertUriToPath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace('file://', ''));
 }
 
@@ -40,6 +45,25 @@ async function copyToCache(uri: string): Promise<string> {
   return convertUriToPath(copy.localUri);
 }
 
+export async function readLocalFile(
+  path: string,
+  { fileName, maxSizeBytes }: ReadOptions,
+): Promise<PickFileResult> {
+  const { size: sizeBytes } = await stat(path);
+  if (sizeBytes > maxSizeBytes) return { status: 'tooLarge', fileName };
+  return { status: 'picked', fileName, bytes: toByteArray(await readFile(path, 'base64')) };
+}
+
+/** Measures a copy, because a provider may report no size. On iOS, this removes the file at `uri`. */
+export async function readDocument(uri: string, options: ReadOptions): Promise<PickFileResult> {
+  const copyPath = await copyToCache(uri);
+  try {
+    return await readLocalFile(copyPath, options);
+  } finally {
+    await unlink(copyPath.slice(0, copyPath.lastIndexOf('/')));
+  }
+}
+
 export async function pickFile({
   maxSizeBytes,
 }: {
@@ -55,13 +79,5 @@ export async function pickFile({
     return { status: 'tooLarge', fileName };
   }
 
-  const copyPath = await copyToCache(document.uri);
-  try {
-    // A document provider may report no size, so the copy is measured too.
-    const { size: sizeBytes } = await stat(copyPath);
-    if (sizeBytes > maxSizeBytes) return { status: 'tooLarge', fileName };
-    return { status: 'picked', fileName, bytes: toByteArray(await readFile(copyPath, 'base64')) };
-  } finally {
-    await unlink(copyPath.slice(0, copyPath.lastIndexOf('/')));
-  }
+  return readDocument(document.uri, { fileName, maxSizeBytes });
 }

@@ -5,6 +5,8 @@ import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { loadLibrary } from '../../store/core/loadLibrary';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
+import { useAutomaticSync } from '../../store/sync/syncHooks';
+import { OpenedFileDialog } from '../files/OpenedFileDialog';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { StorageBanners } from './StorageBanners';
 
@@ -12,11 +14,13 @@ export function RootScreen(): ReactElement {
   const store = useAppStore();
   const { translate } = useLocalization();
   const libraryLoad = useAppState((state) => state.libraryLoad);
+  useAutomaticSync();
 
   if (libraryLoad.status === 'ready') {
     return (
       <StorageBanners>
         <RootNavigator />
+        <OpenedFileDialog />
       </StorageBanners>
     );
   }

@@ -4,6 +4,8 @@ import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { ScrollColumn } from '../../component/controls/ScrollColumn';
 import { useLocalization } from '../../store/core/storeContext';
+import { BackupSection } from '../files/BackupSection';
+import { SyncSection } from '../sync/SyncSection';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
 import { PlanningSection } from './PlanningSection';
@@ -14,8 +16,10 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={translate('settings.title')} />
       <ScrollColumn>
+        <SyncSection />
         <DisplaySection />
         <PlanningSection />
+        <BackupSection />
         <AboutSection />
       </ScrollColumn>
     </Screen>

@@ -9,6 +9,7 @@ import { useToast } from '../../component/controls/toastContext';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { deleteSetup, duplicateSetup, updateSetup } from '../../store/setups/setupCommands';
 import type { Setup } from '../../types/records';
+import { useShareSetupAction } from '../files/useShareSetupAction';
 import { SetupNameSheet } from './SetupNameSheet';
 
 interface SetupMenuProps {
@@ -22,6 +23,7 @@ export function SetupMenu({ setup, isOpen, onClose }: SetupMenuProps): ReactElem
   const store = useAppStore();
   const showToast = useToast();
   const { translate } = useLocalization();
+  const shareAction = useShareSetupAction(setup);
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
 
   function handleDuplicate(): void {
@@ -39,6 +41,7 @@ export function SetupMenu({ setup, isOpen, onClose }: SetupMenuProps): ReactElem
   const actions: SheetAction[] = [
     { label: translate('common.rename'), icon: Pencil, onPress: () => setDialog('rename') },
     { label: translate('common.duplicate'), icon: Copy, onPress: handleDuplicate },
+    shareAction,
     {
       label: translate('common.delete'),
       icon: Trash2,

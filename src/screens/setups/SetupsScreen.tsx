@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/controls/Button';
 import { EmptyState } from '../../component/controls/EmptyState';
+import { IconButton } from '../../component/controls/IconButton';
 import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import type { RootNavigation } from '../../types/navigation';
+import { ImportDialog } from '../files/ImportDialog';
+import { useFileImport } from '../files/useFileImport';
+import { SyncChip } from '../sync/SyncChip';
 import { NewSetupSheet } from './NewSetupSheet';
 import { SetupList } from './SetupList';
 import { useSetupList } from './useSetupList';
@@ -20,6 +25,12 @@ export function SetupsScreen(): ReactElement {
   const { translate } = useLocalization();
   const items = useSetupList();
   const [isCreating, setIsCreating] = useState(false);
+  const fileImport = useFileImport();
+  const importAction = {
+    label: translate('files.import.action'),
+    icon: Import,
+    onPress: () => void fileImport.startImport(store.services.files.pickFile),
+  };
 
   function openWorkspace(setupId: string): void {
     navigation.navigate('Workspace', { setupId });
@@ -28,6 +39,13 @@ export function SetupsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={translate('setups.title')}>
+        <IconButton
+          variant="secondary"
+          icon={importAction.icon}
+          accessibilityLabel={importAction.label}
+          isDisabled={fileImport.isReading}
+          onPress={importAction.onPress}
+        />
         <Button
           size="compact"
           icon={Plus}
@@ -35,6 +53,7 @@ export function SetupsScreen(): ReactElement {
           onPress={() => setIsCreating(true)}
         />
       </ScreenHeader>
+      <SyncChip />
       {!items && <LoadingState label={translate('common.app.loading')} />}
       {items?.length === 0 && (
         <EmptyState
@@ -46,12 +65,14 @@ export function SetupsScreen(): ReactElement {
             icon: Plus,
             onPress: () => setIsCreating(true),
           }}
+          secondaryAction={importAction}
         />
       )}
       {items && items.length > 0 && <SetupList items={items} onOpen={openWorkspace} />}
       {isCreating && (
         <NewSetupSheet onCreated={openWorkspace} onClose={() => setIsCreating(false)} />
       )}
+      <ImportDialog fileImport={fileImport} />
     </Screen>
   );
 }

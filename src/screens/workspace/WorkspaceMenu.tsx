@@ -6,11 +6,13 @@ import { ActionSheet, type SheetAction } from '../../component/controls/ActionSh
 import { IconButton } from '../../component/controls/IconButton';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
+import { useShareSetupAction } from '../files/useShareSetupAction';
 
 export function WorkspaceMenu(): ReactElement {
   const store = useAppStore();
   const { translate } = useLocalization();
   const { setup } = useSetupGraph();
+  const shareAction = useShareSetupAction(setup);
   const [isOpen, setIsOpen] = useState(false);
 
   const actions: SheetAction[] = [
@@ -19,6 +21,7 @@ export function WorkspaceMenu(): ReactElement {
       icon: Settings2,
       onPress: () => openInspector(store, { kind: 'setup' }),
     },
+    shareAction,
   ];
 
   return (

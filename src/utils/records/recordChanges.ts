@@ -60,3 +60,12 @@ export function applyChanges(tables: RecordTables, changes: readonly RecordChang
   }
   return nextTables as RecordTables;
 }
+
+export function listRecordsOfType<Type extends RecordType>(
+  changes: readonly RecordChange[],
+  type: Type,
+): RecordOf<Type>[] {
+  return changes
+    .filter((change) => change.type === type)
+    .map(({ record }) => record as RecordOf<Type>);
+}

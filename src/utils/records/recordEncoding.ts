@@ -3,9 +3,11 @@ import { z } from 'zod';
 import {
   RECORD_SCHEMAS,
   type RecordChange,
+  type RecordOf,
   type RecordType,
   type StoredRecord,
 } from '../../types/records';
+import { listRecordsOfType } from './recordChanges';
 
 /** The version of the record payloads. Adding an optional field does not raise it. */
 export const RECORD_SCHEMA_VERSION = 1;
@@ -65,6 +67,17 @@ export function decodeRecord(storedRecord: StoredRecord): RecordChange | undefin
   const change = { type, record } as RecordChange;
   // The input is returned, not zod's copy, so that fields from a newer app version survive.
   return RECORD_SCHEMAS[change.type].safeParse(record).success ? change : undefined;
+}
+
+/** Skips tombstones and unreadable records. */
+export function decodeRecordsOfType<Type extends RecordType>(
+  storedRecords: readonly StoredRecord[],
+  type: Type,
+): RecordOf<Type>[] {
+  const changes = storedRecords
+    .filter((record) => record.type === type && !record.isDeleted)
+    .flatMap((record) => decodeRecord(record) ?? []);
+  return listRecordsOfType(changes, type);
 }
 
 export function createUnreadableRecordError({ type, id, schemaVersion }: StoredRecord): Error {

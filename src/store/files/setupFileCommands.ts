@@ -1,0 +1,80 @@
+import { type LimitProblem, MAX_FILE_SIZE_BYTES, type SetupFile } from '../../types/files';
+import {
+  type CustomDevice,
+  MAX_NAME_LENGTH,
+  type RecordChange,
+  type Setup,
+} from '../../types/records';
+import { encodeFile, findCountProblem, formatRecords } from '../../utils/files/fileFormat';
+import { listImageIds } from '../../utils/files/listImageIds';
+import { planImport } from '../../utils/files/planImport';
+import { listRecordsOfType, putRecord } from '../../utils/records/recordChanges';
+import { encodeRecord } from '../../utils/records/recordEncoding';
+import { createCopyName } from '../../utils/setups/createCopyName';
+import { commitChanges } from '../core/commitChanges';
+import type { AppStore } from '../core/createAppStore';
+import { readRecords, readSetupChildren } from '../core/readRecords';
+
+async function readPanelImages(
+  store: AppStore,
+  devices: readonly CustomDevice[],
+): Promise<RecordChange[]> {
+  const reads = listImageIds(devices).map((imageId) =>
+    readRecords(store, ['panelImage'], { column: 'id', value: imageId }),
+  );
+  return (await Promise.all(reads)).flat();
+}
+
+/**
+ * Opens the share sheet with the setup and the custom devices that it uses. Resolves with the limit
+ * instead when an import would refuse the file, and rejects when a record cannot be read.
+ */
+export async function shareSetup(store: AppStore, setup: Setup): Promise<LimitProblem | undefined> {
+  const children = await readSetupChildren(store, setup.id);
+  const deviceIds = new Set(
+    listRecordsOfType(children, 'instance').map(({ catalogueDeviceId }) => catalogueDeviceId),
+  );
+  const devices = [...deviceIds].flatMap(
+    (id) => store.getState().tables.customDevice.get(id) ?? [],
+  );
+  const records = [
+    putRecord('setup', setup),
+    ...children,
+    ...devices.map((device) => putRecord('customDevice', device)),
+    ...(await readPanelImages(store, devices)),
+  ].map(encodeRecord);
+  const countProblem = findCountProblem(records);
+  if (countProblem) return countProblem;
+
+  const file = encodeFile({
+    title: setup.name,
+    kind: 'setup',
+    createdAt: Date.now(),
+    recordTexts: [formatRecords(records)],
+  });
+  if (file.bytes.length > MAX_FILE_SIZE_BYTES) return 'tooLarge';
+  await store.services.files.shareFile(file);
+  return undefined;
+}
+
+/** Adds a copy of the file's setup, in one transaction. */
+export async function importSetup(store: AppStore, file: SetupFile): Promise<Setup> {
+  // Only a device with the same model can be equal, so the other pictures stay unread.
+  const models = new Set(file.customDevices.map(({ model }) => model));
+  const customDevices = [...store.getState().tables.customDevice.values()].filter(({ model }) =>
+    models.has(model),
+  );
+  const panelImages = listRecordsOfType(await readPanelImages(store, customDevices), 'panelImage');
+
+  const usedNames = new Set(Array.from(store.getState().tables.setup.values(), ({ name }) => name));
+  const originalName = [...file.setup.name.trim()].slice(0, MAX_NAME_LENGTH).join('');
+  const name = usedNames.has(originalName)
+    ? createCopyName(originalName, usedNames, { translate: store.i18n.t })
+    : originalName;
+  const { setup, changes } = planImport(
+    { ...file, setup: { ...file.setup, name, createdAt: Date.now() } },
+    { customDevices, panelImages },
+  );
+  commitChanges(store, changes);
+  return setup;
+}
