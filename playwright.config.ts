@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './e2e/support/findChromiumPath';
 
-const port = Number(process.env.LOOMPLAN_PORT ?? 5173);
+const port = Number(process.env.LOOMPLAN_PORT ?? 5174);
 const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
@@ -24,7 +24,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
+    command: `tsx dev/vite/serveBundle.mts development ${port}`,
     url: baseURL,
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,

@@ -44,7 +44,7 @@ const PREBUNDLED_PACKAGES = [
   'zustand/vanilla',
 ];
 
-const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
+const GLOBALS = { global: 'globalThis', __DEV__: String(process.env.NODE_ENV !== 'production') };
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -65,6 +65,16 @@ export default defineConfig({
       resolve: { extensions: EXTENSIONS },
       moduleTypes: { '.js': 'jsx' },
       transform: { define: GLOBALS },
+    },
+  },
+  // The end-to-end tests and the benchmark load one bundle, which starts several times faster.
+  build: {
+    outDir: path.join(import.meta.dirname, '../.cache/preview'),
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      input: ['index.html', 'seed.html'].map((name) => path.join(import.meta.dirname, name)),
     },
   },
   server: {
