@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../theme/theme';
-import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { CardSegment } from '../controls/CardSegment';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 export interface ListGroup {
   id: string;
@@ -48,7 +48,6 @@ export function GroupedList({
   footer,
   maxWidth = MAX_CONTENT_WIDTH,
 }: GroupedListProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const columnStyle = [styles.column, { maxWidth }];
   const items = groups.flatMap((group) =>
@@ -61,9 +60,9 @@ export function GroupedList({
     return (
       <View style={columnStyle}>
         {isFirst && group.renderHeading()}
-        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+        <CardSegment isFirst={isFirst} isLast={isLast} style={isLast && styles.lastRow}>
           {group.renderRow(rowIndex)}
-        </View>
+        </CardSegment>
       </View>
     );
   }
@@ -83,22 +82,9 @@ export function GroupedList({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   column: { alignSelf: 'center', width: '100%', paddingHorizontal: SCREEN_MARGIN },
   header: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   footer: { gap: SPACING.md, paddingBottom: SPACING.lg },
-  row: {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    overflow: 'hidden',
-  },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastRow: {
-    marginBottom: SPACING.lg + SPACING.xs,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-}));
+  lastRow: { marginBottom: SPACING.lg + SPACING.xs },
+});

@@ -11,6 +11,7 @@ import { useAppState, useAppStore, useLocalization } from '../../store/core/stor
 import { addDevices } from '../../store/devices/deviceCommands';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { RootScreenProps } from '../../types/navigation';
+import { sumBy } from '../../utils/collections/sumBy';
 import { DeviceBrowser } from './DeviceBrowser';
 import { DeviceDetail } from './DeviceDetail';
 import { DeviceQuantityCard } from './DeviceQuantityCard';
@@ -30,7 +31,7 @@ export function DevicePickerScreen({ navigation }: RootScreenProps<'DevicePicker
     const device = graph?.catalogue.findDevice(deviceId);
     return device && count > 0 ? { device, count } : [];
   });
-  const totalCount = pickedDevices.reduce((sum, { count }) => sum + count, 0);
+  const totalCount = sumBy(pickedDevices, ({ count }) => count);
 
   function setCount(deviceId: string, count: number): void {
     store.services.triggerHaptic('selection');

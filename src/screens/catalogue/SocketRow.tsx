@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
+import { CardSegment } from '../../component/controls/CardSegment';
 import { Row } from '../../component/controls/Row';
 import { createThemedStyles } from '../../component/theme/theme';
-import { RADIUS } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Socket } from '../../types/socket';
 import { findSignalType } from '../../utils/catalogue/cablingTypes';
@@ -36,14 +36,7 @@ export function SocketRow({
   const direction = localization.translate(`common.direction.${socket.direction}`);
   const side = localization.translate(`common.panelSide.${socket.panel}`);
   return (
-    <View
-      style={[
-        styles.row,
-        isFirst && styles.first,
-        isLast && styles.last,
-        isSelected && styles.selected,
-      ]}
-    >
+    <CardSegment isFirst={isFirst} isLast={isLast} style={isSelected && styles.selected}>
       <Row
         role="radio"
         accessibilityLabel={[socket.label, direction, cabling, side].join(', ')}
@@ -62,20 +55,11 @@ export function SocketRow({
           </View>
         }
       />
-    </View>
+    </CardSegment>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    overflow: 'hidden',
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   selected: { backgroundColor: colors.raised },
   position: { alignItems: 'flex-end' },
 }));

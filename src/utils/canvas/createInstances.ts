@@ -4,6 +4,7 @@ import type { Localization } from '../../types/localization';
 import { type DeviceInstance, MAX_NAME_LENGTH } from '../../types/records';
 import type { PanelSide, Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
+import { findMainPanel } from '../catalogue/findMainPanel';
 import { createRecordMeta } from '../records/recordChanges';
 import { positionInFreeSpace } from './freeSpace';
 
@@ -24,9 +25,7 @@ function isAuxiliarySocket({ signalTypeIds, direction, channelCount }: Socket): 
 export function listDefaultPanelSides({ panels, sockets }: CatalogueDevice): PanelSide[] {
   const listSockets = (side: PanelSide): Socket[] => sockets.filter(({ panel }) => panel === side);
   const sides = panels.map(({ side }) => side);
-  const mainSide = sides.reduce((best, side) =>
-    listSockets(side).length > listSockets(best).length ? side : best,
-  );
+  const mainSide = findMainPanel({ panels, sockets }).side;
   return sides.filter((side) => side === mainSide || !listSockets(side).every(isAuxiliarySocket));
 }
 

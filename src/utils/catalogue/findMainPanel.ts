@@ -1,7 +1,10 @@
 import type { CatalogueDevice, Panel } from '../../types/catalogue';
 
 /** Returns the panel with the most sockets; of several, the first. */
-export function findMainPanel({ panels, sockets }: CatalogueDevice): Panel {
+export function findMainPanel({
+  panels,
+  sockets,
+}: Pick<CatalogueDevice, 'panels' | 'sockets'>): Panel {
   const countSockets = ({ side }: Panel): number =>
     sockets.filter(({ panel }) => panel === side).length;
   return panels.reduce((best, panel) => (countSockets(panel) > countSockets(best) ? panel : best));

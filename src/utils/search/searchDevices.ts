@@ -1,4 +1,5 @@
 import type { Catalogue, DeviceCategory, DeviceHeader } from '../../types/catalogue';
+import { sumBy } from '../collections/sumBy';
 import {
   type DeviceSearchEntry,
   type DeviceSearchIndex,
@@ -61,7 +62,7 @@ function rankEntries(index: DeviceSearchIndex, text: string): readonly DeviceSea
     .filter((entry) => termScores.every((scores) => scores.has(entry)))
     .map((entry) => ({
       entry,
-      score: allScores.reduce((sum, scores) => sum + (scores.get(entry) ?? 0), 0),
+      score: sumBy(allScores, (scores) => scores.get(entry) ?? 0),
     }))
     .sort((first, second) => second.score - first.score)
     .map(({ entry }) => entry);
