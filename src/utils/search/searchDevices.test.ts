@@ -21,7 +21,7 @@ it.each([
   ['bmd atem', /^ATEM/],
   ['x 32', /^X32/],
   ['bmd micro sdi to hdmi', /SDI to HDMI/],
-  ['hyperdecks', /^HyperDeck/],
+  ['videohubs', /Videohub/],
   ['sm-58', /^SM58/],
   ['videohub 40×40', /Videohub 40x40/],
 ])('ranks the expected model first for "%s"', (text, expectedModel) => {

@@ -36,9 +36,9 @@ function listFacetValues(entry: DeviceSearchEntry, facet: DeviceFacet): readonly
 }
 
 /** Scores each matching device by its best field. A plural without a match falls back to its singular. */
-function scoreTerm({ fields }: DeviceSearchIndex, term: string): Scores {
+function scoreTerm(index: DeviceSearchIndex, term: string): Scores {
   const scores: Scores = new Map();
-  for (const { searchText, weight, entries } of fields) {
+  for (const { searchText, weight, entries } of index.fields) {
     const score = scoreSearchTerm(searchText, term) * weight;
     if (score === 0) continue;
     for (const entry of entries) scores.set(entry, Math.max(score, scores.get(entry) ?? 0));
