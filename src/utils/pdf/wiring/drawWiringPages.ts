@@ -1,0 +1,46 @@
+import type { DocumentContext, DocumentPages } from '../page/documentContext';
+import { createHeading, drawEmptyDocument } from '../page/flowSections';
+import type { ContentStream } from '../writer/ContentStream';
+import { drawSheet } from './drawSheet';
+import { drawSheetIndex } from './drawSheetIndex';
+import { planSheets } from './planSheets';
+
+const LEGEND_HEIGHT_MM = 4;
+
+export function* drawWiringPages(context: DocumentContext): DocumentPages {
+  const { graph, writer, title, body } = context;
+  const { translate } = context.localization;
+  if (graph.instances.size === 0) {
+    yield* drawEmptyDocument(context, translate('lists.devices.empty'));
+    return;
+  }
+
+  function startPage(heading: string): ContentStream {
+    const content = writer.createContent();
+    createHeading(context, heading).drawBlock(content, body.yMm);
+    return content;
+  }
+
+  const headingHeightMm = createHeading(context, title).heightMm;
+  const area = {
+    ...body,
+    yMm: body.yMm + headingHeightMm,
+    heightMm: body.heightMm - headingHeightMm - LEGEND_HEIGHT_MM,
+  };
+  const sheets = planSheets(graph, area);
+  const sheetCount = sheets.length;
+  const isTiled = sheetCount > 1;
+  if (isTiled) {
+    const content = startPage(translate('pdf.wiring.overview'));
+    drawSheetIndex(context, content, sheets, area);
+    yield { content, fraction: 0 };
+  }
+  for (const sheet of sheets) {
+    const { sheetNumber } = sheet;
+    const content = startPage(
+      isTiled ? translate('pdf.wiring.sheet', { sheetNumber, sheetCount }) : title,
+    );
+    drawSheet(context, content, sheet, area);
+    yield { content, fraction: sheetNumber / sheetCount };
+  }
+}

@@ -1,0 +1,98 @@
+import * as fontkit from '@cantoo/fontkit';
+import { PDFDocument, PDFName, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
+
+import type { RectMm } from '../../../types/drawing';
+import type { FileService } from '../../../types/services';
+import { ContentStream } from './ContentStream';
+import { FontSet } from './FontSet';
+
+type Size = Pick<RectMm, 'widthMm' | 'heightMm'>;
+
+interface Metadata {
+  title: string;
+  author: string | undefined;
+  language: string;
+}
+
+const POINTS_PER_MM = 72 / 25.4;
+/** A form is clipped to its box, and a line along its edge extends beyond its size. */
+const FORM_MARGIN_MM = 5;
+/** pdf-lib yields after this many objects. On a phone each yield waits for the next frame. */
+const OBJECTS_PER_TICK = 500;
+
+/** Writes one PDF file with pdf-lib. */
+export class PdfWriter {
+  private readonly formNamesByKey = new Map<string, string>();
+  private readonly formRefsByName = new Map<string, PDFRef>();
+  private readonly fontResourcesRef: PDFRef;
+
+  private constructor(
+    private readonly document: PDFDocument,
+    readonly fonts: FontSet,
+  ) {
+    this.fontResourcesRef = document.context.register(document.context.obj(fonts.getResources()));
+  }
+
+  static async createWriter(
+    { title, author, language }: Metadata,
+    readFont: FileService['readFont'],
+  ): Promise<PdfWriter> {
+    const document = await PDFDocument.create();
+    document.registerFontkit(fontkit);
+    document.setCreator('Loomplan');
+    document.setTitle(title);
+    document.setLanguage(language);
+    if (author) document.setAuthor(author);
+    return new PdfWriter(document, await FontSet.embedFonts(document, readFont));
+  }
+
+  createContent(): ContentStream {
+    return new ContentStream(this.fonts);
+  }
+
+  /**
+   * Returns the name of a form XObject, a drawing that is stored once however many pages show it.
+   * `drawForm` runs once for each `key` and returns the size of what it drew.
+   */
+  defineForm(key: string, drawForm: (content: ContentStream) => Size): string {
+    const existingName = this.formNamesByKey.get(key);
+    if (existingName) return existingName;
+
+    const { context } = this.document;
+    const content = this.createContent();
+    const { widthMm, heightMm } = drawForm(content);
+    const stream = context.flateStream(content.toString(), {
+      Type: 'XObject',
+      Subtype: 'Form',
+      BBox: [-FORM_MARGIN_MM, -FORM_MARGIN_MM, widthMm + FORM_MARGIN_MM, heightMm + FORM_MARGIN_MM],
+      Resources: { Font: this.fontResourcesRef },
+    });
+    const name = `Form${this.formNamesByKey.size}`;
+    this.formNamesByKey.set(key, name);
+    this.formRefsByName.set(name, context.register(stream));
+    return name;
+  }
+
+  addPage({ widthMm, heightMm }: Size): PDFPage {
+    const page = this.document.addPage([widthMm * POINTS_PER_MM, heightMm * POINTS_PER_MM]);
+    page.node.set(PDFName.Resources, this.document.context.obj({ Font: this.fontResourcesRef }));
+    return page;
+  }
+
+  appendContent(page: PDFPage, content: ContentStream): void {
+    const { context } = this.document;
+    for (const name of content.formNames) {
+      const formRef = this.formRefsByName.get(name);
+      if (!formRef) throw new Error(`content uses the undefined form ${name}`);
+      page.node.setXObject(PDFName.of(name), formRef);
+    }
+    // Millimetres from the top left corner, with round line joins.
+    const initialState = `${POINTS_PER_MM} 0 0 ${-POINTS_PER_MM} 0 ${page.getHeight()} cm 1 j`;
+    const stream = context.flateStream(`q ${initialState}\n${content.toString()}\nQ\n`);
+    page.node.addContentStream(context.register(stream));
+  }
+
+  saveFile(): Promise<Uint8Array> {
+    return this.document.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
+  }
+}
