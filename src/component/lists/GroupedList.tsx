@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '../controls/CardSegment';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
+
+export const MAX_LIST_WIDTH = 960;
 
 export interface ListGroup {
   id: string;
@@ -23,7 +25,6 @@ interface GroupedListProps {
   groups: readonly ListGroup[];
   header?: ReactNode;
   footer?: ReactNode;
-  maxWidth?: number;
 }
 
 /** Hides the row type, so that one list can hold groups of different types. */
@@ -42,14 +43,8 @@ export function createListGroup<Row>(
 }
 
 /** A virtualised column of headed cards. The header and the footer scroll with them. */
-export function GroupedList({
-  groups,
-  header,
-  footer,
-  maxWidth = MAX_CONTENT_WIDTH,
-}: GroupedListProps): ReactElement {
+export function GroupedList({ groups, header, footer }: GroupedListProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const columnStyle = [styles.column, { maxWidth }];
   const items = groups.flatMap((group) =>
     Array.from({ length: group.rowCount }, (_, rowIndex): ListItem => ({ group, rowIndex })),
   );
@@ -58,7 +53,7 @@ export function GroupedList({
     const isFirst = rowIndex === 0;
     const isLast = rowIndex === group.rowCount - 1;
     return (
-      <View style={columnStyle}>
+      <View style={styles.column}>
         {isFirst && group.renderHeading()}
         <CardSegment isFirst={isFirst} isLast={isLast} style={isLast && styles.lastRow}>
           {group.renderRow(rowIndex)}
@@ -72,8 +67,8 @@ export function GroupedList({
       data={items}
       keyExtractor={({ group, rowIndex }) => `${group.id}/${rowIndex}`}
       renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={<View style={[columnStyle, styles.header]}>{header}</View>}
-      ListFooterComponent={<View style={[columnStyle, styles.footer]}>{footer}</View>}
+      ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
+      ListFooterComponent={<View style={[styles.column, styles.footer]}>{footer}</View>}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -83,7 +78,12 @@ export function GroupedList({
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', width: '100%', paddingHorizontal: SCREEN_MARGIN },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_LIST_WIDTH,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   header: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   footer: { gap: SPACING.md, paddingBottom: SPACING.lg },
   lastRow: { marginBottom: SPACING.lg + SPACING.xs },

@@ -19,10 +19,13 @@ interface CableEndCardProps {
 export function CableEndCard({ row, end }: CableEndCardProps): ReactElement {
   const graph = useSetupGraph();
   const localization = useLocalization();
+  const { translate } = localization;
   const { instance, node } = row[end];
+  const panel = node?.device.panels.find(({ side }) => side === node.socket.panel);
   const details = [
     instance && describePosition(graph, instance, localization),
-    node && localization.translate(`install.panel.${node.socket.panel}`),
+    panel && translate(`install.panel.${panel.side}`),
+    panel?.layoutAccuracy === 'approximate' && translate('install.approximateLayout'),
   ];
   return (
     <Card>
@@ -35,7 +38,13 @@ export function CableEndCard({ row, end }: CableEndCardProps): ReactElement {
           {getEndSocketLabel(row[end])}
         </AppText>
       </View>
-      {node && <SocketLocator node={node} family={row.family ?? getSocketFamily(node.socket)} />}
+      {node && panel && (
+        <SocketLocator
+          node={node}
+          panel={panel}
+          family={row.family ?? getSocketFamily(node.socket)}
+        />
+      )}
     </Card>
   );
 }

@@ -7,24 +7,28 @@ import { createThemedStyles } from '../../component/theme/theme';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { SignalFamily } from '../../types/cabling';
+import type { ScreenSize } from '../../types/canvas';
 import type { Panel } from '../../types/catalogue';
 import type { SocketNode } from '../../types/graph';
 import { formatSocketName } from '../../utils/graph/socketNodes';
 import { MarkedPanel } from './MarkedPanel';
 
 const HEIGHT = 156;
-const CLOSE_UP_HEIGHT = 100;
-const OVERVIEW_HEIGHT = HEIGHT - CLOSE_UP_HEIGHT;
+const STACKED_OVERVIEW_HEIGHT = 56;
+const SIDE_OVERVIEW_FRACTION = 0.45;
+/** From this ratio of width to height, the overview is above the close-up rather than beside it. */
+const MIN_STACKED_ASPECT_RATIO = 3.5;
 const CLOSE_UP_POINTS_PER_MM = 2.3;
-/** From this scale, the sockets of a whole panel can be told apart without a close-up. */
-const MIN_LEGIBLE_POINTS_PER_MM = 1.1;
+/** From this scale, the labels of a whole panel are legible without a close-up. */
+const MIN_LEGIBLE_POINTS_PER_MM = 1.8;
 
 interface SocketLocatorProps {
   node: SocketNode;
+  panel: Panel;
   family: SignalFamily;
 }
 
-function getFittedScale(panel: Panel, width: number, height: number): number {
+function getFittedScale(panel: Panel, { width, height }: ScreenSize): number {
   return Math.min(
     (width - 2 * SPACING.md) / panel.widthMm,
     (height - 2 * SPACING.sm) / panel.heightMm,
@@ -32,30 +36,37 @@ function getFittedScale(panel: Panel, width: number, height: number): number {
 }
 
 /** Shows the whole panel with one socket marked, and a close-up where the panel is too large. */
-export function SocketLocator({ node, family }: SocketLocatorProps): ReactElement {
+export function SocketLocator({ node, panel, family }: SocketLocatorProps): ReactElement {
   const styles = useStyles();
   const { translate } = useLocalization();
   const [measuredWidth, handleLayout] = useMeasuredWidth();
-  const socketPanel = node.device.panels.find(({ side }) => side === node.socket.panel);
+  const isStacked = panel.widthMm / panel.heightMm >= MIN_STACKED_ASPECT_RATIO;
 
-  function renderPanel(panel: Panel, width: number): ReactElement {
-    const panelProps = { node, panel, width, color: CABLE_COLORS[family] };
-    const pointsPerMm = getFittedScale(panel, width, HEIGHT);
-    if (pointsPerMm >= MIN_LEGIBLE_POINTS_PER_MM) {
-      return <MarkedPanel {...panelProps} height={HEIGHT} pointsPerMm={pointsPerMm} />;
-    }
+  function renderPanel(size: ScreenSize, pointsPerMm = getFittedScale(panel, size)): ReactElement {
+    return (
+      <MarkedPanel
+        {...size}
+        node={node}
+        panel={panel}
+        pointsPerMm={pointsPerMm}
+        color={CABLE_COLORS[family]}
+      />
+    );
+  }
+
+  function renderPanels(width: number): ReactElement {
+    const fullSize = { width, height: HEIGHT };
+    if (getFittedScale(panel, fullSize) >= MIN_LEGIBLE_POINTS_PER_MM) return renderPanel(fullSize);
+    const overviewSize = isStacked
+      ? { width, height: STACKED_OVERVIEW_HEIGHT }
+      : { width: width * SIDE_OVERVIEW_FRACTION, height: HEIGHT };
+    const closeUpSize = isStacked
+      ? { width, height: HEIGHT - overviewSize.height }
+      : { width: width - overviewSize.width, height: HEIGHT };
     return (
       <>
-        <MarkedPanel
-          {...panelProps}
-          height={OVERVIEW_HEIGHT}
-          pointsPerMm={getFittedScale(panel, width, OVERVIEW_HEIGHT)}
-        />
-        <MarkedPanel
-          {...panelProps}
-          height={CLOSE_UP_HEIGHT}
-          pointsPerMm={CLOSE_UP_POINTS_PER_MM}
-        />
+        {renderPanel(overviewSize)}
+        {renderPanel(closeUpSize, CLOSE_UP_POINTS_PER_MM)}
       </>
     );
   }
@@ -65,14 +76,15 @@ export function SocketLocator({ node, family }: SocketLocatorProps): ReactElemen
       accessible
       role="img"
       aria-label={translate('install.markedSocket', { socket: formatSocketName(node) })}
-      style={styles.locator}
+      style={[styles.locator, !isStacked && styles.sideBySide]}
       onLayout={handleLayout}
     >
-      {socketPanel && measuredWidth !== undefined && renderPanel(socketPanel, measuredWidth)}
+      {measuredWidth !== undefined && renderPanels(measuredWidth)}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   locator: { height: HEIGHT, backgroundColor: colors.canvas },
+  sideBySide: { flexDirection: 'row' },
 }));

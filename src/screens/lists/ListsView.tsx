@@ -5,6 +5,7 @@ import { ChipBar } from '../../component/controls/ChipBar';
 import { FilterChip } from '../../component/controls/FilterChip';
 import { ScreenFooter } from '../../component/controls/ScreenFooter';
 import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisible';
+import { MAX_LIST_WIDTH } from '../../component/lists/GroupedList';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
@@ -27,9 +28,11 @@ export function ListsView(): ReactElement {
   const store = useAppStore();
   const { translate } = useLocalization();
   const selectedKind = useAppState((state) => selectListOptions(state).kind);
+  const isOnSite = useAppState((state) => selectListOptions(state).isOnSite);
   const isWide = useIsWideLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const SelectedList = LIST_COMPONENTS[selectedKind];
+  const hasFooter = !isWide && !isKeyboardVisible && !(isOnSite && selectedKind === 'patch');
   return (
     <View style={styles.fill}>
       <View style={styles.toolbar}>
@@ -55,7 +58,7 @@ export function ListsView(): ReactElement {
       <View style={styles.fill}>
         <SelectedList />
       </View>
-      {!isWide && !isKeyboardVisible && (
+      {hasFooter && (
         <ScreenFooter>
           <ExportButtons kind={selectedKind} size="regular" />
         </ScreenFooter>
@@ -67,6 +70,9 @@ export function ListsView(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_LIST_WIDTH,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

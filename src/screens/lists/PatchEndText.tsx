@@ -10,6 +10,8 @@ import { useLocalization } from '../../store/core/storeContext';
 import type { PatchRow } from '../../types/lists';
 import { getEndDeviceName, getEndSocketLabel } from '../../utils/lists/describeRows';
 
+export const END_MARKER_SIZE = 14;
+
 interface PatchEndTextProps {
   row: PatchRow;
   end: 'from' | 'to';
@@ -24,7 +26,7 @@ export function PatchEndText({ row, end, style }: PatchEndTextProps): ReactEleme
         {end === 'from' ? (
           <FamilyDot family={row.family} />
         ) : (
-          <Icon icon={ArrowRight} color={row.family} size={14} />
+          <Icon icon={ArrowRight} color={row.family} size={END_MARKER_SIZE} />
         )}
       </View>
       <AppText variant="bodyMedium" style={styles.text}>
@@ -37,6 +39,6 @@ export function PatchEndText({ row, end, style }: PatchEndTextProps): ReactEleme
 
 const styles = StyleSheet.create({
   end: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  marker: { width: 14, alignItems: 'center' },
+  marker: { width: END_MARKER_SIZE, alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -30,7 +30,6 @@ import { UnconfirmedLengthsBanner } from './UnconfirmedLengthsBanner';
 import { useSearchedSections } from './useSearchedSections';
 
 const MIN_TABLE_WIDTH = 720;
-const MAX_TABLE_WIDTH = 1200;
 
 export function PatchList(): ReactElement {
   const store = useAppStore();
@@ -96,7 +95,6 @@ export function PatchList(): ReactElement {
     <View style={styles.fill} onLayout={handleLayout}>
       <GroupedList
         groups={groups}
-        maxWidth={MAX_TABLE_WIDTH}
         header={
           <>
             <PatchControls />

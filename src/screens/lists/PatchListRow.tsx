@@ -8,7 +8,7 @@ import { useLocalization } from '../../store/core/storeContext';
 import type { PatchRow } from '../../types/lists';
 import { describePatchRow, formatPatchCableName } from '../../utils/lists/describeRows';
 import { InstallCheckbox } from '../install/InstallCheckbox';
-import { PatchEndText } from './PatchEndText';
+import { END_MARKER_SIZE, PatchEndText } from './PatchEndText';
 import { PatchStatusLine } from './PatchStatusLine';
 
 interface PatchListRowProps {
@@ -60,7 +60,11 @@ export function PatchListRow({
         </View>
         {!hasColumns && ends}
         <View style={hasColumns && styles.indentedRemarks}>
-          {cable.label ? <AppText variant="secondary">{cable.label}</AppText> : null}
+          {cable.label ? (
+            <AppText variant="secondary" style={styles.label}>
+              {cable.label}
+            </AppText>
+          ) : null}
           <PatchStatusLine row={row} />
         </View>
       </Touchable>
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   numberColumn: { width: NUMBER_COLUMN_WIDTH },
   endColumns: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   cableName: { flex: 1, textAlign: 'right' },
+  label: { paddingLeft: END_MARKER_SIZE + SPACING.sm },
   indentedRemarks: { paddingLeft: NUMBER_COLUMN_WIDTH + SPACING.md },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { Card } from '../../component/controls/Card';
 import { ConfirmDialog } from '../../component/controls/ConfirmDialog';
-import { IconButton } from '../../component/controls/IconButton';
 import { PickerRow } from '../../component/controls/PickerRow';
 import { Sheet } from '../../component/controls/Sheet';
 import { TextField } from '../../component/controls/TextField';
@@ -56,17 +55,20 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
   return (
     <Sheet
       title={item ? formatCableName(item, localization) : translate('stock.addCables')}
-      headerAccessory={
-        item && (
-          <IconButton
-            icon={Trash2}
-            color="error"
-            accessibilityLabel={translate('common.delete')}
-            onPress={() => deleteItem(item)}
-          />
-        )
+      footer={
+        <View style={styles.columns}>
+          {item && (
+            <Button
+              variant="destructive"
+              icon={Trash2}
+              label={translate('common.delete')}
+              onPress={() => deleteItem(item)}
+              style={styles.column}
+            />
+          )}
+          <Button label={translate('common.save')} onPress={saveItem} style={styles.column} />
+        </View>
       }
-      footer={<Button label={translate('common.save')} onPress={saveItem} />}
       onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <Card>
@@ -77,7 +79,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           onChange={(cableTypeId) => form.updateValues({ cableTypeId })}
         />
       </Card>
-      <View style={styles.fields}>
+      <View style={styles.columns}>
         <TextField
           selectTextOnFocus
           label={translate('stock.fields.length')}
@@ -87,7 +89,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           errorMessage={form.lengthError}
           onChangeText={(lengthText) => form.updateValues({ lengthText })}
           onSubmitEditing={saveItem}
-          style={styles.field}
+          style={styles.column}
         />
         <TextField
           selectTextOnFocus
@@ -97,7 +99,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           errorMessage={form.quantityError}
           onChangeText={(quantityText) => form.updateValues({ quantityText })}
           onSubmitEditing={saveItem}
-          style={styles.field}
+          style={styles.column}
         />
       </View>
       {isConfirmingDiscard && (
@@ -116,6 +118,6 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.md },
-  field: { flex: 1 },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { updateStockItem } from '../../store/stock/stockCommands';
 import type { StockItem } from '../../types/records';
+import { formatLength } from '../../utils/format/formatNumber';
 import { formatCableName } from '../../utils/lists/describeRows';
 import { describeCoveredBucket } from '../../utils/stock/describeCoveredBucket';
 import { QUANTITY_RANGE } from '../../utils/stock/parseStockFields';
@@ -20,12 +21,14 @@ export function StockRow({ item, onPress }: StockRowProps): ReactElement {
   const store = useAppStore();
   const localization = useLocalization();
   const name = formatCableName(item, localization);
+  const bucketNote = describeCoveredBucket(item.lengthM, localization);
   return (
     <View style={styles.row}>
       <View style={styles.name}>
         <Row
-          title={name}
-          subtitle={describeCoveredBucket(item.lengthM, localization)}
+          title={formatLength(item.lengthM, localization)}
+          subtitle={bucketNote}
+          accessibilityLabel={bucketNote ? `${name}, ${bucketNote}` : name}
           hasChevron={false}
           onPress={onPress}
         />

@@ -8,6 +8,7 @@ import { parseStockHeader, type StockHeader } from './stockHeader';
 
 const MAX_ROW_COUNT = 20_000;
 const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_CHARACTER_COUNT = 20_000;
 const DELIMITERS = [';', '\t', ',', '|'];
 
 interface HeaderMatch {
@@ -36,7 +37,7 @@ export function parseStockFile(
   const { translate } = localization;
   // Papa Parse takes one kind of line end for the whole file.
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  const match = findHeader(text);
+  const match = findHeader(text.slice(0, HEADER_SEARCH_CHARACTER_COUNT));
   if (!match) return rejectInput(translate('stock.import.noHeader'));
 
   const startIndex = match.rowIndex + 1;
