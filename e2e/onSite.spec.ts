@@ -1,0 +1,68 @@
+import { createFlypackContent } from '../dev/factories/flypack';
+import { getButton } from './support/controls';
+import { test } from './support/fixtures';
+import { launchApp } from './support/launchApp';
+import { openList } from './support/lists';
+
+function getCheckbox(page, cableNumber) {
+  return page.getByRole('checkbox', { name: `${cableNumber} plugged in` }).first();
+}
+
+test.beforeEach(async ({ page }) => {
+  await launchApp(page, { content: createFlypackContent() });
+  await openList(page, 'Patch list');
+  await getButton(page, 'On site').tap();
+});
+
+test('ticking a cable off advances the progress of its cases only', async ({ page }) => {
+  await getCheckbox(page, 'V001').tap();
+
+  await expect(page.getByRole('progressbar', { name: 'Video case' })).toHaveAttribute(
+    'aria-valuenow',
+    '25',
+  );
+  await expect(page.getByRole('progressbar', { name: 'Gallery case' })).toHaveAttribute(
+    'aria-valuenow',
+    '0',
+  );
+});
+
+test('"Remaining" hides the cables that are plugged in', async ({ page }) => {
+  await getCheckbox(page, 'V001').tap();
+
+  await getButton(page, 'Remaining').tap();
+
+  await expect(getCheckbox(page, 'V001')).toBeHidden();
+  await expect(getCheckbox(page, 'V002')).toBeVisible();
+});
+
+test('a row opens both panels with their sockets marked', async ({ page }) => {
+  await getButton(page, /^V001/).first().tap();
+
+  for (const name of [/Camera · .*OUT.* marked/, /Router · .*IN 1 marked/]) {
+    await expect(
+      page.getByRole('img', { name }).getByTestId('socket-marker').last(),
+    ).toBeInViewport();
+  }
+});
+
+test('"Next" moves on without ticking the cable off', async ({ page }) => {
+  await getButton(page, /^V001/).first().tap();
+
+  await getButton(page, 'Next').tap();
+
+  await expect(page.getByRole('dialog', { name: 'V002' })).toBeVisible();
+  await getButton(page, 'Close').tap();
+  await expect(page.getByRole('heading', { name: '0 of 4 plugged in' })).toBeVisible();
+});
+
+test('one tap for each cable completes the installation', async ({ page }) => {
+  await getButton(page, 'Remaining').tap();
+  await getButton(page, /^V001/).first().tap();
+
+  for (const name of ['V001', 'V002', 'V003', 'V004']) {
+    await page.getByRole('dialog', { name }).getByRole('button', { name: 'Plugged in' }).tap();
+  }
+
+  await expect(page.getByText('Every cable is plugged in')).toBeVisible();
+});
