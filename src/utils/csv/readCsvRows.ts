@@ -9,7 +9,14 @@ export interface CsvRow {
   hasQuoteError: boolean;
 }
 
-/** Returns the first `maxRowCount` rows that are not empty. `text` has LF line ends. */
+/** Unifies line ends, and cuts the empty rows, up to a million, that Excel may append. */
+export function normalizeCsvText(text: string): string {
+  let endIndex = text.length;
+  while (endIndex > 0 && ';,\t\r\n'.includes(text.charAt(endIndex - 1))) endIndex -= 1;
+  return text.slice(0, endIndex).replace(/\r\n?/g, '\n');
+}
+
+/** Returns the first `maxRowCount` rows that are not empty. `text` must be normalised. */
 export function readCsvRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   const rows: CsvRow[] = [];
   let lineNumber = 0;

@@ -1,7 +1,7 @@
 import type { Localization } from '../../types/localization';
 import type { StockFile } from '../../types/stock';
 import { decodeText } from '../csv/decodeText';
-import { readCsvRows } from '../csv/readCsvRows';
+import { normalizeCsvText, readCsvRows } from '../csv/readCsvRows';
 import { acceptInput, type ParseResult, rejectInput } from '../format/parseInput';
 import { parseStockRows } from './parseStockRows';
 import { parseStockHeader, type StockHeader } from './stockHeader';
@@ -35,8 +35,7 @@ export function parseStockFile(
   localization: Localization,
 ): ParseResult<StockFile> {
   const { translate } = localization;
-  // Papa Parse takes one kind of line end for the whole file.
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = normalizeCsvText(decodeText(bytes));
   const match = findHeader(text.slice(0, HEADER_SEARCH_CHARACTER_COUNT));
   if (!match) return rejectInput(translate('stock.import.noHeader'));
 
