@@ -34,6 +34,7 @@ module.exports = {
             configFile: false,
             presets: ['@babel/preset-typescript'],
             plugins: [
+              '@babel/plugin-transform-dynamic-import',
               '@babel/plugin-transform-export-namespace-from',
               '@babel/plugin-transform-modules-commonjs',
             ],

@@ -103,6 +103,8 @@ export interface TableColumn {
   kind: 'text' | 'code' | 'number';
   /** The column's share of the table's width, relative to the other columns. */
   widthWeight: number;
+  /** On paper, this column's cells are set in small type beneath those of the column so titled. */
+  parentTitle?: string;
 }
 
 /** A translated list, as CSV and PDF write it. */

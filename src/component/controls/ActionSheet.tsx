@@ -1,10 +1,10 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { ButtonAction } from './Button';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
+import { useSheetDismissal } from './useSheetDismissal';
 
 export interface SheetAction extends ButtonAction {
   description?: string;
@@ -21,28 +21,9 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
-  const [isHidden, setIsHidden] = useState(false);
-  const pendingAction = useRef<SheetAction>(undefined);
-
-  function runAction(action: SheetAction): void {
-    sheetProps.onClose();
-    action.onPress();
-  }
-
-  function deferAction(action: SheetAction): void {
-    pendingAction.current = action;
-    setIsHidden(true);
-  }
-
-  // iOS cannot present another sheet, a picker or the share sheet until this one is dismissed.
-  const selectAction = Platform.OS === 'ios' ? deferAction : runAction;
-
+  const { dismissalProps, dismissSheet } = useSheetDismissal(sheetProps.onClose);
   return (
-    <Sheet
-      {...sheetProps}
-      isHidden={isHidden}
-      onHidden={() => pendingAction.current && runAction(pendingAction.current)}
-    >
+    <Sheet {...sheetProps} {...dismissalProps}>
       <RowGroup>
         {actions.map((action) => {
           const color = action.isDestructive ? 'error' : 'text';
@@ -56,7 +37,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
               iconColor={color}
               hasChevron={false}
               isDisabled={action.isDisabled}
-              onPress={() => selectAction(action)}
+              onPress={() => dismissSheet(action.onPress)}
             />
           );
         })}

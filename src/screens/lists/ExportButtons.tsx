@@ -1,5 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ReactElement } from 'react';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
@@ -7,6 +8,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { useAppState, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { ListKind } from '../../types/lists';
 import { createListTable } from '../../utils/lists/createListTable';
+import { ExportPdfSheet } from '../pdf/ExportPdfSheet';
 import { useCsvExport } from './useCsvExport';
 
 interface ExportButtonsProps {
@@ -20,6 +22,7 @@ export function ExportButtons({ kind, size }: ExportButtonsProps): ReactElement 
   const localization = useLocalization();
   const stockItems = useAppState((state) => state.tables.stockItem);
   const { isSharing, shareCsv } = useCsvExport();
+  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false);
 
   function exportList(): void {
     const table = createListTable(kind, graph, stockItems, localization);
@@ -36,8 +39,15 @@ export function ExportButtons({ kind, size }: ExportButtonsProps): ReactElement 
         accessibilityLabel={localization.translate('lists.exportCsv')}
         isBusy={isSharing}
         onPress={exportList}
+      />
+      <Button
+        size={size}
+        icon={Share}
+        label={localization.translate('pdf.export')}
+        onPress={() => setIsPdfSheetOpen(true)}
         style={styles.button}
       />
+      {isPdfSheetOpen && <ExportPdfSheet onClose={() => setIsPdfSheetOpen(false)} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { type ReactElement, useState } from 'react';
 
@@ -7,6 +8,7 @@ import { IconButton } from '../../component/controls/IconButton';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import { useShareSetupAction } from '../files/useShareSetupAction';
+import { ExportPdfSheet } from '../pdf/ExportPdfSheet';
 
 export function WorkspaceMenu(): ReactElement {
   const store = useAppStore();
@@ -14,6 +16,7 @@ export function WorkspaceMenu(): ReactElement {
   const { setup } = useSetupGraph();
   const shareAction = useShareSetupAction(setup);
   const [isOpen, setIsOpen] = useState(false);
+  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false);
 
   const actions: SheetAction[] = [
     {
@@ -21,6 +24,7 @@ export function WorkspaceMenu(): ReactElement {
       icon: Settings2,
       onPress: () => openInspector(store, { kind: 'setup' }),
     },
+    { label: translate('pdf.export'), icon: FileText, onPress: () => setIsPdfSheetOpen(true) },
     shareAction,
   ];
 
@@ -34,6 +38,7 @@ export function WorkspaceMenu(): ReactElement {
       {isOpen && (
         <ActionSheet title={setup.name} actions={actions} onClose={() => setIsOpen(false)} />
       )}
+      {isPdfSheetOpen && <ExportPdfSheet onClose={() => setIsPdfSheetOpen(false)} />}
     </>
   );
 }

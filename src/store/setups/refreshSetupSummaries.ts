@@ -14,6 +14,7 @@ import { checkCable } from '../../utils/rules/checkConnection';
 import { listSetupsByLastEdit } from '../../utils/setups/listSetupsByLastEdit';
 import type { AppStore } from '../core/createAppStore';
 import { readSetupGraph } from '../core/readRecords';
+import { yieldToEventLoop } from '../core/yieldToEventLoop';
 
 const CABLE_COUNT_PER_TASK = 100;
 
@@ -23,12 +24,6 @@ interface RefreshOptions {
   signal: AbortSignal;
   /** Receives every cached summary at once, then each recomputed one, by setup id. */
   onSummaries: (summaries: SetupSummaries) => void;
-}
-
-/** Lets touches and renders run. Rejects if `signal` was aborted meanwhile. */
-async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
-  await new Promise<void>((resolve) => setTimeout(resolve, 0));
-  if (signal.aborted) throw new Error('The summary refresh was aborted');
 }
 
 async function computeSummary(

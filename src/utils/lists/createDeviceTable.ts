@@ -6,25 +6,24 @@ import { formatDecimal } from '../format/formatNumber';
 import { describePosition } from '../rack/describePosition';
 import { getModelName } from './describeRows';
 import { listDeviceRows } from './listDeviceSections';
-import { defineColumn, tabulateRows } from './tabulateRows';
+import { defineColumn, defineDetailColumn, tabulateRows } from './tabulateRows';
 
 export function createDeviceTable(graph: SetupGraph, localization: Localization): ListTable {
   const { translate, language } = localization;
   const formatFigure = (value: number | undefined): string =>
     value ? formatDecimal(value, language) : '';
+  const modelTitle = translate('lists.columns.model');
   return {
     title: translate('lists.devices.title'),
     emptyText: translate('lists.devices.empty'),
     notes: [],
     ...tabulateRows(listDeviceRows(graph), [
-      defineColumn(translate('common.name'), 'text', 4, ({ instance }) => instance.name),
-      defineColumn(translate('lists.columns.maker'), 'text', 3.5, ({ device }) =>
+      defineColumn(translate('common.name'), 'text', 5.5, ({ instance }) => instance.name),
+      defineDetailColumn(translate('lists.columns.maker'), modelTitle, ({ device }) =>
         device ? localizeMaker(device.maker, localization) : '',
       ),
-      defineColumn(translate('lists.columns.model'), 'text', 4.5, (row) =>
-        getModelName(row, localization),
-      ),
-      defineColumn(translate('lists.columns.position'), 'text', 4, ({ instance }) =>
+      defineColumn(modelTitle, 'text', 6.5, (row) => getModelName(row, localization)),
+      defineColumn(translate('lists.columns.position'), 'text', 5.5, ({ instance }) =>
         describePosition(graph, instance, localization),
       ),
       defineColumn(translate('lists.columns.rackUnits'), 'number', 1, ({ device }) =>
@@ -36,7 +35,7 @@ export function createDeviceTable(graph: SetupGraph, localization: Localization)
       defineColumn(translate('lists.columns.power'), 'number', 2, ({ device }) =>
         formatFigure(device?.powerW),
       ),
-      defineColumn(translate('common.note'), 'text', 4, ({ instance }) => instance.note ?? ''),
+      defineColumn(translate('common.note'), 'text', 5, ({ instance }) => instance.note ?? ''),
     ]),
   };
 }

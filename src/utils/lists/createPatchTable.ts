@@ -13,7 +13,12 @@ import {
   getEndSocketLabel,
 } from './describeRows';
 import { listPatchRows } from './listPatchRows';
-import { type ColumnDefinition, defineColumn, tabulateRows } from './tabulateRows';
+import {
+  type ColumnDefinition,
+  defineColumn,
+  defineDetailColumn,
+  tabulateRows,
+} from './tabulateRows';
 import { describeUnconfirmedLengths } from './unconfirmedLengths';
 
 function listEndColumns(
@@ -25,14 +30,13 @@ function listEndColumns(
   const getPosition = memoizeByObject((instance: DeviceInstance) =>
     describePosition(graph, instance, localization),
   );
+  const deviceTitle = translate(`lists.columns.${end}Device`);
   return [
-    defineColumn(translate(`lists.columns.${end}Device`), 'text', 4, (row) =>
-      getEndDeviceName(row[end], localization),
-    ),
+    defineColumn(deviceTitle, 'text', 5, (row) => getEndDeviceName(row[end], localization)),
     defineColumn(translate(`lists.columns.${end}Socket`), 'text', 3.5, (row) =>
       getEndSocketLabel(row[end]),
     ),
-    defineColumn(translate(`lists.columns.${end}Position`), 'text', 3.5, (row) =>
+    defineDetailColumn(translate(`lists.columns.${end}Position`), deviceTitle, (row) =>
       row[end].instance ? getPosition(row[end].instance) : '',
     ),
   ];
@@ -41,6 +45,7 @@ function listEndColumns(
 /** The rows are those of `listPatchRows`, in the same order. */
 export function createPatchTable(graph: SetupGraph, localization: Localization): ListTable {
   const { translate, language, lengthUnit } = localization;
+  const cableTypeTitle = translate('lists.columns.cableType');
   return {
     title: translate('lists.patch.title'),
     emptyText: translate('lists.patch.empty'),
@@ -49,10 +54,10 @@ export function createPatchTable(graph: SetupGraph, localization: Localization):
       defineColumn(translate('lists.columns.number'), 'code', 2, (row) => row.cable.cableNumber),
       ...listEndColumns(graph, 'from', localization),
       ...listEndColumns(graph, 'to', localization),
-      defineColumn(translate('lists.columns.signal'), 'text', 3, ({ check }) =>
+      defineDetailColumn(translate('lists.columns.signal'), cableTypeTitle, ({ check }) =>
         check?.signal ? localizeName(check.signal, language) : '',
       ),
-      defineColumn(translate('lists.columns.cableType'), 'text', 3, ({ cable }) =>
+      defineColumn(cableTypeTitle, 'text', 4.5, ({ cable }) =>
         getCableTypeName(cable.cableTypeId, language),
       ),
       defineColumn(translate('lists.columns.length', { lengthUnit }), 'number', 2, (row) =>

@@ -83,7 +83,10 @@ export function formatSpares({ spares }: PackingRow, localization: Localization)
     .join(', ');
 }
 
-export function getModelName({ device }: DeviceRow, { translate, language }: Localization): string {
+export function getModelName(
+  { device }: Pick<DeviceRow, 'device'>,
+  { translate, language }: Localization,
+): string {
   return device ? localizeModel(device, language) : translate('problems.unknownDevice.title');
 }
 

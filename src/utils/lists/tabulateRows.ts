@@ -13,6 +13,15 @@ export function defineColumn<Row>(
   return { title, kind, widthWeight, getCell };
 }
 
+/** Defines a column that takes no width on paper; see `TableColumn.parentTitle`. */
+export function defineDetailColumn<Row>(
+  title: string,
+  parentTitle: string,
+  getCell: (row: Row) => string,
+): ColumnDefinition<Row> {
+  return { ...defineColumn(title, 'text', 0, getCell), parentTitle };
+}
+
 export function tabulateRows<Row>(
   rows: readonly Row[],
   columns: readonly ColumnDefinition<NoInfer<Row>>[],
