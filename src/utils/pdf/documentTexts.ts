@@ -2,7 +2,7 @@ import type { Localization } from '../../types/localization';
 import type { DocumentKind, PdfProgress } from '../../types/pdf';
 import { formatDecimal } from '../format/formatNumber';
 
-const TITLE_KEYS: Record<DocumentKind, string> = {
+const TITLE_KEYS = {
   rack: 'pdf.rack.title',
   wiring: 'pdf.wiring.title',
   patch: 'lists.patch.title',
@@ -10,7 +10,7 @@ const TITLE_KEYS: Record<DocumentKind, string> = {
   packing: 'lists.packing.title',
   devices: 'lists.devices.title',
   labels: 'pdf.labels.title',
-};
+} as const satisfies Record<DocumentKind, string>;
 
 export function getDocumentTitle(kind: DocumentKind, { translate }: Localization): string {
   return translate(TITLE_KEYS[kind]);

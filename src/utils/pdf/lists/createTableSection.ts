@@ -30,29 +30,36 @@ const CELL_STYLES: Record<TableColumn['kind'], TextStyle> = {
   number: TEXT_STYLES.number,
 };
 const CELL_PADDING_MM = 1.1;
+/** Separates left-aligned text from a right-aligned number before it. */
+const NUMBER_GAP_MM = 2;
 const CHECKBOX_COLUMN_WIDTH_MM = 5;
 const CHECKBOX_SIZE_MM = 2.8;
 /** A taller row is divided, so that it can continue on the next page. */
 const MAX_ROW_HEIGHT_MM = 100;
 
+/** A column that is empty in every row is left out, and the others share its width. */
 function layoutColumns(
-  columns: readonly TableColumn[],
+  { columns, rows }: ListTable,
   leftMm: number,
   totalWidthMm: number,
 ): PrintedColumn[] {
-  const mainColumns = columns.filter(({ parentTitle }) => parentTitle === undefined);
+  const mainColumns = columns.filter(
+    ({ parentTitle }, index) => parentTitle === undefined && rows.some((row) => row[index]),
+  );
   const mmPerWeight = totalWidthMm / sumBy(mainColumns, ({ widthWeight }) => widthWeight);
   let rightMm = leftMm;
-  return mainColumns.map((column) => {
+  return mainColumns.map((column, index) => {
     const widthMm = column.widthWeight * mmPerWeight;
     const isNumber = column.kind === 'number';
+    const followsNumber = !isNumber && mainColumns[index - 1]?.kind === 'number';
+    const textWidthMm = widthMm - 2 * CELL_PADDING_MM - (followsNumber ? NUMBER_GAP_MM : 0);
     rightMm += widthMm;
     return {
       ...column,
       cellIndex: columns.indexOf(column),
       detailCellIndex: columns.findIndex(({ parentTitle }) => parentTitle === column.title),
-      textXMm: isNumber ? rightMm - CELL_PADDING_MM : rightMm - widthMm + CELL_PADDING_MM,
-      textWidthMm: widthMm - 2 * CELL_PADDING_MM,
+      textXMm: rightMm - CELL_PADDING_MM - (isNumber ? 0 : textWidthMm),
+      textWidthMm,
       alignment: isNumber ? 'right' : 'left',
     };
   });
@@ -89,7 +96,7 @@ export function createTableSection(
   if (rows.length === 0) return createEmptySection(title, [table.emptyText, ...notes]);
 
   const indentMm = hasCheckboxes ? CHECKBOX_COLUMN_WIDTH_MM : 0;
-  const columns = layoutColumns(table.columns, body.xMm + indentMm, body.widthMm - indentMm);
+  const columns = layoutColumns(table, body.xMm + indentMm, body.widthMm - indentMm);
   const rightMm = body.xMm + body.widthMm;
 
   function createHeader(): FlowBlock {

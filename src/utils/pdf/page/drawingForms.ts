@@ -6,6 +6,9 @@ import { MATERIAL_COLORS } from '../../drawing/panelColors';
 import type { PdfWriter } from '../writer/PdfWriter';
 import { PAINTS } from './printStyles';
 
+/** In true size. A thinner line would be less than two printer dots wide in a rack plan. */
+const MIN_LINE_WIDTH_MM = 0.45;
+
 /** Defines a form with the paths of an outline drawing, which has only black and white. */
 export function defineOutlineForm(
   writer: PdfWriter,
@@ -16,7 +19,8 @@ export function defineOutlineForm(
     const drawing = createDrawing();
     for (const { pathData, fillColor, strokeWidthMm } of drawing.paths) {
       const fillGray = fillColor === MATERIAL_COLORS.black ? 0 : 1;
-      content.drawPathData(pathData, { fillGray, lineWidthMm: strokeWidthMm });
+      const lineWidthMm = strokeWidthMm && Math.max(strokeWidthMm, MIN_LINE_WIDTH_MM);
+      content.drawPathData(pathData, { fillGray, lineWidthMm });
     }
     return drawing;
   });

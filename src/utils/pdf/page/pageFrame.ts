@@ -10,7 +10,13 @@ import { createTextLine, wrapText } from '../writer/textLines';
 import { PAINTS, TEXT_STYLES } from './printStyles';
 import { sumHeightsMm } from './stacking';
 
-export type Orientation = 'portrait' | 'landscape';
+type Orientation = 'portrait' | 'landscape';
+
+interface FieldValue {
+  key: 'setup' | 'document' | 'author' | 'revision' | 'date';
+  text: string;
+  style: TextStyle;
+}
 
 interface TitleField {
   widthMm: number;
@@ -47,31 +53,25 @@ function layoutFields(
   totalWidthMm: number,
 ): TitleField[] {
   const { fieldTitle, subheading, body } = TEXT_STYLES;
-  const layoutField = (
-    key: string,
-    text: string,
-    style: TextStyle,
-    widthMm: number,
-  ): TitleField => ({
+  const layoutField = ({ key, text, style }: FieldValue, widthMm: number): TitleField => ({
     widthMm,
     lines: [
       createTextLine(fonts, translate(`pdf.titleBlock.${key}`), fieldTitle),
       ...wrapText(fonts, text, style, widthMm - 2 * FIELD_PADDING_MM),
     ],
   });
-  const entries = [
-    { key: 'setup', text: setup.name, style: subheading, widthWeight: 7 },
-    { key: 'document', text: documentTitle, style: subheading, widthWeight: 4.5 },
+  const allValues: (FieldValue & { widthWeight: number })[] = [
+    { key: 'setup', text: setup.name, style: subheading, widthWeight: 8 },
+    { key: 'document', text: documentTitle, style: subheading, widthWeight: 5 },
     { key: 'author', text: setup.author ?? '', style: body, widthWeight: 4 },
-    { key: 'revision', text: setup.revision ?? '', style: body, widthWeight: 2.5 },
-  ].filter(({ text }) => text !== '');
-  const mmPerWeight = (totalWidthMm - DATE_WIDTH_MM) / sumBy(entries, (entry) => entry.widthWeight);
+    { key: 'revision', text: setup.revision ?? '', style: body, widthWeight: 3 },
+  ];
+  const values = allValues.filter(({ text }) => text !== '');
+  const mmPerWeight = (totalWidthMm - DATE_WIDTH_MM) / sumBy(values, (value) => value.widthWeight);
   const dateText = date.toLocaleDateString(language, DATE_FORMATS[language]);
   return [
-    ...entries.map(({ key, text, style, widthWeight }) =>
-      layoutField(key, text, style, widthWeight * mmPerWeight),
-    ),
-    layoutField('date', dateText, body, DATE_WIDTH_MM),
+    ...values.map((value) => layoutField(value, value.widthWeight * mmPerWeight)),
+    layoutField({ key: 'date', text: dateText, style: body }, DATE_WIDTH_MM),
   ];
 }
 

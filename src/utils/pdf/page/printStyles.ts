@@ -20,7 +20,6 @@ export const PAINTS = {
   line: { lineWidthMm: 0.25 },
   thinLine: { lineWidthMm: 0.13 },
   hairline: { lineWidthMm: 0.1, lineGray: 0.45 },
-  box: { lineWidthMm: 0.18, fillGray: 1 },
   white: { fillGray: 1 },
   shade: { fillGray: 0.92 },
 } as const satisfies Record<string, Paint>;

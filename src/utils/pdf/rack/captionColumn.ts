@@ -19,6 +19,8 @@ export const BALLOON_DIAMETER_MM = 3.6;
 const BALLOON_INDENT_MM = BALLOON_DIAMETER_MM + 1;
 /** The space for a bracket and its leader on each side of the column. */
 const LEADER_WIDTH_MM = 7;
+/** Steeper leaders would merge; such a caption is identified by its unit numbers alone. */
+const MAX_LEADER_RISE_MM = 16;
 const BRACKET_WIDTH_MM = 2;
 const CLEARANCE_MM = 0.8;
 const UNITS_WIDTH_MM = 14;
@@ -70,9 +72,11 @@ function drawLeader(content: ContentStream, leader: Leader): void {
     [tipXMm, bottomMm],
   );
   const isTextLevel = textYMm > topMm && textYMm < bottomMm;
+  const startYMm = isTextLevel ? textYMm : (topMm + bottomMm) / 2;
+  if (Math.abs(textYMm - startYMm) > MAX_LEADER_RISE_MM) return;
   content.drawPolyline(
     PAINTS.thinLine,
-    [spineXMm, isTextLevel ? textYMm : (topMm + bottomMm) / 2],
+    [spineXMm, startYMm],
     [rackEdgeXMm + direction * (LEADER_WIDTH_MM - 2 * CLEARANCE_MM), textYMm],
     [textEdgeXMm - direction * CLEARANCE_MM, textYMm],
   );

@@ -30,8 +30,9 @@ export function getSectionRect(layout: CaseLayout, section: UnitRange): RectMm {
 }
 
 function defineItemForm(writer: PdfWriter, item: CaseLayoutItem, caseSide: RackSide): string {
-  const kind = item.kind === 'rackItem' ? item.rackItem.kind : `device ${item.instance.shelfId}`;
-  const key = `item ${kind} ${caseSide} ${item.rect.widthMm} ${item.rect.heightMm}`;
+  const kind = item.kind === 'rackItem' ? item.rackItem.kind : item.kind;
+  const isOnShelf = item.kind === 'device' && item.instance.shelfId !== undefined;
+  const key = `item ${kind} ${isOnShelf} ${caseSide} ${item.rect.widthMm} ${item.rect.heightMm}`;
   return defineOutlineForm(writer, key, () => drawRackItem(item, caseSide, 'outline'));
 }
 

@@ -3,6 +3,7 @@ import type { Localization } from '../../../types/localization';
 import type { DeviceContent, RackOccupant, UnitRange } from '../../../types/rack';
 import type { RackCase } from '../../../types/records';
 import { clampValue } from '../../canvas/viewport';
+import { localizeMaker } from '../../deviceText/describeDevice';
 import { getModelName } from '../../lists/describeRows';
 import { describeUnits, getContentName } from '../../rack/describePosition';
 import { getBottomUnit } from '../../rack/occupants';
@@ -21,10 +22,13 @@ export interface Caption extends UnitRange {
   referenceNumber?: number;
 }
 
+/** Returns the model, or the maker for a device that is named after its model. */
 function describeModel(content: DeviceContent, localization: Localization): string {
-  const { device } = content;
-  const maker = device && !device.isGeneric ? device.maker : '';
-  return `${maker} ${getModelName(content, localization)}`.trim();
+  const { instance, device } = content;
+  const model = getModelName(content, localization);
+  return device && instance.name.startsWith(model)
+    ? localizeMaker(device.maker, localization)
+    : model;
 }
 
 function describeOccupant(occupant: RackOccupant, localization: Localization): string {

@@ -8,18 +8,17 @@ import { drawBalloon } from '../page/drawBalloon';
 import { definePanelForm } from '../page/drawingForms';
 import { PAINTS } from '../page/printStyles';
 import type { ContentStream } from '../writer/ContentStream';
-import { wrapText } from '../writer/textLines';
+import { createTextLine } from '../writer/textLines';
 import { projectCurve } from './cableLines';
 import { drawDeviceName } from './drawDeviceName';
 import { fitProjection, type Sheet } from './planSheets';
 
 const SHEET_OUTLINE: Paint = { lineWidthMm: 0.25, dashPatternMm: [1.5, 1] };
 const NAME_STYLE: TextStyle = { fontName: 'sans', sizeMm: 1.8 };
-const MAX_NAME_LINE_COUNT = 2;
 /** Below this scale, cables, connectors and names would merge, so devices are plain shapes. */
 const MIN_DETAIL_SCALE = 1 / 16;
 /** In canvas millimetres. */
-const OUTLINE_MARGIN_MM = 28;
+const OUTLINE_MARGIN_MM = 22;
 const BALLOON_SIZE_MM = 200;
 /** On paper. */
 const MIN_BALLOON_DIAMETER_MM = 4;
@@ -46,8 +45,8 @@ export function drawSheetIndex(
         content.drawForm(formName, projection.projectPoint(rect), scale);
       }
       const pageRect = projection.projectRect(bounds);
-      const lines = wrapText(writer.fonts, instance.name, NAME_STYLE, pageRect.widthMm);
-      if (lines.length <= MAX_NAME_LINE_COUNT) drawDeviceName(content, lines, pageRect);
+      const line = createTextLine(writer.fonts, instance.name, NAME_STYLE);
+      if (line.widthMm <= pageRect.widthMm) drawDeviceName(content, [line], pageRect);
     }
   }
 

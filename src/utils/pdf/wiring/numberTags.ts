@@ -1,16 +1,16 @@
 import type { Curve } from '../../../types/canvas';
 import type { RectMm } from '../../../types/drawing';
-import type { TextLine, TextStyle } from '../../../types/pdf';
+import type { FontName, Paint, TextLine } from '../../../types/pdf';
 import { getCurvePoint } from '../../canvas/cableCurves';
 import { clampValue } from '../../canvas/viewport';
 import { createFootprintIndex, type Footprint } from '../../drawing/footprint';
-import { PAINTS } from '../page/printStyles';
 import type { Projection } from '../page/Projection';
+import { sumHeightsMm } from '../page/stacking';
 import type { ContentStream } from '../writer/ContentStream';
 import type { FontSet } from '../writer/FontSet';
 import { createTextLine } from '../writer/textLines';
 import { projectCurve } from './cableLines';
-import type { Sheet } from './planSheets';
+import { MAX_SCALE_DIVISOR, type Sheet } from './planSheets';
 
 interface NumberTag extends Footprint {
   lines: TextLine[];
@@ -22,18 +22,28 @@ interface CableEnd {
   lines: TextLine[];
 }
 
-const NUMBER_STYLE: TextStyle = { fontName: 'monoBold', sizeMm: 1.95 };
-const SHEET_REFERENCE_STYLE: TextStyle = { fontName: 'sans', sizeMm: 1.7 };
-const LINE_PITCH_MM = 1.8;
+const TAG_PAINT: Paint = { fillGray: 0, lineGray: 1, lineWidthMm: 0.1 };
+/** In canvas millimetres, so that a tag keeps its proportion to the sockets. */
+const NUMBER_SIZE_MM = 5;
+const SHEET_REFERENCE_SIZE_MM = 4.2;
+const LINE_PITCH_EM = 0.95;
 const TAG_PADDING_MM = 0.35;
 const CANDIDATE_COUNT = 40;
 
 function listCableEnds(fonts: FontSet, sheet: Sheet, projection: Projection): CableEnd[] {
+  const textScale = Math.max(projection.scale, 1 / MAX_SCALE_DIVISOR);
+
+  function createLine(text: string, fontName: FontName, canvasSizeMm: number): TextLine {
+    const sizeMm = canvasSizeMm * textScale;
+    const line = createTextLine(fonts, text, { fontName, sizeMm, gray: 1 });
+    return { ...line, heightMm: sizeMm * LINE_PITCH_EM };
+  }
+
   return sheet.cables.flatMap(({ cable, curve, fromSheetNumber, toSheetNumber }) => {
     const createEnd = (endCurve: Curve, farSheetNumber: number): CableEnd => {
-      const lines = [createTextLine(fonts, cable.cableNumber, NUMBER_STYLE)];
+      const lines = [createLine(cable.cableNumber, 'monoBold', NUMBER_SIZE_MM)];
       if (farSheetNumber !== sheet.sheetNumber) {
-        lines.push(createTextLine(fonts, `→ ${farSheetNumber}`, SHEET_REFERENCE_STYLE));
+        lines.push(createLine(`→ ${farSheetNumber}`, 'sansBold', SHEET_REFERENCE_SIZE_MM));
       }
       return { curve: projectCurve(projection, endCurve), lines };
     };
@@ -49,7 +59,7 @@ function listCableEnds(fonts: FontSet, sheet: Sheet, projection: Projection): Ca
 /** Returns the tag at the curve parameter `fraction`, moved as far as needed to be in `area`. */
 function createTag({ curve, lines }: CableEnd, fraction: number, area: RectMm): NumberTag {
   const widthMm = Math.max(...lines.map((line) => line.widthMm)) + 2 * TAG_PADDING_MM;
-  const heightMm = lines.length * LINE_PITCH_MM + 2 * TAG_PADDING_MM;
+  const heightMm = sumHeightsMm(lines) + 2 * TAG_PADDING_MM;
   const point = getCurvePoint(curve, fraction);
   const xMm = clampValue(point.xMm, area.xMm + widthMm / 2, area.xMm + area.widthMm - widthMm / 2);
   const yMm = clampValue(point.yMm, area.yMm + heightMm, area.yMm + area.heightMm - heightMm);
@@ -97,9 +107,6 @@ export function positionNumberTags(
 export function drawNumberTag(content: ContentStream, tag: NumberTag): void {
   const { xMm, widthMm, heightMm, lines } = tag;
   const topMm = tag.yMm - heightMm / 2;
-  content.drawRect({ xMm: xMm - widthMm / 2, yMm: topMm, widthMm, heightMm }, PAINTS.box);
-  lines.forEach(({ text, style }, index) => {
-    const yMm = topMm + TAG_PADDING_MM + (index + 0.5) * LINE_PITCH_MM;
-    content.drawText(text, style, xMm, yMm, 'center');
-  });
+  content.drawRect({ xMm: xMm - widthMm / 2, yMm: topMm, widthMm, heightMm }, TAG_PAINT);
+  content.drawTextLines(lines, xMm, topMm + TAG_PADDING_MM, 'center');
 }

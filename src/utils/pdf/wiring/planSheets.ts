@@ -26,15 +26,20 @@ export interface Sheet {
 }
 
 /** At 1:2.5 a cable number still fits on each socket of a row of BNC connectors. */
-const MAX_SCALE_DIVISOR = 2.5;
+export const MAX_SCALE_DIVISOR = 2.5;
+const MIN_SCALE_DIVISOR = 1.5;
 const SCALE_DIVISOR_STEP = 0.25;
 /** The paper around the devices of a sheet, for their names and the cables that leave. */
 const SHEET_MARGIN_MM = 9;
 
-/** Returns the projection that centres `bounds` in `area`, at a round scale of at most 1:1. */
+/** Returns the projection that centres `bounds` in `area`, at a round scale. */
 export function fitProjection(bounds: RectMm, area: RectMm): Projection {
   const { widthMm, heightMm } = expandRect(area, -SHEET_MARGIN_MM);
-  const exactDivisor = Math.max(bounds.widthMm / widthMm, bounds.heightMm / heightMm, 1);
+  const exactDivisor = Math.max(
+    bounds.widthMm / widthMm,
+    bounds.heightMm / heightMm,
+    MIN_SCALE_DIVISOR,
+  );
   const scaleDivisor = Math.ceil(exactDivisor / SCALE_DIVISOR_STEP) * SCALE_DIVISOR_STEP;
   return new Projection(1 / scaleDivisor, getRectCentre(bounds), getRectCentre(area));
 }

@@ -1,8 +1,12 @@
 import type { RectMm } from '../../../types/drawing';
+import { groupBy } from '../../collections/groupBy';
 
 type Size = Pick<RectMm, 'widthMm' | 'heightMm'>;
 
-/** Groups items along one axis into bands of at most `maxSize`. A larger item widens its band. */
+/**
+ * Groups items along one axis into bands of at most `maxSize`. Aligned items stay together, and an
+ * oversized item widens its band.
+ */
 function splitIntoBands<Item extends { bounds: RectMm }>(
   items: readonly Item[],
   startKey: 'xMm' | 'yMm',
@@ -13,13 +17,12 @@ function splitIntoBands<Item extends { bounds: RectMm }>(
     (first, second) => first.bounds[startKey] - second.bounds[startKey],
   );
   const bands: { limitMm: number; members: Item[] }[] = [];
-  for (const item of sortedItems) {
-    const startMm = item.bounds[startKey];
-    const endMm = startMm + item.bounds[sizeKey];
-    // A small item may still fit the band that its larger predecessor exceeded.
+  for (const [startMm, members] of groupBy(sortedItems, ({ bounds }) => bounds[startKey])) {
+    const endMm = startMm + Math.max(...members.map(({ bounds }) => bounds[sizeKey]));
+    // Small items may still fit the band that their larger predecessors exceeded.
     const band = bands.slice(-2).find(({ limitMm }) => endMm <= limitMm);
-    if (band) band.members.push(item);
-    else bands.push({ limitMm: Math.max(startMm + maxSize[sizeKey], endMm), members: [item] });
+    if (band) band.members.push(...members);
+    else bands.push({ limitMm: Math.max(startMm + maxSize[sizeKey], endMm), members });
   }
   return bands.map(({ members }) => members);
 }
