@@ -1,0 +1,156 @@
+import { createLibraryStore, PANEL_IMAGE } from '../../../dev/factories/files';
+import {
+  createPeerStore,
+  editVideoCable,
+  findVideoCable,
+  restartStore,
+  syncStores,
+} from '../../../dev/factories/persistence';
+import { createStockItem } from '../../../dev/factories/records';
+import { createLoadedStore } from '../../../dev/factories/store';
+import { FakeSyncStore } from '../../../dev/sync/FakeSyncStore';
+import { parseFile } from '../../utils/files/parseFile';
+import { deleteRecord, putRecord } from '../../utils/records/recordChanges';
+import { commitChanges } from '../core/commitChanges';
+import { readRecords, readSetupGraph } from '../core/readRecords';
+import { getOpenGraph } from '../core/selectors';
+import { deleteSetup } from '../setups/setupCommands';
+import { prepareBackup, restoreBackup } from './backupCommands';
+
+let syncStore;
+let store;
+let backup;
+
+async function readBackup() {
+  return parseFile((await prepareBackup(store)).files[0].bytes);
+}
+
+function deleteLibraryRecord(type, id) {
+  commitChanges(store, [deleteRecord(type, store.getState().tables[type].get(id))]);
+}
+
+function listStockQuantities() {
+  return Array.from(store.getState().tables.stockItem.values(), ({ quantity }) => quantity);
+}
+
+beforeEach(async () => {
+  syncStore = new FakeSyncStore();
+  store = await createLibraryStore({ syncStore });
+  backup = await readBackup();
+});
+
+it('restores every record on an empty device', async () => {
+  const emptyStore = await createLoadedStore();
+
+  const summary = await restoreBackup(emptyStore, backup);
+
+  expect(new Set(await emptyStore.database.readAllRecords())).toEqual(
+    new Set(await store.database.readAllRecords()),
+  );
+  expect(summary).toMatchObject({ setupCount: 1, customDeviceCount: 1, stockItemCount: 1 });
+});
+
+it('writes nothing over newer work', async () => {
+  editVideoCable(store, { label: 'Newer' });
+  commitChanges(store, [putRecord('stockItem', createStockItem({ lengthM: 50 }))]);
+  const records = await store.database.readAllRecords();
+
+  await restoreBackup(store, backup);
+
+  expect(await store.database.readAllRecords()).toEqual(records);
+});
+
+it('updates a record that is newer in the backup', async () => {
+  const otherStore = await createLoadedStore();
+  await restoreBackup(otherStore, backup);
+  editVideoCable(store, { label: 'Newer' });
+
+  await restoreBackup(otherStore, await readBackup());
+
+  expect(findVideoCable(await restartStore(otherStore)).label).toBe('Newer');
+});
+
+it('does not overwrite newer work in iCloud from a device that has not synced yet', async () => {
+  editVideoCable(store, { label: 'Newer' });
+  const newStore = await createLoadedStore({ syncStore });
+  await restoreBackup(newStore, backup);
+
+  await syncStores(store, newStore, store);
+
+  expect(findVideoCable(store).label).toBe('Newer');
+});
+
+it('restores a deleted setup on every device', async () => {
+  await deleteSetup(store, getOpenGraph(store).setup);
+  await syncStores(store);
+
+  await restoreBackup(store, backup);
+  await syncStores(store);
+
+  expect(getOpenGraph(await createPeerStore(syncStore)).cables.size).toBe(3);
+});
+
+it('restores a deleted custom device with its picture', async () => {
+  deleteLibraryRecord('customDevice', 'tally-box');
+  deleteLibraryRecord('panelImage', PANEL_IMAGE.id);
+
+  await restoreBackup(store, backup);
+
+  expect(await readRecords(store, ['customDevice', 'panelImage'])).toMatchObject([
+    { record: { id: 'tally-box' } },
+    { record: { base64: PANEL_IMAGE.base64 } },
+  ]);
+});
+
+it('restores a deleted stock row', async () => {
+  deleteLibraryRecord('stockItem', 'stock');
+
+  await restoreBackup(store, backup);
+
+  expect(listStockQuantities()).toEqual([5]);
+});
+
+it('does not double a stock row that was deleted and entered again', async () => {
+  deleteLibraryRecord('stockItem', 'stock');
+  commitChanges(store, [putRecord('stockItem', createStockItem({ quantity: 7 }))]);
+
+  await restoreBackup(store, backup);
+
+  expect(listStockQuantities()).toEqual([7]);
+});
+
+it('restores a deleted cable in a copy, and leaves the newer plan as it is', async () => {
+  editVideoCable(store, { isDeleted: true });
+
+  const { copyNames } = await restoreBackup(store, backup);
+
+  const [, copy] = store.getState().tables.setup.values();
+  expect(copyNames).toEqual(['Ü-Wagen 1/2 copy']);
+  expect((await readSetupGraph(store, copy)).cables.size).toBe(3);
+  expect(getOpenGraph(store).cables.size).toBe(2);
+});
+
+it('adds no second copy when the same backup is restored again', async () => {
+  editVideoCable(store, { isDeleted: true });
+  await restoreBackup(store, backup);
+
+  await restoreBackup(store, backup);
+
+  expect(store.getState().tables.setup.size).toBe(2);
+});
+
+it.each(["payload = '{'", 'schemaVersion = 2'])(
+  'counts and skips a record with %s',
+  async (assignment) => {
+    await store.database.executeTransaction([
+      { sql: `UPDATE record SET ${assignment} WHERE id = 'V001'` },
+    ]);
+    const partialBackup = await readBackup();
+    const emptyStore = await createLoadedStore();
+
+    await restoreBackup(emptyStore, partialBackup);
+
+    expect(partialBackup.unreadableRecordCount).toBe(1);
+    expect(getOpenGraph(await restartStore(emptyStore)).cables.size).toBe(2);
+  },
+);
