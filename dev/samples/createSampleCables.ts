@@ -2,13 +2,18 @@ import type { SetupGraph, SocketNode } from '../../src/types/graph';
 import type { Cable, DeviceInstance } from '../../src/types/records';
 import { formatCableNumber } from '../../src/utils/cables/cableNumbers';
 import { planConnection } from '../../src/utils/cables/planConnection';
-import { getSocketKey, listSocketNodes } from '../../src/utils/graph/socketNodes';
+import { listSocketNodes } from '../../src/utils/graph/socketNodes';
 import { checkCable } from '../../src/utils/rules/checkConnection';
 import { createGraph, type SetupContent } from '../factories/graph';
 import type { Random } from './createRandom';
 
 const NEARBY_FRACTION = 0.7;
+/** Spare cables in each round, so that few rounds are needed. */
+const SURPLUS_FACTOR = 1.1;
 const MAX_ATTEMPTS_PER_CABLE = 2000;
+
+/** The sockets without a cable, by instance id. */
+type FreeNodes = Map<string, SocketNode[]>;
 
 interface SampleGrid {
   /** Without cables. */
@@ -27,13 +32,23 @@ function isPlausiblePair({ socket: first }: SocketNode, { socket: second }: Sock
   );
 }
 
+function collectFreeNodes(graph: SetupGraph): FreeNodes {
+  return new Map(
+    Array.from(graph.instances.values(), (instance) => [
+      instance.id,
+      listSocketNodes(graph, instance).filter(({ key }) => !graph.cablesBySocketKey.has(key)),
+    ]),
+  );
+}
+
+/** Removes the two sockets of the returned cable from `freeNodesById`. */
 function createRandomCable(
   { graph, instances, rowCount, random }: SampleGrid,
-  usedSocketKeys: ReadonlySet<string>,
+  freeNodesById: FreeNodes,
   serialNumber: number,
 ): Cable {
   const listFreeNodes = (instance: DeviceInstance | undefined): SocketNode[] =>
-    instance ? listSocketNodes(graph, instance).filter(({ key }) => !usedSocketKeys.has(key)) : [];
+    freeNodesById.get(instance?.id ?? '') ?? [];
   const nearbyOffsets = [1, 2, rowCount - 1, rowCount, rowCount + 1];
   const isNearby = random.getFraction() < NEARBY_FRACTION;
 
@@ -48,6 +63,12 @@ function createRandomCable(
     const farNode = random.pickItem(farNodes.filter((other) => isPlausiblePair(node, other)));
     const plan = farNode && planConnection(graph, node, farNode);
     if (plan?.cable && plan.check.status === 'ok') {
+      for (const { instance, key } of [plan.check.fromNode, plan.check.toNode]) {
+        freeNodesById.set(
+          instance.id,
+          listFreeNodes(instance).filter((other) => other.key !== key),
+        );
+      }
       const cableNumber = formatCableNumber(plan.check.family, serialNumber);
       return { ...plan.cable, id: `${graph.setup.id}-cable-${serialNumber}`, cableNumber };
     }
@@ -64,18 +85,19 @@ export function createSampleCables(
   let cables: Cable[] = [];
   let serialNumber = 0;
   // A cable that is valid alone can fail once others feed it, so each round replaces those.
-  do {
-    const usedSocketKeys = new Set(createGraph({ ...content, cables }).cablesBySocketKey.keys());
-    while (cables.length < cableCount) {
-      serialNumber += 1;
-      const cable = createRandomCable(grid, usedSocketKeys, serialNumber);
-      usedSocketKeys.add(getSocketKey(cable.fromSocketRef)).add(getSocketKey(cable.toSocketRef));
-      cables.push(cable);
-    }
+  for (let isComplete = false; !isComplete;) {
     const wiredGraph = createGraph({ ...content, cables });
-    cables = [...wiredGraph.cables.values()].filter(
-      (cable) => checkCable(wiredGraph, cable)?.status === 'ok',
-    );
-  } while (cables.length < cableCount);
+    cables = [...wiredGraph.cables.values()]
+      .filter((cable) => checkCable(wiredGraph, cable)?.status === 'ok')
+      .slice(0, cableCount);
+    isComplete = cables.length === cableCount && wiredGraph.cables.size === cableCount;
+    if (cables.length === cableCount) continue;
+
+    const freeNodesById = collectFreeNodes(createGraph({ ...content, cables }));
+    while (cables.length < cableCount * SURPLUS_FACTOR) {
+      serialNumber += 1;
+      cables.push(createRandomCable(grid, freeNodesById, serialNumber));
+    }
+  }
   return cables;
 }

@@ -10,7 +10,7 @@ import type {
 import { drawPanel } from '../../drawing/drawPanel';
 import { crossesRegion } from '../cableCurves';
 import type { CanvasLayout } from '../layoutCanvas';
-import { containsPoint, intersectsRect } from '../rects';
+import { containsPoint, intersectsRect, measureDistanceMm } from '../rects';
 import {
   MAX_CAPTION_COUNT,
   MAX_SCENE_CURVE_COUNT,
@@ -24,13 +24,15 @@ import { listCaptions, listLegibleTexts } from './sceneLabels';
 
 /** A BNC socket is 6 points wide where connectors appear, and 3 points where dots do. */
 const MIN_POINTS_PER_MM: Record<PanelDetail, number> = { full: 0.5, dots: 0.25 };
+/** More panels than this rarely fit the element budget, and drawing them to find out is slow. */
+const MAX_PANEL_COUNTS: Record<PanelDetail, number> = { full: 40, dots: 170 };
 /** A small setup keeps its detail further out, since a phone shows it whole only there. */
 const SMALL_SETUP_THRESHOLD_FACTOR = 0.4;
 /** With more cables than this, those that only pass through run thin and behind the panels. */
 const MAX_UNCLUTTERED_CABLE_COUNT = 120;
-/** With more cables than this, all of them do. */
-const MAX_FOREGROUND_CABLE_COUNT = 300;
-const BACKGROUND_CABLE_OPACITY = 0.45;
+/** With more cables than this plugged in within the frame, the longest of them do too. */
+const MAX_FOREGROUND_CABLE_COUNT = 250;
+const BACKGROUND_CABLE_OPACITY = 0.4;
 const CULLING_TOLERANCE = 60;
 
 export interface SceneInput {
@@ -60,19 +62,21 @@ function listScenePanels(
   input: SceneInput,
 ): ScenePanel[] | undefined {
   const { layout, frame } = input;
+  const framedPanels = devices.flatMap((deviceLayout) =>
+    deviceLayout.panels
+      .filter(({ rect }) => intersectsRect(rect, frame.region))
+      .map((panelLayout) => ({ ...panelLayout, deviceLayout })),
+  );
   for (const detail of ['full', 'dots'] as const) {
     if (frame.pointsPerMm < getMinPointsPerMm(detail, layout)) continue;
-    const panels = devices.flatMap((deviceLayout) =>
-      deviceLayout.panels
-        .filter(({ rect }) => intersectsRect(rect, frame.region))
-        .map(({ panel, rect }) => ({
-          key: `${deviceLayout.instance.id} ${panel.side}`,
-          deviceLayout,
-          panel,
-          rect,
-          drawing: drawPanel(deviceLayout.device, panel.side, detail),
-        })),
-    );
+    if (framedPanels.length > MAX_PANEL_COUNTS[detail]) continue;
+    const panels = framedPanels.map(({ deviceLayout, panel, rect }) => ({
+      key: `${deviceLayout.instance.id} ${panel.side}`,
+      deviceLayout,
+      panel,
+      rect,
+      drawing: drawPanel(deviceLayout.device, panel.side, detail),
+    }));
     if (countPanelElements(panels) <= MAX_SCENE_PANEL_ELEMENT_COUNT) return panels;
   }
   return undefined;
@@ -87,32 +91,32 @@ export function cullCables(cables: readonly SceneCable[], frame: RenderFrame): S
   );
 }
 
-function createBundleLayers({ cables, frame }: SceneInput): CableLayers {
-  const backgroundPaths = drawCableBundles(cables, frame);
-  return { backgroundPaths, foregroundPaths: [], foregroundCables: [] };
-}
-
 function listForegroundCables(cables: SceneCable[], { region }: RenderFrame): SceneCable[] {
   if (cables.length <= MAX_UNCLUTTERED_CABLE_COUNT) return cables;
-  const localCables = cables.filter(
-    ({ layout: { from, to } }) => containsPoint(region, from) || containsPoint(region, to),
-  );
-  return localCables.length <= MAX_FOREGROUND_CABLE_COUNT ? localCables : [];
+  return cables
+    .filter(({ layout: { from, to } }) => containsPoint(region, from) || containsPoint(region, to))
+    .map((cable) => ({ cable, spanMm: measureDistanceMm(cable.layout.from, cable.layout.to) }))
+    .sort((first, second) => first.spanMm - second.spanMm)
+    .slice(0, MAX_FOREGROUND_CABLE_COUNT)
+    .map(({ cable }) => cable);
 }
 
-function createCurveLayers(input: SceneInput): CableLayers {
+function createCableLayers(input: SceneInput): CableLayers {
   const { frame, palette } = input;
   const cables = cullCables(input.cables, frame);
-  if (cables.length > MAX_SCENE_CURVE_COUNT) return createBundleLayers(input);
-
   const foregroundCables = listForegroundCables(cables, frame);
   const foregroundSet = new Set(foregroundCables);
+  const backgroundCables = cables.filter((cable) => !foregroundSet.has(cable));
+  const strokeWidthMm = getHairlineWidthMm(frame);
   return {
     foregroundCables,
-    backgroundPaths: drawPlainCables(
-      cables.filter((cable) => !foregroundSet.has(cable)),
-      { strokeWidthMm: getHairlineWidthMm(frame), strokeOpacity: BACKGROUND_CABLE_OPACITY },
-    ),
+    backgroundPaths:
+      cables.length > MAX_SCENE_CURVE_COUNT
+        ? drawCableBundles(backgroundCables, frame)
+        : drawPlainCables(backgroundCables, {
+            strokeWidthMm,
+            strokeOpacity: BACKGROUND_CABLE_OPACITY,
+          }),
     foregroundPaths: [
       ...drawCables(foregroundCables, frame.pointsPerMm, palette.cable),
       ...drawStatusMarkers(foregroundCables, frame.pointsPerMm, palette.cable),
@@ -126,11 +130,16 @@ export function createScene(input: SceneInput): Scene {
   const devices = layout.deviceIndex.listItems(frame.region);
   const panels = listScenePanels(devices, input);
   if (!panels) {
-    const bundleLayers = createBundleLayers(input);
-    const foregroundPaths = [drawDeviceRects(devices, frame)];
-    return { ...bundleLayers, foregroundPaths, panels: [], captions: [], texts: [] };
+    return {
+      backgroundPaths: drawCableBundles(input.cables, frame),
+      panels: [],
+      foregroundPaths: [drawDeviceRects(devices, frame)],
+      foregroundCables: [],
+      captions: [],
+      texts: [],
+    };
   }
-  const cableLayers = createCurveLayers(input);
+  const cableLayers = createCableLayers(input);
   const captions = listCaptions(panels, layout, frame);
   return {
     ...cableLayers,
