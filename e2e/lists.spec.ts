@@ -2,7 +2,7 @@ import { createFlypackContent } from '../dev/factories/flypack';
 import { createInstance, createLocation, createStockItem } from '../dev/factories/records';
 import { STUDIO_DEVICE_IDS } from '../dev/factories/studio';
 import { getButton } from './support/controls';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { exportCsv, listCableNumbers, openList } from './support/lists';
 

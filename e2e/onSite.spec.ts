@@ -1,6 +1,6 @@
 import { createFlypackContent } from '../dev/factories/flypack';
 import { getButton } from './support/controls';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { openList } from './support/lists';
 

@@ -1,6 +1,6 @@
 import { createStockItem } from '../dev/factories/records';
 import { getButton } from './support/controls';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { exportCsv } from './support/lists';
 
