@@ -4,28 +4,51 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { useIsWideLayout } from '../theme/useIsWideLayout';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
+interface ScreenFooterProps {
+  /** Shown above the action, or beside it in the wide layout. */
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
 /** Holds the main action of a pushed screen, above the home indicator. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ accessory, children }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
-      <View style={styles.content}>{children}</View>
+    <View
+      style={[
+        styles.footer,
+        isWide && styles.wideFooter,
+        { paddingBottom: Math.max(bottomInset, SPACING.md) },
+      ]}
+    >
+      {accessory ? <View style={isWide && styles.wideAccessory}>{accessory}</View> : null}
+      <View style={[styles.actions, isWide && styles.wideActions]}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
-    alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,
     backgroundColor: colors.background,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  content: { width: '100%', maxWidth: 480, gap: SPACING.sm },
+  wideFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xl,
+  },
+  wideAccessory: { flex: 1 },
+  actions: { gap: SPACING.sm },
+  wideActions: { width: 300 },
 }));

@@ -69,13 +69,16 @@ export function DevicePickerScreen({ navigation }: RootScreenProps<'DevicePicker
           />
         )}
       />
-      <ScreenFooter>
-        {totalCount > 0 && (
-          <PickedDeviceChips
-            pickedDevices={pickedDevices}
-            onRemove={(deviceId) => setCount(deviceId, 0)}
-          />
-        )}
+      <ScreenFooter
+        accessory={
+          totalCount > 0 && (
+            <PickedDeviceChips
+              pickedDevices={pickedDevices}
+              onRemove={(deviceId) => setCount(deviceId, 0)}
+            />
+          )
+        }
+      >
         <Button
           label={
             totalCount > 0

@@ -14,7 +14,7 @@ import type { RenderFrame } from '../../types/scene';
 import { expandRect, intersectsRect } from '../../utils/canvas/rects';
 import { getFrameSize } from '../../utils/canvas/scene/renderFrame';
 import { findSignalType } from '../../utils/catalogue/cablingTypes';
-import { layoutPanels, type PanelsLayout } from '../../utils/deviceViewer/layoutPanels';
+import type { PanelsLayout } from '../../utils/deviceViewer/layoutPanels';
 import { drawPanel } from '../../utils/drawing/drawPanel';
 import { PanelBackground } from './PanelBackground';
 
@@ -22,16 +22,22 @@ const HIGHLIGHT_MARGIN = 4;
 
 interface PanelsFrameProps {
   device: CatalogueDevice;
+  layout: PanelsLayout;
   frame: RenderFrame;
   selectedRect: PanelsLayout['sockets'][number] | undefined;
 }
 
 /** Draws only the region of `frame`, so the bitmap keeps its size at any zoom. */
-export function PanelsFrame({ device, frame, selectedRect }: PanelsFrameProps): ReactElement {
+export function PanelsFrame({
+  device,
+  layout,
+  frame,
+  selectedRect,
+}: PanelsFrameProps): ReactElement {
   const { translate } = useLocalization();
   const { pointsPerMm, region } = frame;
-  const panels = layoutPanels(device)
-    .panels.filter((rect) => intersectsRect(rect, region))
+  const panels = layout.panels
+    .filter((rect) => intersectsRect(rect, region))
     .map((rect) => ({
       rect,
       side: rect.panel.side,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipBar } from '../../component/controls/ChipBar';
 import { FilterChip } from '../../component/controls/FilterChip';
-import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { SCREEN_MARGIN } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { DeviceHeader } from '../../types/catalogue';
 import { localizeModel } from '../../utils/catalogue/localizeName';
@@ -42,5 +42,5 @@ export function PickedDeviceChips({
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: -SCREEN_MARGIN, marginTop: -SPACING.xs },
+  bar: { marginHorizontal: -SCREEN_MARGIN },
 });

@@ -1,6 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -29,7 +29,8 @@ import { findSocketNearPoint, layoutPanels } from '../../utils/deviceViewer/layo
 import { PanelsFrame } from './PanelsFrame';
 
 const ZOOM_FACTOR = 2;
-const VERTICAL_MARGIN = 28;
+const CAPTION_MARGIN = 28;
+const BUTTON_MARGIN = MIN_TOUCH_SIZE + SPACING.md;
 
 export interface ZoomablePanelsProps {
   device: CatalogueDevice;
@@ -61,13 +62,17 @@ export function ZoomablePanels({
   const styles = useStyles();
   const { translate, language } = useLocalization();
   const { width, height } = size;
-  const layout = layoutPanels(device);
-  const fittedViewport = fitViewport(layout.bounds, {
-    x: SCREEN_MARGIN,
-    y: VERTICAL_MARGIN,
-    width: width - 2 * SCREEN_MARGIN,
-    height: height - 2 * VERTICAL_MARGIN,
-  });
+  const area = useMemo(
+    () => ({
+      x: SCREEN_MARGIN,
+      y: CAPTION_MARGIN,
+      width: width - 2 * SCREEN_MARGIN,
+      height: height - CAPTION_MARGIN - BUTTON_MARGIN,
+    }),
+    [width, height],
+  );
+  const layout = useMemo(() => layoutPanels(device, area), [device, area]);
+  const fittedViewport = fitViewport(layout.bounds, area);
   const controller = useViewport(fittedViewport, size);
   const { liveViewport, frame, animateTo } = controller;
 
@@ -104,7 +109,12 @@ export function ZoomablePanels({
           style={StyleSheet.absoluteFill}
         >
           <FrameView frame={frame} liveViewport={liveViewport}>
-            <PanelsFrame device={device} frame={frame} selectedRect={selectedRect} />
+            <PanelsFrame
+              device={device}
+              layout={layout}
+              frame={frame}
+              selectedRect={selectedRect}
+            />
           </FrameView>
         </View>
       </GestureDetector>

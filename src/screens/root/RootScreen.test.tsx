@@ -4,7 +4,7 @@ import { createSetupChanges } from '../../../dev/factories/graph';
 import { createSetup, TEST_SETUP_ID } from '../../../dev/factories/records';
 import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
 import { createLoadedStore } from '../../../dev/factories/store';
-import { applyChangesToMemory, commitChanges } from '../../store/core/commitChanges';
+import { commitChanges } from '../../store/core/commitChanges';
 import { loadLibrary } from '../../store/core/loadLibrary';
 import { openInspector } from '../../store/core/workspaceCommands';
 import { deleteRecord } from '../../utils/records/recordChanges';
@@ -89,7 +89,7 @@ it('explains that the open setup was deleted on another device', async () => {
   await pressControl(/^Studio A/);
   await screen.findByLabelText('Setup menu');
 
-  await act(() => applyChangesToMemory(store, [deleteRecord('setup', createSetup())]));
+  await act(() => commitChanges(store, [deleteRecord('setup', createSetup())]));
 
   expect(screen.getByText('This setup was deleted')).toBeOnTheScreen();
 });

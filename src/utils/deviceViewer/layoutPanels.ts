@@ -1,15 +1,14 @@
+import type { ScreenSize } from '../../types/canvas';
 import type { CatalogueDevice, Panel } from '../../types/catalogue';
 import type { PointMm, RectMm } from '../../types/drawing';
 import { PANEL_SIDES, type Socket } from '../../types/socket';
 import { packRows } from '../canvas/packRows';
 import { getBounds, getRectCentre, measureDistanceMm } from '../canvas/rects';
-import { memoizeByObject } from '../collections/memoize';
+import { TOUCH_POINTS_PER_MM } from '../canvas/viewport';
 import { getSocketRectMm } from '../drawing/socketGeometry';
 
-/** Narrow panels share a row up to this ratio of its width to the tallest panel. */
-const MAX_ROW_ASPECT_RATIO = 4;
-/** The gap holds a caption of a fixed size in points, so it is a fraction of the fitted width. */
-const GAP_FRACTION = 0.085;
+/** The gap between panels in points, which holds a caption, before the gaps reduce the scale. */
+const PANEL_GAP = 30;
 
 export interface PanelsLayout {
   panels: readonly (RectMm & { panel: Panel })[];
@@ -17,15 +16,35 @@ export interface PanelsLayout {
   bounds: RectMm;
 }
 
-/** Arranges every panel of a device in rows, front first. */
-export const layoutPanels = memoizeByObject((device: CatalogueDevice): PanelsLayout => {
-  const slots = PANEL_SIDES.flatMap((side) =>
+function getFitScale(rects: readonly RectMm[], { width, height }: ScreenSize): number {
+  const { widthMm, heightMm } = getBounds(rects);
+  return Math.min(width / widthMm, height / heightMm, TOUCH_POINTS_PER_MM);
+}
+
+function arrangePanels(
+  panels: readonly Panel[],
+  columnCount: number,
+  area: ScreenSize,
+): PanelsLayout['panels'] {
+  const slots = panels.map((panel) => ({
+    panel,
+    widthMm: panel.widthMm,
+    heightMm: panel.heightMm,
+  }));
+  const widestMm = Math.max(...panels.map(({ widthMm }) => widthMm));
+  const packSlots = (gapMm: number): PanelsLayout['panels'] =>
+    packRows(slots, { maxWidthMm: columnCount * (widestMm + gapMm), gapMm });
+  return packSlots(PANEL_GAP / getFitScale(packSlots(0), area));
+}
+
+/** Arranges a device's panels, front first, in the number of columns that is largest in `area`. */
+export function layoutPanels(device: CatalogueDevice, area: ScreenSize): PanelsLayout {
+  const orderedPanels = PANEL_SIDES.flatMap((side) =>
     device.panels.filter((panel) => panel.side === side),
-  ).map((panel) => ({ panel, widthMm: panel.widthMm, heightMm: panel.heightMm }));
-  const maxWidthMm = Math.max(
-    ...slots.flatMap(({ widthMm, heightMm }) => [widthMm, heightMm * MAX_ROW_ASPECT_RATIO]),
   );
-  const panels = packRows(slots, { maxWidthMm, gapMm: maxWidthMm * GAP_FRACTION });
+  const panels = orderedPanels
+    .map((_panel, index) => arrangePanels(orderedPanels, index + 1, area))
+    .reduce((best, next) => (getFitScale(next, area) > getFitScale(best, area) ? next : best));
   const sockets = panels.flatMap(({ panel, xMm, yMm }) =>
     device.sockets
       .filter((socket) => socket.panel === panel.side)
@@ -35,7 +54,7 @@ export const layoutPanels = memoizeByObject((device: CatalogueDevice): PanelsLay
       }),
   );
   return { panels, sockets, bounds: getBounds(panels) };
-});
+}
 
 export function findSocketNearPoint(
   { sockets }: PanelsLayout,
