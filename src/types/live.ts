@@ -40,6 +40,8 @@ export interface CabledPort {
   endNames: readonly string[];
   /** The cables between the port and those devices. */
   cableIds: readonly string[];
+  /** True when a socket on the way has more than one cable. */
+  hasDoublePatch: boolean;
 }
 
 /** Cabled ports by zero-based port index. */

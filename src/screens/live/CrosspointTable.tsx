@@ -1,23 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Section } from '../../component/controls/Section';
-import { createThemedStyles } from '../../component/theme/theme';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { AppText } from '../../component/controls/AppText';
+import { Banner } from '../../component/controls/Banner';
+import { createListGroup, GroupedList } from '../../component/lists/GroupedList';
 import { useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
 import type { LiveRow, LiveSnapshot } from '../../types/live';
 import type { DeviceInstance } from '../../types/records';
+import { describeSizeDifference } from '../../utils/live/describeComparison';
 import { getCabledPorts } from '../../utils/live/getCabledPorts';
+import { listLiveWarnings } from '../../utils/live/listLiveWarnings';
 import { isEssentialRow, listLiveRows } from '../../utils/live/liveRows';
-import { ComparisonSummary } from './ComparisonSummary';
 import { CrosspointRow } from './CrosspointRow';
+import { OutputsHeading } from './OutputsHeading';
 import { SaveRoutingButton } from './SaveRoutingButton';
 import { UncabledOutputsToggle } from './UncabledOutputsToggle';
 import { useDataAge } from './useDataAge';
 import { useOutputSelection } from './useOutputSelection';
+import { WarningsPanel } from './WarningsPanel';
 
 /** The item that separates the essential rows from the collapsible ones. */
 const TOGGLE_ITEM = 'toggle';
@@ -37,10 +37,9 @@ export function CrosspointTable({
   isBesidePlan,
   header,
 }: CrosspointTableProps): ReactElement {
-  const styles = useStyles();
   const graph = useSetupGraph();
-  const insets = useSafeAreaInsets();
-  const { translate } = useLocalization();
+  const localization = useLocalization();
+  const { translate } = localization;
   const isReceiving = useLinkState(selectIsReceiving);
   const ageText = useDataAge(!isReceiving);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -51,85 +50,63 @@ export function CrosspointTable({
     isBesidePlan,
   );
 
-  const rows = useMemo(() => listLiveRows(graph, router, snapshot), [graph, router, snapshot]);
+  const sizeDifference = describeSizeDifference(graph, router, snapshot.routerInfo, localization);
+  const rows = listLiveRows(graph, router, snapshot);
   const collapsibleRows = rows.filter((row) => !isEssentialRow(row));
   const items: TableItem[] = rows.filter(isEssentialRow);
   if (collapsibleRows.length > 0) items.push(TOGGLE_ITEM);
   if (isExpanded) items.push(...collapsibleRows);
 
-  function renderItem({ item, index }: { item: TableItem; index: number }): ReactElement {
+  function renderHeading(): ReactElement {
+    return <OutputsHeading router={router} rows={rows} />;
+  }
+
+  function renderItem(item: TableItem): ReactElement {
+    if (item === TOGGLE_ITEM) {
+      return (
+        <UncabledOutputsToggle
+          outputCount={collapsibleRows.length}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+      );
+    }
     return (
-      <View
-        style={[
-          styles.cell,
-          index === 0 && styles.firstCell,
-          index === items.length - 1 && styles.lastCell,
-        ]}
-      >
-        {item === TOGGLE_ITEM ? (
-          <UncabledOutputsToggle
-            outputCount={collapsibleRows.length}
-            isExpanded={isExpanded}
-            onChange={setIsExpanded}
-          />
-        ) : (
-          <CrosspointRow
-            {...item}
-            ports={ports}
-            changedAt={snapshot.changeTimesByOutputIndex.get(item.outputIndex)}
-            ageText={ageText}
-            isSelected={item.outputIndex === selectedOutputIndex}
-            onPress={selectRow}
-          />
-        )}
-      </View>
+      <CrosspointRow
+        {...item}
+        ports={ports}
+        changedAt={snapshot.changeTimesByOutputIndex.get(item.outputIndex)}
+        ageText={ageText}
+        isSelected={item.outputIndex === selectedOutputIndex}
+        onPress={selectRow}
+      />
     );
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => (item === TOGGLE_ITEM ? item : String(item.outputIndex))}
-      getItemType={(item) => (item === TOGGLE_ITEM ? item : 'row')}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        paddingHorizontal: SCREEN_MARGIN,
-        paddingBottom: insets.bottom + SPACING.xl,
-      }}
-      ListHeaderComponent={
-        <View style={styles.header}>
+    <GroupedList
+      groups={[createListGroup('outputs', renderHeading, items, renderItem)]}
+      header={
+        <>
           {header}
-          <ComparisonSummary router={router} routerInfo={snapshot.routerInfo} rows={rows} />
-        </View>
+          {sizeDifference !== undefined && (
+            <Banner
+              tone={isReceiving ? 'warning' : 'neutral'}
+              title={translate('live.size.title')}
+              message={sizeDifference}
+            />
+          )}
+          <WarningsPanel warnings={listLiveWarnings(graph, router, rows)} ports={ports} />
+        </>
       }
-      ListFooterComponent={
-        isReceiving ? (
-          <View style={styles.footer}>
-            <Section footnote={translate('live.planned.saveHint')}>
-              <SaveRoutingButton router={router} />
-            </Section>
-          </View>
-        ) : null
+      footer={
+        isReceiving && (
+          <>
+            <SaveRoutingButton router={router} />
+            <AppText variant="secondary">{translate('live.planned.saveHint')}</AppText>
+          </>
+        )
       }
     />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  header: { gap: SPACING.md, paddingTop: SPACING.md },
-  footer: { paddingTop: SPACING.lg },
-  cell: {
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));

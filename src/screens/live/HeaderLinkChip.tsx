@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../component/controls/Chip';
 import { useAnnouncement } from '../../component/controls/useAnnouncement';
+import { SPACING } from '../../component/theme/tokens';
 import { useAppStore } from '../../store/core/storeContext';
 import { showView } from '../../store/core/workspaceCommands';
 import { useLinkState } from '../../store/live/routerLinkContext';
@@ -20,10 +21,14 @@ export function HeaderLinkChip(): ReactElement | null {
   useAnnouncement(isIdle ? undefined : appearance.accessibilityLabel);
   if (isIdle) return null;
   return (
-    <Chip
-      {...appearance}
-      isLabelHidden={width < MIN_LABELLED_WINDOW_WIDTH}
-      onPress={() => showView(store, 'live')}
-    />
+    <View style={styles.chip}>
+      <Chip
+        {...appearance}
+        isLabelHidden={width < MIN_LABELLED_WINDOW_WIDTH}
+        onPress={() => showView(store, 'live')}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ chip: { marginLeft: SPACING.xs } });

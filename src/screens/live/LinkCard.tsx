@@ -37,7 +37,7 @@ export const LinkCard = memo(function LinkCard({ router, endpoint }: LinkCardPro
   const details = [`${endpoint.host}:${endpoint.port}`, translate('live.link.readOnly'), ageText];
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.titleRow}>
           <View style={styles.titles}>
@@ -82,6 +82,7 @@ export const LinkCard = memo(function LinkCard({ router, endpoint }: LinkCardPro
 });
 
 const styles = StyleSheet.create({
+  card: { marginTop: SPACING.sm },
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   titles: { flex: 1 },

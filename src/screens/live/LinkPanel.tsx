@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LoadingState } from '../../component/controls/LoadingState';
 import { ScrollColumn } from '../../component/controls/ScrollColumn';
-import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { useLinkState } from '../../store/live/routerLinkContext';
 import type { DeviceInstance } from '../../types/records';
@@ -35,10 +33,8 @@ export function LinkPanel({ router, endpoint, isBesidePlan }: LinkPanelProps): R
   }
   return (
     <ScrollColumn>
-      <View style={styles.card}>{linkCard}</View>
+      {linkCard}
       {isConnecting && <LoadingState label={translate('live.link.waiting')} />}
     </ScrollColumn>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.xs } });

@@ -12,9 +12,9 @@ import { useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { useLinkState } from '../../store/live/routerLinkContext';
 import type { RootNavigation } from '../../types/navigation';
 import { listRouters } from '../../utils/live/routerSockets';
-import { WiringView } from '../wiring/WiringView';
 import { ConnectionForm } from './ConnectionForm';
 import { LinkPanel } from './LinkPanel';
+import { PlanPane } from './PlanPane';
 
 /** The side inspector can leave less than this, even in the wide layout. */
 const MIN_WIDTH_WITH_PLAN = 680;
@@ -53,7 +53,7 @@ export function LiveView(): ReactElement {
   }
   return (
     <View style={styles.view} onLayout={handleLayout}>
-      {isBesidePlan && <WiringView />}
+      {isBesidePlan && <PlanPane />}
       <View style={isBesidePlan ? styles.sidePanel : styles.fullPanel}>
         {linkedRouter ? (
           <LinkPanel router={router} endpoint={target} isBesidePlan={isBesidePlan} />

@@ -2,11 +2,9 @@ import Split from 'lucide-react-native/icons/split';
 import Unplug from 'lucide-react-native/icons/unplug';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../component/controls/Banner';
 import type { IconComponent } from '../../component/theme/icons';
-import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
 import type { CabledPorts, LiveWarning } from '../../types/live';
@@ -46,9 +44,6 @@ export function WarningBanner({ warning, ports }: WarningBannerProps): ReactElem
           : detail
       }
       action={isExpandable ? toggleAction : undefined}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginBottom: SPACING.sm } });

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../component/controls/Banner';
 import { Button } from '../../component/controls/Button';
-import { Section } from '../../component/controls/Section';
+import { SectionHeading } from '../../component/controls/SectionHeading';
 import { Sheet } from '../../component/controls/Sheet';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
@@ -25,26 +25,27 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
   const isReceiving = useLinkState(selectIsReceiving);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Section title={translate('live.warning.title')}>
-      {warnings.length === 0 && (
-        <Banner
-          tone={isReceiving ? 'success' : 'neutral'}
-          title={translate('live.warning.none')}
-          style={styles.lastItem}
-        />
-      )}
-      {warnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
-        <WarningBanner key={warning.id} warning={warning} ports={ports} />
-      ))}
-      {warnings.length > MAX_INLINE_WARNING_COUNT && (
-        <Button
-          variant="secondary"
-          size="compact"
-          label={translate('live.warning.showAll', { count: warnings.length })}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.lastItem}
-        />
-      )}
+    <View style={styles.panel}>
+      <SectionHeading title={translate('live.warning.title')} />
+      <View style={styles.banners}>
+        {warnings.length === 0 && (
+          <Banner
+            tone={isReceiving ? 'success' : 'neutral'}
+            title={translate('live.warning.none')}
+          />
+        )}
+        {warnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
+          <WarningBanner key={warning.id} warning={warning} ports={ports} />
+        ))}
+        {warnings.length > MAX_INLINE_WARNING_COUNT && (
+          <Button
+            variant="secondary"
+            size="compact"
+            label={translate('live.warning.showAll', { count: warnings.length })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </View>
       {isSheetOpen && (
         <Sheet
           hasList
@@ -54,17 +55,21 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
           <FlashList
             data={warnings}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <WarningBanner warning={item} ports={ports} />}
-            contentContainerStyle={styles.list}
+            renderItem={({ item }) => (
+              <View style={styles.listItem}>
+                <WarningBanner warning={item} ports={ports} />
+              </View>
+            )}
             maintainVisibleContentPosition={{ disabled: true }}
           />
         </Sheet>
       )}
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lastItem: { marginBottom: SPACING.sm },
-  list: { paddingHorizontal: SCREEN_MARGIN },
+  panel: { paddingTop: SPACING.sm },
+  banners: { gap: SPACING.sm },
+  listItem: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import type { RouterInfo } from '../../types/router';
 import { formatLabelRanges } from '../deviceText/formatLabelRanges';
 import { formatSocketName } from '../graph/socketNodes';
 import { getCabledPorts } from './getCabledPorts';
+import { listCrosspointPorts } from './liveRows';
 import { countPlannedPorts } from './routerSockets';
 
 /** Returns "Camera 2", "Monitor 1 + 2 more", or "Input 9" for a port without a cable. */
@@ -64,6 +65,8 @@ export function listRowFlags(
   }
   if (row.inputIndex === undefined) flags.push(translate('live.row.notReported'));
   else if (!row.isInputCabled || !row.isOutputCabled) flags.push(translate('live.row.noCable'));
+  const rowPorts = listCrosspointPorts(ports, row.outputIndex, row.inputIndex);
+  if (rowPorts.some((port) => port.hasDoublePatch)) flags.push(translate('live.row.doublePatch'));
   return flags;
 }
 

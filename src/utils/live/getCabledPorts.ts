@@ -1,6 +1,7 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { CabledPort, CabledPorts, PortSide } from '../../types/live';
 import type { DeviceInstance } from '../../types/records';
+import type { TraversalStep } from '../../types/trace';
 import { groupBy } from '../collections/groupBy';
 import { memoizeByPair } from '../collections/memoizePair';
 import { findSocketNode, formatSocketName } from '../graph/socketNodes';
@@ -8,10 +9,9 @@ import { getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
 import { isTransitNode, traceToEndDevices } from '../trace/traceToEndDevices';
 import { getRouterSockets } from './routerSockets';
 
-interface PortTrace {
+interface PortTrace extends Omit<CabledPort, 'endNames'> {
   portIndex: number;
   endNodes: SocketNode[];
-  cableIds: string[];
 }
 
 /** A run that reaches no source or destination is named after the last device on it. */
@@ -22,6 +22,11 @@ function selectEndNodes(portNode: SocketNode, reachedNodes: readonly SocketNode[
   const portFamily = getSocketFamily(portNode.socket);
   const sameFamilyNodes = endNodes.filter(({ socket }) => getSocketFamily(socket) === portFamily);
   return sameFamilyNodes.length > 0 ? sameFamilyNodes : endNodes;
+}
+
+function isDoublePatched(graph: SetupGraph, { node, previous }: TraversalStep): boolean {
+  const socketKeys = previous ? [node.key, previous.node.key] : [node.key];
+  return socketKeys.some((key) => (graph.cablesBySocketKey.get(key)?.length ?? 0) > 1);
 }
 
 function tracePorts(graph: SetupGraph, router: DeviceInstance, side: PortSide): PortTrace[] {
@@ -38,6 +43,7 @@ function tracePorts(graph: SetupGraph, router: DeviceInstance, side: PortSide): 
         steps.map(({ node }) => node),
       ),
       cableIds: steps.flatMap(({ cable }) => cable?.id ?? []),
+      hasDoublePatch: steps.some((step) => isDoublePatched(graph, step)),
     });
   }
   return traces;
@@ -52,9 +58,9 @@ function namePorts(traces: readonly PortTrace[]): Map<number, CabledPort> {
       ? node.instance.name
       : formatSocketName(node);
   return new Map(
-    traces.map(({ portIndex, endNodes, cableIds }) => [
+    traces.map(({ portIndex, endNodes, ...port }) => [
       portIndex,
-      { endNames: endNodes.map(formatEndName), cableIds },
+      { ...port, endNames: endNodes.map(formatEndName) },
     ]),
   );
 }

@@ -1,5 +1,5 @@
 import type { SetupGraph } from '../../types/graph';
-import type { CabledPorts, LiveRow, LiveSnapshot } from '../../types/live';
+import type { CabledPort, CabledPorts, LiveRow, LiveSnapshot } from '../../types/live';
 import type { DeviceInstance } from '../../types/records';
 import type { Crosspoints } from '../../types/router';
 import { getCabledPorts } from './getCabledPorts';
@@ -51,12 +51,21 @@ export function isEssentialRow(row: LiveRow): boolean {
   return row.isOutputCabled || differsFromPlan(row);
 }
 
+/** Returns those of the crosspoint's two ports that have a cable. */
+export function listCrosspointPorts(
+  ports: CabledPorts,
+  outputIndex: number,
+  inputIndex: number | undefined,
+): CabledPort[] {
+  const input = inputIndex === undefined ? undefined : ports.input.get(inputIndex);
+  return [input, ports.output.get(outputIndex)].filter((port) => port !== undefined);
+}
+
 /** Returns the planned cables from the source to the router, and from there to the destinations. */
 export function listCrosspointCableIds(
   ports: CabledPorts,
   outputIndex: number,
   inputIndex: number | undefined,
 ): string[] {
-  const input = inputIndex === undefined ? undefined : ports.input.get(inputIndex);
-  return [input, ports.output.get(outputIndex)].flatMap((port) => port?.cableIds ?? []);
+  return listCrosspointPorts(ports, outputIndex, inputIndex).flatMap((port) => port.cableIds);
 }
