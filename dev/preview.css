@@ -45,3 +45,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* As on a phone, a layer of the wiring canvas is a bitmap that a pan moves without redrawing it. */
+svg[preserveAspectRatio='none'] {
+  will-change: transform;
+}

@@ -1,7 +1,9 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useEffect } from 'react';
 
 import { CanvasNotice } from '../../component/canvas/CanvasNotice';
 import { Button } from '../../component/controls/Button';
+import { IconButton } from '../../component/controls/IconButton';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import { countFreeRangePairs } from '../../utils/patching/planCableRange';
@@ -44,11 +46,9 @@ export function NewCableBar({ cableId, onDismiss }: NewCableBarProps): ReactElem
       title={translate('wiring.connected', { cableNumber })}
       message={message}
     >
-      <Button
-        label={translate('common.edit')}
+      <IconButton
+        icon={Pencil}
         accessibilityLabel={translate('wiring.editCable', { cableNumber })}
-        variant="plain"
-        size="compact"
         onPress={() => openSheet('cable')}
       />
       {countFreeRangePairs(graph, cable) > 0 && (

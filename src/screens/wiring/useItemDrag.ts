@@ -2,7 +2,9 @@ import { useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { ItemDrag } from '../../component/canvas/useCanvasGestures';
+import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
+import { closeInspector } from '../../store/core/workspaceCommands';
 import {
   type CanvasDrag,
   type ConnectionResult,
@@ -22,6 +24,7 @@ export function useItemDrag(
   onResult: (result: ConnectionResult | undefined) => void,
 ): { drag: CanvasDrag | undefined; itemDrag: ItemDrag } {
   const store = useAppStore();
+  const isWide = useIsWideLayout();
   const layout = layoutCanvas(useSetupGraph());
   const selection = useAppState(({ workspace }) => workspace.selection);
   const pointer = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
@@ -40,6 +43,8 @@ export function useItemDrag(
         latest.current = startedDrag && { drag: startedDrag, point: startedDrag.startPoint };
         setDrag(startedDrag);
         if (!startedDrag) isActive.set(false);
+        // A bottom sheet would cover most targets.
+        if (startedDrag && !isWide) closeInspector(store);
       },
       onMove: (screenPoint, viewport) => {
         if (!latest.current) return;
@@ -55,7 +60,7 @@ export function useItemDrag(
         if (ended && !isCancelled) onResult(finishDrag(store, ended.drag, ended.point));
       },
     }),
-    [store, layout, selection, pointsPerMm, pointer, isActive, onResult],
+    [store, isWide, layout, selection, pointsPerMm, pointer, isActive, onResult],
   );
   return { drag, itemDrag };
 }

@@ -20,7 +20,7 @@ import {
 import { connectSockets } from '../cables/cableCommands';
 import type { AppStore } from '../core/createAppStore';
 import { getOpenGraph } from '../core/selectors';
-import { closeInspector, openInspector, updateWorkspace } from '../core/workspaceCommands';
+import { openInspector, updateWorkspace } from '../core/workspaceCommands';
 import { updateInstance } from './deviceCommands';
 
 const GRID_STEP_MM = 5;
@@ -56,7 +56,6 @@ export function startDrag(
   const subject = findSubject({ layout, selection, pointsPerMm: viewport.pointsPerMm }, startPoint);
   if (!subject) return undefined;
   store.services.triggerHaptic('impact');
-  closeInspector(store);
   return { subject, startScreenPoint: screenPoint, startPoint };
 }
 
