@@ -12,7 +12,7 @@ import { createSafeFileName } from '../format/createSafeFileName';
 import { getDocumentTitle } from './documentTexts';
 import { drawLabelPages } from './lists/drawLabelPages';
 import { drawListPages } from './lists/drawListPages';
-import type { DocumentContext, DocumentPages } from './page/documentContext';
+import type { DocumentContext, DocumentSteps } from './page/documentContext';
 import { drawPageFrame, layoutPageFrame, type PageFrame } from './page/pageFrame';
 import { drawRackPages } from './rack/drawRackPages';
 import { drawWiringPages } from './wiring/drawWiringPages';
@@ -20,11 +20,11 @@ import { PdfWriter } from './writer/PdfWriter';
 
 interface PdfOptions {
   readFont: FileService['readFont'];
-  /** Awaited after each page. A rejection stops the export. */
+  /** Awaited after each page and each other costly step. A rejection stops the export. */
   onProgress?: (progress: PdfProgress) => Promise<void>;
 }
 
-function drawDocument(context: DocumentContext, kind: DocumentKind): DocumentPages {
+function drawDocument(context: DocumentContext, kind: DocumentKind): DocumentSteps {
   switch (kind) {
     case 'rack':
       return drawRackPages(context);
@@ -65,9 +65,11 @@ export async function createPdfFile(
     const context = { ...request, writer, title, body: frame.body };
     await onProgress?.({ documentKind, fraction: index / stepCount });
     for (const { content, fraction } of drawDocument(context, documentKind)) {
-      const page = writer.addPage(frame.page);
-      writer.appendContent(page, content);
-      pages.push({ page, frame });
+      if (content) {
+        const page = writer.addPage(frame.page);
+        writer.appendContent(page, content);
+        pages.push({ page, frame });
+      }
       await onProgress?.({ documentKind, fraction: (index + fraction) / stepCount });
     }
   }

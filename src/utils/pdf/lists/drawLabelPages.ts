@@ -6,7 +6,7 @@ import {
   getEndSocketLabel,
 } from '../../lists/describeRows';
 import { listPatchRows } from '../../lists/listPatchRows';
-import type { DocumentContext, DocumentPages } from '../page/documentContext';
+import type { DocumentContext, DocumentSteps } from '../page/documentContext';
 import { drawEmptyDocument, type FlowBlock, flowSections } from '../page/flowSections';
 import { PAINTS, TEXT_STYLES } from '../page/printStyles';
 import { sumHeightsMm } from '../page/stacking';
@@ -15,6 +15,7 @@ import { wrapText } from '../writer/textLines';
 const LABEL_WIDTH_MM = 44.8;
 const MIN_LABEL_HEIGHT_MM = 23;
 const LABEL_PADDING_MM = 2;
+const TEXT_WIDTH_MM = LABEL_WIDTH_MM - 2 * LABEL_PADDING_MM;
 const NUMBER_STYLE: TextStyle = { fontName: 'monoBold', sizeMm: 4.6 };
 const NEAR_END_STYLE: TextStyle = { fontName: 'sansBold', sizeMm: 2.6 };
 const FAR_END_STYLE: TextStyle = { fontName: 'sans', sizeMm: 2.6 };
@@ -22,16 +23,19 @@ const FAR_END_STYLE: TextStyle = { fontName: 'sans', sizeMm: 2.6 };
 /** Returns the labels of the source end and the destination end. */
 function layoutLabelPair({ writer, localization }: DocumentContext, row: PatchRow): TextLine[][] {
   const wrapLines = (text: string, style: TextStyle): TextLine[] =>
-    wrapText(writer.fonts, text, style, LABEL_WIDTH_MM - 2 * LABEL_PADDING_MM);
-  const describeEnd = (end: PatchEnd): string =>
-    `${getEndDeviceName(end, localization)} · ${getEndSocketLabel(end)}`;
+    wrapText(writer.fonts, text, style, TEXT_WIDTH_MM);
+  const layoutEnd = (prefix: string, end: PatchEnd, style: TextStyle): TextLine[] => {
+    const parts = [prefix + getEndDeviceName(end, localization), getEndSocketLabel(end)];
+    const isOneLine = writer.fonts.measureTextMm(parts.join(' · '), style) <= TEXT_WIDTH_MM;
+    return wrapLines(parts.join(isOneLine ? ' · ' : '\n'), style);
+  };
   const detail = [formatPatchCableName(row, localization), row.cable.label].filter(Boolean);
   const numberLines = wrapLines(row.cable.cableNumber, NUMBER_STYLE);
   const detailLines = wrapLines(detail.join(' · '), TEXT_STYLES.fieldTitle);
   const layoutLabel = (nearEnd: PatchEnd, arrow: string, farEnd: PatchEnd): TextLine[] =>
     numberLines.concat(
-      wrapLines(describeEnd(nearEnd), NEAR_END_STYLE),
-      wrapLines(`${arrow} ${describeEnd(farEnd)}`, FAR_END_STYLE),
+      layoutEnd('', nearEnd, NEAR_END_STYLE),
+      layoutEnd(`${arrow} `, farEnd, FAR_END_STYLE),
       detailLines,
     );
   return [layoutLabel(row.from, '→', row.to), layoutLabel(row.to, '←', row.from)];
@@ -53,7 +57,7 @@ function createLabelRow(context: DocumentContext, rows: readonly PatchRow[]): Fl
   };
 }
 
-export function drawLabelPages(context: DocumentContext): DocumentPages {
+export function drawLabelPages(context: DocumentContext): DocumentSteps {
   const { graph, body, title, localization } = context;
   const rows = listPatchRows(graph);
   if (rows.length === 0) {

@@ -10,11 +10,12 @@ export interface DocumentContext extends PdfRequest {
   body: RectMm;
 }
 
-export interface DocumentPage {
-  content: ContentStream;
-  /** The share of the document that is complete with this page, from 0 to 1. */
+interface DocumentStep {
+  /** A finished page; unset for a step that only prepares one. */
+  content?: ContentStream;
+  /** The share of the document that is complete after this step, from 0 to 1. */
   fraction: number;
 }
 
-/** Pages are drawn on demand, so that the caller can yield to the interface between them. */
-export type DocumentPages = Generator<DocumentPage, void>;
+/** Steps run on demand, so that the caller can yield to the interface between them. */
+export type DocumentSteps = Generator<DocumentStep, void>;

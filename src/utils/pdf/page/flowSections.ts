@@ -2,7 +2,7 @@ import type { TextLine } from '../../../types/pdf';
 import { sumBy } from '../../collections/sumBy';
 import type { ContentStream } from '../writer/ContentStream';
 import { wrapText } from '../writer/textLines';
-import type { DocumentContext, DocumentPages } from './documentContext';
+import type { DocumentContext, DocumentSteps } from './documentContext';
 import { TEXT_STYLES } from './printStyles';
 import { sumHeightsMm } from './stacking';
 
@@ -49,7 +49,7 @@ export function createEmptySection(title: string, notes: readonly string[]): Flo
 export function* flowSections(
   context: DocumentContext,
   sections: readonly FlowSection[],
-): DocumentPages {
+): DocumentSteps {
   const { writer, body, localization } = context;
   const totalCount = sumBy(sections, ({ blockCount }) => blockCount);
   let drawnCount = 0;
@@ -83,6 +83,6 @@ export function* flowSections(
 }
 
 /** A chosen document always has a page, which says why there is nothing to print. */
-export function drawEmptyDocument(context: DocumentContext, emptyText: string): DocumentPages {
+export function drawEmptyDocument(context: DocumentContext, emptyText: string): DocumentSteps {
   return flowSections(context, [createEmptySection(context.title, [emptyText])]);
 }

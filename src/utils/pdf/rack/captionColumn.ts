@@ -29,8 +29,9 @@ const CAPTION_GAP_MM = 0.8;
 /** The distance from the top of a caption to the middle of its first line. */
 const FIRST_LINE_CENTER_MM = 1.75;
 
-function getTextIndentMm({ referenceNumber }: Caption): number {
-  return LEADER_WIDTH_MM + UNITS_WIDTH_MM + (referenceNumber ? BALLOON_INDENT_MM : 0);
+function getTextIndentMm({ referenceNumber, unitsText }: Caption): number {
+  const isIndented = referenceNumber !== undefined || unitsText === undefined;
+  return LEADER_WIDTH_MM + UNITS_WIDTH_MM + (isIndented ? BALLOON_INDENT_MM : 0);
 }
 
 export function layoutCaption(

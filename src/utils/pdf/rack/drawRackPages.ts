@@ -7,7 +7,8 @@ import { describeMissingFigures, describeTotals } from '../../rack/describeTotal
 import { layoutCase } from '../../rack/layoutCase';
 import { sortCases } from '../../rack/rackIndex';
 import { describeScale } from '../documentTexts';
-import type { DocumentContext, DocumentPages } from '../page/documentContext';
+import type { DocumentContext, DocumentSteps } from '../page/documentContext';
+import { definePanelForm } from '../page/drawingForms';
 import { createHeading, drawEmptyDocument } from '../page/flowSections';
 import { TEXT_STYLES } from '../page/printStyles';
 import type { ContentStream } from '../writer/ContentStream';
@@ -63,7 +64,24 @@ function drawViews(
   drawCaptionColumn(content, captions, column, section, getUnitYMm);
 }
 
-function* drawCasePages(context: DocumentContext, rackCase: RackCase): Generator<ContentStream> {
+/** The panels of one page take too long to draw without a step between them. */
+function* defineCasePanels(
+  { graph, writer }: DocumentContext,
+  rackCase: RackCase,
+  fraction: number,
+): DocumentSteps {
+  for (const item of RACK_SIDES.flatMap((side) => layoutCase(graph, rackCase, side).items)) {
+    if (item.kind !== 'device' || !item.device || !item.visiblePanel) continue;
+    definePanelForm(writer, item.device, item.visiblePanel.panel.side);
+    yield { fraction };
+  }
+}
+
+function* drawCasePages(
+  context: DocumentContext,
+  rackCase: RackCase,
+  fraction: number,
+): DocumentSteps {
   const { graph, writer, body, localization } = context;
   const { translate } = localization;
   const notes = [describeCase(context, rackCase)];
@@ -90,18 +108,17 @@ function* drawCasePages(context: DocumentContext, rackCase: RackCase): Generator
       const marker = translate('pdf.rack.continues');
       content.drawText(marker, TEXT_STYLES.strong, getRectCentre(body).xMm, footerYMm, 'center');
     }
-    yield content;
+    yield { content, fraction };
   }
 }
 
-export function* drawRackPages(context: DocumentContext): DocumentPages {
+export function* drawRackPages(context: DocumentContext): DocumentSteps {
   const rackCases = sortCases(context.graph.rackCases);
   if (rackCases.length === 0) {
     yield* drawEmptyDocument(context, context.localization.translate('rack.empty.title'));
   }
   for (const [index, rackCase] of rackCases.entries()) {
-    for (const content of drawCasePages(context, rackCase)) {
-      yield { content, fraction: (index + 1) / rackCases.length };
-    }
+    yield* defineCasePanels(context, rackCase, index / rackCases.length);
+    yield* drawCasePages(context, rackCase, (index + 1) / rackCases.length);
   }
 }

@@ -1,4 +1,4 @@
-import type { PointMm } from '../../../types/drawing';
+import type { PointMm, RectMm } from '../../../types/drawing';
 import type { TextLine } from '../../../types/pdf';
 import { PAINTS } from '../page/printStyles';
 import { sumHeightsMm } from '../page/stacking';
@@ -6,12 +6,12 @@ import type { ContentStream } from '../writer/ContentStream';
 
 const PANEL_CLEARANCE_MM = 0.5;
 
-/** Draws `lines` above a device's top left corner, on white so that no cable crosses them. */
+/** Draws `lines` on white above a device's top left corner, and returns their bounds. */
 export function drawDeviceName(
   content: ContentStream,
   lines: readonly TextLine[],
   corner: PointMm,
-): void {
+): RectMm {
   const { xMm } = corner;
   const topMm = corner.yMm - PANEL_CLEARANCE_MM - sumHeightsMm(lines);
   let yMm = topMm;
@@ -20,4 +20,6 @@ export function drawDeviceName(
     yMm += heightMm;
   }
   content.drawTextLines(lines, xMm, topMm);
+  const widthMm = Math.max(0, ...lines.map((line) => line.widthMm));
+  return { xMm, yMm: topMm, widthMm, heightMm: yMm - topMm };
 }

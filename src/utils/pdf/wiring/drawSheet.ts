@@ -94,11 +94,13 @@ export function drawSheet(
     drawPanelForms(definePanelTextForm);
   });
   content.drawRect(area, PAINTS.hairline);
+  const deviceRects: RectMm[] = [];
   for (const device of sheet.devices) {
     const rect = projection.projectRect(device.bounds);
-    drawDeviceName(content, layoutDeviceName(context, device, rect.widthMm), rect);
+    const nameRect = drawDeviceName(content, layoutDeviceName(context, device, rect.widthMm), rect);
+    deviceRects.push(nameRect, ...device.panels.map((panel) => projection.projectRect(panel.rect)));
   }
-  for (const tag of positionNumberTags(writer.fonts, sheet, projection, area)) {
+  for (const tag of positionNumberTags(writer.fonts, sheet, projection, area, deviceRects)) {
     drawNumberTag(content, tag);
   }
   drawFooter(context, content, sheet, projection.scale);

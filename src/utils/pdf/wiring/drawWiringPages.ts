@@ -1,4 +1,5 @@
-import type { DocumentContext, DocumentPages } from '../page/documentContext';
+import type { DocumentContext, DocumentSteps } from '../page/documentContext';
+import { definePanelForm } from '../page/drawingForms';
 import { createHeading, drawEmptyDocument } from '../page/flowSections';
 import type { ContentStream } from '../writer/ContentStream';
 import { drawSheet } from './drawSheet';
@@ -7,7 +8,7 @@ import { planSheets } from './planSheets';
 
 const LEGEND_HEIGHT_MM = 4;
 
-export function* drawWiringPages(context: DocumentContext): DocumentPages {
+export function* drawWiringPages(context: DocumentContext): DocumentSteps {
   const { graph, writer, title, body } = context;
   const { translate } = context.localization;
   if (graph.instances.size === 0) {
@@ -30,6 +31,11 @@ export function* drawWiringPages(context: DocumentContext): DocumentPages {
   const sheets = planSheets(graph, area);
   const sheetCount = sheets.length;
   const isTiled = sheetCount > 1;
+  // The overview shows every panel, which takes too long to draw without a step between them.
+  for (const { device, panels } of sheets.flatMap((sheet) => sheet.devices)) {
+    for (const { panel } of panels) definePanelForm(writer, device, panel.side);
+    yield { fraction: 0 };
+  }
   if (isTiled) {
     const content = startPage(translate('pdf.wiring.overview'));
     drawSheetIndex(context, content, sheets, area);

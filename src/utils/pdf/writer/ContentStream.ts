@@ -1,9 +1,9 @@
 import type { Curve } from '../../../types/canvas';
 import type { PointMm, RectMm } from '../../../types/drawing';
 import type { Paint, TextLine, TextStyle } from '../../../types/pdf';
+import { convertPathData, PATH_UNITS_PER_MM } from './convertPathData';
 import type { FontSet } from './FontSet';
 import {
-  convertPathData,
   formatCoordinates,
   formatCurve,
   formatPolyline,
@@ -39,8 +39,12 @@ export class ContentStream {
     this.paintPath(formatCurve(curve), paint);
   }
 
-  drawPathData(pathData: string, paint: Paint): void {
-    this.paintPath(convertPathData(pathData), paint);
+  drawPathData(pathData: string, paint: Omit<Paint, 'dashPatternMm'>): void {
+    const scale = 1 / PATH_UNITS_PER_MM;
+    const lineWidthMm = paint.lineWidthMm && paint.lineWidthMm * PATH_UNITS_PER_MM;
+    this.drawInState(`${scale} 0 0 ${scale} 0 0 cm`, () =>
+      this.paintPath(convertPathData(pathData), { ...paint, lineWidthMm }),
+    );
   }
 
   /** The capital letters are centred vertically on `centerYMm`. */
@@ -83,15 +87,20 @@ export class ContentStream {
   }
 
   drawClipped(clipRect: RectMm, drawContent: () => void): void {
-    this.operators.push(`q ${formatRect(clipRect)} W n`);
-    drawContent();
-    this.operators.push('Q');
-    this.fillGray = undefined;
-    this.strokePaint = undefined;
+    this.drawInState(`${formatRect(clipRect)} W n`, drawContent);
   }
 
   toString(): string {
     return this.operators.join('\n');
+  }
+
+  /** Applies `stateOperators` only for the duration of `drawContent`. */
+  private drawInState(stateOperators: string, drawContent: () => void): void {
+    this.operators.push(`q ${stateOperators}`);
+    drawContent();
+    this.operators.push('Q');
+    this.fillGray = undefined;
+    this.strokePaint = undefined;
   }
 
   private setFillGray(gray: number): void {

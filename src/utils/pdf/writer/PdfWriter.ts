@@ -1,5 +1,13 @@
 import * as fontkit from '@cantoo/fontkit';
-import { PDFDocument, PDFName, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
+import {
+  type PDFContext,
+  PDFDocument,
+  PDFName,
+  type PDFPage,
+  type PDFRef,
+  typedArrayFor,
+} from '@cantoo/pdf-lib';
+import { zlibSync } from 'fflate';
 
 import type { RectMm } from '../../../types/drawing';
 import type { FileService } from '../../../types/services';
@@ -19,6 +27,8 @@ const POINTS_PER_MM = 72 / 25.4;
 const FORM_MARGIN_MM = 5;
 /** pdf-lib yields after this many objects. On a phone each yield waits for the next frame. */
 const OBJECTS_PER_TICK = 500;
+/** pdf-lib's `flateStream` always uses level 6, at which compression dominates an export. */
+const COMPRESSION_LEVEL = 1;
 
 /** Writes one PDF file with pdf-lib. */
 export class PdfWriter {
@@ -58,10 +68,9 @@ export class PdfWriter {
     const existingName = this.formNamesByKey.get(key);
     if (existingName) return existingName;
 
-    const { context } = this.document;
     const content = this.createContent();
     const { widthMm, heightMm } = drawForm(content);
-    const stream = context.flateStream(content.toString(), {
+    const formRef = this.registerStream(content.toString(), {
       Type: 'XObject',
       Subtype: 'Form',
       BBox: [-FORM_MARGIN_MM, -FORM_MARGIN_MM, widthMm + FORM_MARGIN_MM, heightMm + FORM_MARGIN_MM],
@@ -69,7 +78,7 @@ export class PdfWriter {
     });
     const name = `Form${this.formNamesByKey.size}`;
     this.formNamesByKey.set(key, name);
-    this.formRefsByName.set(name, context.register(stream));
+    this.formRefsByName.set(name, formRef);
     return name;
   }
 
@@ -80,7 +89,6 @@ export class PdfWriter {
   }
 
   appendContent(page: PDFPage, content: ContentStream): void {
-    const { context } = this.document;
     for (const name of content.formNames) {
       const formRef = this.formRefsByName.get(name);
       if (!formRef) throw new Error(`content uses the undefined form ${name}`);
@@ -88,11 +96,18 @@ export class PdfWriter {
     }
     // Millimetres from the top left corner, with round line joins.
     const initialState = `${POINTS_PER_MM} 0 0 ${-POINTS_PER_MM} 0 ${page.getHeight()} cm 1 j`;
-    const stream = context.flateStream(`q ${initialState}\n${content.toString()}\nQ\n`);
-    page.node.addContentStream(context.register(stream));
+    page.node.addContentStream(
+      this.registerStream(`q ${initialState}\n${content.toString()}\nQ\n`),
+    );
   }
 
   saveFile(): Promise<Uint8Array> {
     return this.document.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
+  }
+
+  private registerStream(operators: string, entries?: Parameters<PDFContext['stream']>[1]): PDFRef {
+    const { context } = this.document;
+    const bytes = zlibSync(typedArrayFor(operators), { level: COMPRESSION_LEVEL });
+    return context.register(context.stream(bytes, { ...entries, Filter: 'FlateDecode' }));
   }
 }

@@ -1,7 +1,7 @@
 import type { TextLine, TextStyle } from '../../../types/pdf';
 import type { FontSet } from './FontSet';
 
-type TextMeasurer = Pick<FontSet, 'measureTextMm'>;
+export type TextMeasurer = Pick<FontSet, 'measureTextMm'>;
 
 const LINE_HEIGHT_EM = 1.25;
 /** Each token ends where a line may break: after spaces, a hyphen or a slash. */
