@@ -46,10 +46,10 @@ const styles = StyleSheet.create({
   line: { position: 'absolute', top: 0, bottom: 0, left: LINE_OFFSET, width: LINE_WIDTH },
   elbow: {
     position: 'absolute',
-    top: -LINE_WIDTH,
+    top: 0,
     left: LINE_OFFSET,
     right: 0,
-    height: ELBOW_HEIGHT + LINE_WIDTH,
+    height: ELBOW_HEIGHT,
     borderLeftWidth: LINE_WIDTH,
     borderBottomWidth: LINE_WIDTH,
     borderBottomLeftRadius: RADIUS.small,

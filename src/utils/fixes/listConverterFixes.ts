@@ -1,7 +1,8 @@
+import type { CatalogueDevice } from '../../types/catalogue';
 import type { Fix, FixSubject } from '../../types/fixes';
 import type { SocketNode } from '../../types/graph';
 import type { Localization } from '../../types/localization';
-import type { Cable, DeviceInstance, RecordChange } from '../../types/records';
+import type { Cable, DeviceInstance, RecordChange, Setup } from '../../types/records';
 import type { ConnectionCheck, RuleId } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { getNextCableNumber } from '../cables/cableNumbers';
@@ -11,6 +12,7 @@ import { previewChanges } from '../graph/createSetupGraph';
 import { getSocketNodesById } from '../graph/socketNodes';
 import { findCommonSignal, findMainSignal } from '../graph/socketSignals';
 import { findDevicePosition } from '../length/cableEndpoints';
+import { MAINS_VOLTAGE_V } from '../records/mainsRegion';
 import { createRecordMeta, putRecord } from '../records/recordChanges';
 import { checkCable } from '../rules/checkConnection';
 import { getSubjectOptions, isResolved } from './fixSubjects';
@@ -44,13 +46,28 @@ interface Insertion {
   cables: readonly Cable[];
 }
 
-function isCandidate({ check }: FixSubject, ruleId: RuleId, conversion: Conversion): boolean {
-  const { inputSocket, outputSocket } = conversion;
+function isRatedForMainsRegion({ sockets }: CatalogueDevice, { mainsRegion }: Setup): boolean {
+  const voltageV = MAINS_VOLTAGE_V[mainsRegion];
+  return sockets
+    .filter(({ signalTypeIds }) => signalTypeIds.includes('mains'))
+    .every(
+      ({ voltageRangeV: [minV, maxV] = [voltageV, voltageV] }) =>
+        minV <= voltageV && voltageV <= maxV,
+    );
+}
+
+function isCandidate(
+  { graph, check }: FixSubject,
+  ruleId: RuleId,
+  conversion: Conversion,
+): boolean {
+  const { device, inputSocket, outputSocket } = conversion;
   return (
     (!outputSocket.passThrough || TRANSPORT_RULE_IDS.includes(ruleId)) &&
     findCommonSignal(check.sourceSocket.signalTypeIds, inputSocket.signalTypeIds) !== undefined &&
     findCommonSignal(check.destinationSocket.signalTypeIds, outputSocket.signalTypeIds) !==
-      undefined
+      undefined &&
+    isRatedForMainsRegion(device, graph.setup)
   );
 }
 

@@ -101,6 +101,19 @@ describe('Insert converter', () => {
     expect(problems).toEqual([]);
   });
 
+  it.each([
+    ['northAmerica', true],
+    ['europe', false],
+  ] as const)('offers a 120 V preamplifier in %s: %s', (mainsRegion, isExpected) => {
+    const subject = createRefusal(['microphone/out', 'compressor/in-1'], [], {
+      setup: { mainsRegion },
+    });
+
+    const fixIds = listFixes(subject, localization).map(({ id }) => id);
+
+    expect(fixIds.includes('insertConverter/dbx-286s')).toBe(isExpected);
+  });
+
   it('offers a custom device first when it is the simplest', () => {
     const converter = createCustomDevice('custom-converter', {
       sockets: [

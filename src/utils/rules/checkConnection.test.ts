@@ -155,8 +155,8 @@ describe('networks and supplies', () => {
 
   it('shares one PoE budget among the ports of a switch', () => {
     const wires: Wire[] = [
-      ['networkSwitch/port-1', 'poeCamera-1/ethernet'],
-      ['networkSwitch/port-2', 'poeCamera-2/ethernet'],
+      ['networkSwitch/port-1', 'poeDevice-1/ethernet'],
+      ['networkSwitch/port-2', 'poeDevice-2/ethernet'],
     ];
     const socket = {
       connectorTypeId: 'rj45',
@@ -168,10 +168,10 @@ describe('networks and supplies', () => {
       customDevices: [
         createCustomDevice('load', { sockets: [{ id: 'ethernet', direction: 'bidi', ...socket }] }),
       ],
-      instances: [1, 2, 3].map((number) => createInstance(`poeCamera-${number}`, 'load')),
+      instances: [1, 2, 3].map((number) => createInstance(`poeDevice-${number}`, 'load')),
     };
 
-    const check = checkCandidate(['networkSwitch/port-3', 'poeCamera-3/ethernet'], wires, content);
+    const check = checkCandidate(['networkSwitch/port-3', 'poeDevice-3/ethernet'], wires, content);
 
     expect(check.violations).toMatchObject([{ parameters: { load: 150, capacity: 125 } }]);
   });
