@@ -67,6 +67,12 @@ function followCables(traversal: Traversal, step: TraversalStep): void {
   }
 }
 
+/** A loop output that cannot carry the arriving signal, such as SDI after HDMI, has converted it. */
+function canRepeat({ socket }: SocketNode, signalId: string | undefined): boolean {
+  if (socket.passThrough !== 'active') return socket.passThrough === 'passive';
+  return signalId === undefined || socket.signalTypeIds.includes(signalId);
+}
+
 function followEdge(traversal: Traversal, step: TraversalStep, edge: RouteEdge): void {
   const { options, steps } = traversal;
   const exitNodes = options.selectExitNodes(edge, step);
@@ -74,7 +80,7 @@ function followEdge(traversal: Traversal, step: TraversalStep, edge: RouteEdge):
   // A matrix is expanded once for each signal that it repeats, however many inputs are reached.
   if (!markVisited(traversal, exitNodes, edge.isRepeating ? step.signalId : undefined)) return;
   for (const node of exitNodes) {
-    const isOrigin = !node.socket.passThrough && !edge.isNetworkSwitch;
+    const isOrigin = !edge.isNetworkSwitch && !canRepeat(node, step.signalId);
     const signalId = isOrigin ? options.getSignalId?.(node) : step.signalId;
     if (node === step.node || !markVisited(traversal, node, signalId)) continue;
     const originNode = isOrigin ? node : step.originNode;

@@ -1,3 +1,4 @@
+import { createCustomDevice } from '../../../dev/factories/devices';
 import { createGraph, getSocketNode } from '../../../dev/factories/graph';
 import {
   createCrossConnectedRouters,
@@ -74,6 +75,25 @@ it('follows audio over a radio link and through an embedder', () => {
     '    shure-ulxd4/out > embedder/audio-in-1',
     '      embedder/sdi-out > monitor3g/sdi-in-1',
   ]);
+});
+
+it('starts a new signal at a loop output that cannot carry the arriving one', () => {
+  const monitor = createCustomDevice('monitor', {
+    sockets: [
+      { id: 'in', connectorTypeId: 'hdmi', signalTypeIds: ['hdmi-hd'] },
+      { id: 'loop', direction: 'out', passThrough: 'active' },
+    ],
+    routes: [{ fromSocketIds: ['in'], toSocketIds: ['loop'], mode: 'fixed' }],
+  });
+  const wires: Wire[] = [
+    ['laptop/hdmi-out', 'monitor/in'],
+    ['monitor/loop', 'router/sdi-in-1'],
+  ];
+  const graph = createGraphFromWires(wires, [], { customDevices: [monitor] });
+
+  const { hops } = traceSignal(graph, getSocketNode(graph, 'laptop/hdmi-out'), 'downstream');
+
+  expect(hops.map(({ originNode }) => originNode.key)).toEqual(['laptop/hdmi-out', 'monitor/loop']);
 });
 
 it('forwards Dante only to the ports that list it', () => {
