@@ -55,6 +55,12 @@ export class RackPage {
     await this.page.getByRole('button', { name: `Edit ${name},` }).tap();
   }
 
+  /** Opens a cable's sheet from the patch list. */
+  async openCable(cableNumber: string): Promise<void> {
+    await this.page.getByRole('tab', { name: 'Lists' }).tap();
+    await this.page.getByRole('button', { name: cableNumber }).tap();
+  }
+
   async submitField(label: string, text: string): Promise<void> {
     const field = this.inspector.getByRole('textbox', { name: label });
     await field.fill(text);

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
+  GestureStateManager,
   type PanGestureActiveEvent,
+  PointerType,
   useCompetingGestures,
   usePanGesture,
 } from 'react-native-gesture-handler';
@@ -38,7 +40,7 @@ interface DragSourceProps {
   children: ReactNode;
 }
 
-/** Starts a drag on a long press. It must stay mounted until the drag ends. */
+/** Starts a drag on a long press, or at once with a mouse. It must stay mounted until the drag ends. */
 export function DragSource({
   tracker: { pointer, onMove, onEnd },
   onStart,
@@ -72,10 +74,14 @@ export function DragSource({
     onDeactivate,
   });
   const pull = usePanGesture({
-    enabled: !isDisabled && pullAxis !== undefined,
+    enabled: !isDisabled,
     activeOffsetX: pullAxis === 'horizontal' ? PULL_RANGE : undefined,
     activeOffsetY: pullAxis === 'vertical' ? PULL_RANGE : undefined,
     maxPointers: 1,
+    onBegin: ({ pointerType, handlerTag }) => {
+      'worklet';
+      if (!pullAxis && pointerType !== PointerType.MOUSE) GestureStateManager.fail(handlerTag);
+    },
     onActivate,
     onUpdate,
     onDeactivate,

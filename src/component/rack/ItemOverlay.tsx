@@ -18,7 +18,7 @@ export function ItemOverlay({ caption, hasIssue, isHighlighted }: ItemOverlayPro
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       {(caption !== undefined || hasIssue) && (
         <View style={[styles.tag, hasIssue && styles.issueTag]}>
-          {hasIssue && <STATUS_ICONS.warning color={inkColor} size={10} strokeWidth={2.5} />}
+          {hasIssue && <STATUS_ICONS.warning color={inkColor} size={9} strokeWidth={2.5} />}
           {/* The tag is part of a drawing to scale. The item's button has the same text as its label. */}
           <Text
             allowFontScaling={false}
@@ -45,12 +45,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     maxWidth: '100%',
-    paddingHorizontal: 4,
+    paddingHorizontal: 3,
     borderBottomRightRadius: 4,
     backgroundColor: applyOpacity(DARK_COLORS.canvas, 0.78),
   },
   issueTag: { backgroundColor: DARK_COLORS.warning },
-  caption: { flexShrink: 1, maxWidth: 130, fontFamily: FONTS.medium, fontSize: 10, lineHeight: 13 },
+  caption: { flexShrink: 1, maxWidth: 130, fontFamily: FONTS.medium, fontSize: 9, lineHeight: 11 },
   outline: { borderWidth: 1.5, borderRadius: 2, borderColor: DARK_COLORS.warning },
   highlighted: {
     borderColor: DARK_COLORS.text,

@@ -35,6 +35,8 @@ export function Pager<Page extends { id: string }>({
 }: PagerProps<Page>): ReactElement {
   const scrollView = useRef<ScrollViewInstance>(null);
   const scrolledIndex = useRef(firstIndex);
+  const contentWidth = pages.length * pageWidth;
+  const alignedContentWidth = useRef(contentWidth);
 
   useEffect(() => {
     const distance = Math.abs(firstIndex - scrolledIndex.current);
@@ -43,7 +45,15 @@ export function Pager<Page extends { id: string }>({
     scrollView.current?.scrollTo({ x: firstIndex * pageWidth, animated: distance === 1 });
   }, [firstIndex, pageWidth]);
 
+  function alignToFirstPage(): void {
+    alignedContentWidth.current = contentWidth;
+    scrolledIndex.current = firstIndex;
+    scrollView.current?.scrollTo({ x: firstIndex * pageWidth, animated: false });
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // Until a resize has been realigned, the offset still refers to the previous page width.
+    if (Math.abs(alignedContentWidth.current - contentWidth) > 1) return;
     const index = Math.round(nativeEvent.contentOffset.x / pageWidth);
     if (index === scrolledIndex.current) return;
     scrolledIndex.current = index;
@@ -62,9 +72,7 @@ export function Pager<Page extends { id: string }>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onScroll={handleScroll}
-      onContentSizeChange={() =>
-        scrollView.current?.scrollTo({ x: firstIndex * pageWidth, animated: false })
-      }
+      onContentSizeChange={alignToFirstPage}
       style={StyleSheet.absoluteFill}
     >
       {pages.map((page, index) => {

@@ -6,7 +6,7 @@ import type { Drawing, RectMm } from '../../types/drawing';
 import { intersectsRect } from '../../utils/canvas/rects';
 import { DrawingPaths } from '../panel/DrawingPaths';
 
-const TILE_HEIGHT = 256;
+const TILE_HEIGHT = 128;
 /** Hides the seam that rounding to physical pixels would leave between two tiles. */
 const TILE_OVERLAP = 1;
 

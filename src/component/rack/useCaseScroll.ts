@@ -5,7 +5,7 @@ import type { ScreenPoint } from '../../types/canvas';
 import { clampValue, getEdgeProximity } from '../../utils/canvas/viewport';
 
 /** The visible range is reported in steps of this size, so that scrolling seldom renders. */
-export const SCROLL_STEP = 100;
+export const SCROLL_STEP = 60;
 const EDGE_ZONE_HEIGHT = 40;
 const MAX_POINTS_PER_MS = 0.7;
 

@@ -21,7 +21,6 @@ export function AddMenu(): ReactElement {
     <>
       <IconButton
         icon={Plus}
-        variant="secondary"
         accessibilityLabel={translate('rack.add.menu')}
         onPress={() => setOpenSheet('menu')}
       />

@@ -6,6 +6,7 @@ import { DrawingTexts } from '../../component/panel/DrawingTexts';
 import { DragSource } from '../../component/rack/DragSource';
 import { SlotGrid } from '../../component/rack/SlotGrid';
 import { TiledDrawing } from '../../component/rack/TiledDrawing';
+import { RADIUS } from '../../component/theme/tokens';
 import { useAppState, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { ScreenPoint } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
@@ -13,6 +14,7 @@ import type { CaseDrop, CaseLayout, CaseLayoutItem } from '../../types/rack';
 import { intersectsRect } from '../../utils/canvas/rects';
 import { drawCaseCables } from '../../utils/drawing/drawCaseCables';
 import { drawCaseFrame } from '../../utils/drawing/drawCaseFrame';
+import { RACK_COLORS } from '../../utils/drawing/rackStyle';
 import { findDragItem } from '../../utils/rack/dragItems';
 import { findRackIssue } from '../../utils/rack/listRackIssues';
 import { listContainedInstances } from '../../utils/rack/rackIndex';
@@ -26,6 +28,8 @@ interface CaseElevationProps {
   pointsPerMm: number;
   /** Only what intersects this part of the case is drawn. */
   region: RectMm;
+  /** False on a page beside the screen, which saves the bitmaps of its cables. */
+  isVisible: boolean;
 }
 
 /** A case with its contents and cables, true to scale. */
@@ -33,6 +37,7 @@ export const CaseElevation = memo(function CaseElevation({
   layout,
   pointsPerMm,
   region,
+  isVisible,
 }: CaseElevationProps): ReactElement {
   const graph = useSetupGraph();
   const localization = useLocalization();
@@ -44,8 +49,9 @@ export const CaseElevation = memo(function CaseElevation({
 
   const frame = useMemo(() => drawCaseFrame(heightRU, 'color'), [heightRU]);
   const cables = useMemo(
-    () => (areCablesVisible ? drawCaseCables(graph, layout, palette.cable) : undefined),
-    [areCablesVisible, graph, layout, palette],
+    () =>
+      areCablesVisible && isVisible ? drawCaseCables(graph, layout, palette.cable) : undefined,
+    [areCablesVisible, isVisible, graph, layout, palette],
   );
   const cells = useMemo(
     () => placement && listSlotCells(graph, layout, placement.content),
@@ -61,11 +67,14 @@ export const CaseElevation = memo(function CaseElevation({
     if (item) startDrag(item);
   }
 
+  /** A device on a shelf is too small for a caption, so its shelf carries it. */
   function getCaption(item: CaseLayoutItem): string | undefined {
-    if (item.kind === 'device') return item.instance.name;
-    const count =
-      item.rackItem.kind === 'drawer' ? listContainedInstances(graph, item.id).length : 0;
-    return count > 0 ? localization.translate('common.deviceCount', { count }) : undefined;
+    // A caption would cover the first sockets.
+    if (areCablesVisible) return undefined;
+    if (item.kind === 'device') return item.instance.shelfId ? undefined : item.instance.name;
+    const instances = listContainedInstances(graph, item.id);
+    const count = instances.length;
+    return count > 1 ? localization.translate('common.deviceCount', { count }) : instances[0]?.name;
   }
 
   const size = { width: layout.widthMm * pointsPerMm, height: layout.heightMm * pointsPerMm };
@@ -74,7 +83,7 @@ export const CaseElevation = memo(function CaseElevation({
       tracker={tracker}
       onStart={startDragAt}
       isDisabled={placement !== undefined}
-      style={size}
+      style={[size, styles.backdrop]}
     >
       <TiledDrawing drawing={frame} pointsPerMm={pointsPerMm} region={region} />
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.unitNumbers]}>
@@ -107,5 +116,7 @@ export const CaseElevation = memo(function CaseElevation({
 });
 
 const styles = StyleSheet.create({
+  // Shows where a fast scroll outruns the drawn region.
+  backdrop: { borderRadius: RADIUS.sheet, backgroundColor: RACK_COLORS.shell },
   unitNumbers: { pointerEvents: 'none' },
 });

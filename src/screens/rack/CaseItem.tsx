@@ -16,12 +16,14 @@ import { DevicePanel } from './DevicePanel';
 
 /** A panel within this margin of its slot's width hides the mounting plate. */
 const PLATE_TOLERANCE_MM = 2;
+/** Bounds the number of native views on a crowded shelf. */
+const MIN_DETAILED_WIDTH = 20;
 
 interface CaseItemProps {
   item: CaseLayoutItem;
   caseSide: RackSide;
   pointsPerMm: number;
-  /** A device's name, or what a drawer holds. */
+  /** A device's name, or what a shelf or drawer holds. */
   caption: string | undefined;
   issueKind: RackIssue['kind'] | undefined;
   /** False outside the scrolled region, where only the button remains, for screen readers. */
@@ -71,6 +73,9 @@ export const CaseItem = memo(function CaseItem({
                 device={item.device}
                 panel={visiblePanel.panel}
                 pointsPerMm={pointsPerMm * visiblePanel.scale}
+                detail={
+                  visiblePanel.rect.widthMm * pointsPerMm < MIN_DETAILED_WIDTH ? 'dots' : 'full'
+                }
               />
             )}
             <ItemOverlay

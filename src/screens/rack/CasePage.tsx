@@ -15,7 +15,7 @@ import { CaseHeader } from './CaseHeader';
 import { useDropZone } from './rackContext';
 
 /** How far beyond the viewport a visible case is drawn, so that scrolling meets no blank units. */
-const OVERSCAN = 150;
+const OVERSCAN = 120;
 
 interface CasePageProps {
   rackCase: RackCase;
@@ -78,7 +78,12 @@ export const CasePage = memo(function CasePage({
         contentContainerStyle={styles.content}
       >
         <View testID="case-elevation">
-          <CaseElevation layout={layout} pointsPerMm={pointsPerMm} region={region} />
+          <CaseElevation
+            layout={layout}
+            pointsPerMm={pointsPerMm}
+            region={region}
+            isVisible={isVisible}
+          />
           {drop && <DropHighlight layout={layout} drop={drop} pointsPerMm={pointsPerMm} />}
         </View>
       </ScrollView>

@@ -34,7 +34,12 @@ export const ContentPreview = memo(function ContentPreview({
   if (content.kind === 'device' && content.device) {
     const shownPanel = panel ?? selectShelfPanel(content.device, 'front');
     return (
-      <DevicePanel device={content.device} panel={shownPanel} pointsPerMm={fitScale(shownPanel)} />
+      <DevicePanel
+        device={content.device}
+        panel={shownPanel}
+        pointsPerMm={fitScale(shownPanel)}
+        detail="full"
+      />
     );
   }
   const heightRU = content.kind === 'rackItem' ? content.rackItem.heightRU : 1;

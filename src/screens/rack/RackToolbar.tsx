@@ -44,7 +44,7 @@ export const RackToolbar = memo(function RackToolbar({
       {hasCases && (
         <IconButton
           icon={Cable}
-          variant={areCablesVisible ? 'primary' : 'secondary'}
+          variant={areCablesVisible ? 'primary' : 'plain'}
           accessibilityLabel={translate(areCablesVisible ? 'rack.hideCables' : 'rack.showCables')}
           onPress={() => updateRackView(store, { areCablesVisible: !areCablesVisible })}
         />
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingRight: SCREEN_MARGIN,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
 });

@@ -1,14 +1,14 @@
 import type { SetupGraph } from '../../types/graph';
 import type { CaseTotals, FigureTotal } from '../../types/rack';
 import type { RackCase } from '../../types/records';
+import { sumBy } from '../collections/sumBy';
 import { listUnits } from './occupants';
 import { listContainedInstances, listOccupants } from './rackIndex';
 
 function sumFigures(figures: readonly (number | undefined)[]): FigureTotal {
-  const knownFigures = figures.filter((figure) => figure !== undefined);
   return {
-    sum: knownFigures.reduce((sum, figure) => sum + figure, 0),
-    unknownCount: figures.length - knownFigures.length,
+    sum: sumBy(figures, (figure) => figure ?? 0),
+    unknownCount: figures.filter((figure) => figure === undefined).length,
   };
 }
 

@@ -3,6 +3,7 @@ import type { RectMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
 import type { CaseLayoutItem } from '../../types/rack';
 import type { DeviceInstance, RackItem, RackSide } from '../../types/records';
+import { sumBy } from '../collections/sumBy';
 import { RAIL_WIDTH_MM } from './caseGeometry';
 import { listContainedDevices } from './rackIndex';
 
@@ -39,7 +40,7 @@ export function layoutShelf(
     const heightScale = Math.min(1, clearHeightMm / panel.heightMm);
     return [{ content, panel, heightScale, pitchMm: panel.widthMm * heightScale + DEVICE_GAP_MM }];
   });
-  const rowWidthMm = entries.reduce((sum, { pitchMm }) => sum + pitchMm, 0);
+  const rowWidthMm = sumBy(entries, ({ pitchMm }) => pitchMm);
   const widthScale = Math.min(1, clearWidthMm / rowWidthMm);
 
   const { rackUnitTop, heightRU } = shelf;

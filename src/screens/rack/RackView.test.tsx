@@ -1,0 +1,119 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { SetupContent } from '../../../dev/factories/graph';
+import { createFlypack, createMountedInstance, RACK_DEVICE_IDS } from '../../../dev/factories/rack';
+import { createRackCase } from '../../../dev/factories/records';
+import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { createTestStore } from '../../../dev/factories/store';
+import { selectGraph } from '../../store/core/selectors';
+import { SetupGraphContext, useAppState } from '../../store/core/storeContext';
+import { updateRackView } from '../../store/rack/rackViewCommands';
+import { MAX_BITMAP_BYTES } from '../../utils/canvas/scene/budgets';
+import { sumBy } from '../../utils/collections/sumBy';
+import { RackView } from './RackView';
+
+const PIXELS_PER_POINT = 3;
+const BYTES_PER_PIXEL = 4;
+
+jest.setTimeout(60_000);
+
+function OpenRackView() {
+  return (
+    <NavigationContainer>
+      <SetupGraphContext value={useAppState(selectGraph)}>
+        <RackView />
+      </SetupGraphContext>
+    </NavigationContainer>
+  );
+}
+
+async function fireLayout(testId: string, height: number) {
+  for (const view of screen.queryAllByTestId(testId, { includeHiddenElements: true })) {
+    await fireEvent(view, 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 390, height } },
+    });
+  }
+}
+
+async function renderOnPhone(content: SetupContent, pageId?: string) {
+  const store = await createTestStore(content);
+  updateRackView(store, { pageId });
+  await renderWithProviders(<OpenRackView />, store);
+  await fireLayout('rack-pager', 520);
+  await fireLayout('case-scroll-view', 450);
+  return store;
+}
+
+function listNativeViews(typePrefix: string) {
+  return screen.container.queryAll(({ type }) => type.startsWith(typePrefix));
+}
+
+it('offers to add the first case', async () => {
+  await renderOnPhone({});
+
+  expect(screen.getByRole('button', { name: 'Add case' })).toBeOnTheScreen();
+});
+
+it('racks a device with two taps', async () => {
+  await renderOnPhone(createFlypack());
+
+  await fireEvent.press(screen.getByLabelText(/^Place Patch panel/));
+  await fireEvent.press(screen.getByLabelText('Place at U 9'));
+
+  expect(screen.getByLabelText('Patch panel, U 9')).toBeOnTheScreen();
+});
+
+it('shows a refusal until the setup changes', async () => {
+  await renderOnPhone(createFlypack());
+  await fireEvent.press(screen.getByLabelText(/^Place Patch panel/));
+  await fireEvent.press(screen.getByLabelText('U 8 is taken by Switcher'));
+  expect(screen.getByText('U 8 is taken by Switcher')).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByLabelText('Flip case'));
+
+  expect(screen.queryByText('U 8 is taken by Switcher')).toBeNull();
+});
+
+it('confirms the assumed distances of a location', async () => {
+  const content = createFlypack();
+  await renderOnPhone(content, content.locations?.[0]?.id);
+
+  await fireEvent.press(screen.getByLabelText('Confirm'));
+
+  expect(screen.queryByText('Distances are assumed')).toBeNull();
+});
+
+describe('with the rear of eleven full 48 RU cases', () => {
+  beforeEach(async () => {
+    const rackCases = Array.from({ length: 11 }, (_, order) =>
+      createRackCase({ id: `case-${order}`, heightRU: 48, order }),
+    );
+    const instances = rackCases.flatMap(({ id: caseId }) =>
+      Array.from({ length: 48 }, (_, index) =>
+        createMountedInstance(`${caseId}-${index}`, RACK_DEVICE_IDS.switcher, index + 1, {
+          caseId,
+        }),
+      ),
+    );
+    const store = await renderOnPhone({ rackCases, instances }, 'case-5');
+    await act(() => updateRackView(store, { viewSide: 'rear', areCablesVisible: true }));
+    await fireEvent.scroll(screen.getByTestId('case-scroll-view'), {
+      nativeEvent: { contentOffset: { x: 0, y: 500 } },
+    });
+  });
+
+  it('mounts at most 1,500 drawing elements', () => {
+    const elementCount = listNativeViews('RNSVG').length;
+    expect(elementCount).toBeGreaterThan(100);
+    expect(elementCount).toBeLessThanOrEqual(1500);
+  });
+
+  it('keeps all bitmaps together within the budget', () => {
+    const areaInPoints = sumBy(
+      listNativeViews('RNSVGSvgView'),
+      ({ props }) => props.bbWidth * props.bbHeight,
+    );
+    expect(areaInPoints * PIXELS_PER_POINT ** 2 * BYTES_PER_PIXEL).toBeLessThan(MAX_BITMAP_BYTES);
+  });
+});
