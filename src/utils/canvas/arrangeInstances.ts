@@ -9,7 +9,7 @@ import { layoutDevice } from './layoutDevice';
 import { packRows } from './packRows';
 import { getBounds } from './rects';
 
-const GROUP_GAP_MM = 120;
+const GROUP_GAP_MM = 70;
 /** Cases are tall, so their row may be this much wider than a square drawing. */
 const GROUP_ROW_WIDTH_FACTOR = 1.6;
 
@@ -23,7 +23,9 @@ function offsetSlots({ slots, xMm, yMm }: PointMm & { slots: readonly Slot[] }):
 
 /** Packs groups of already positioned slots, each as one block. */
 function packGroups(groups: readonly Slot[][], maxWidthMm: number, gapMm: number): Slot[] {
-  const blocks = groups.map((slots) => ({ ...getBounds(slots), slots }));
+  const blocks = groups
+    .filter((slots) => slots.length > 0)
+    .map((slots) => ({ ...getBounds(slots), slots }));
   return packRows(blocks, { maxWidthMm, gapMm }).flatMap(offsetSlots);
 }
 
@@ -45,7 +47,7 @@ function arrangeLocation(slots: readonly Slot[]): Slot[] {
   return packRows(slots, { maxWidthMm: getSquareWidthMm(slots), gapMm: 0 });
 }
 
-/** Returns every instance laid out as installed: a block for each location, a column for each case. */
+/** Returns every instance laid out as installed: blocks of locations above columns of cases. */
 export function arrangeInstances(graph: SetupGraph): DeviceInstance[] {
   const slots = sortNaturally(graph.instances.values(), ({ name }) => name).map((instance) => ({
     ...getFootprint(layoutDevice(instance, graph.catalogue)),
@@ -62,13 +64,14 @@ export function arrangeInstances(graph: SetupGraph): DeviceInstance[] {
   const rackCases = [...graph.rackCases.values()].sort(
     (first, second) => first.order - second.order,
   );
-  const groups = [
-    ...locations.map((location) => arrangeLocation(listSlots(location))),
-    ...rackCases.map((rackCase) => arrangeCase(graph, listSlots(rackCase))),
-  ].filter((group) => group.length > 0);
+  const bands = [
+    locations.map((location) => arrangeLocation(listSlots(location))),
+    rackCases.map((rackCase) => arrangeCase(graph, listSlots(rackCase))),
+  ];
 
-  const maxWidthMm = getSquareWidthMm(groups.map(getBounds)) * GROUP_ROW_WIDTH_FACTOR;
-  return packGroups(groups, maxWidthMm, GROUP_GAP_MM).map(({ instance, xMm, yMm }) => ({
+  const maxWidthMm = getSquareWidthMm(bands.flat().map(getBounds)) * GROUP_ROW_WIDTH_FACTOR;
+  const packedBands = bands.map((groups) => packGroups(groups, maxWidthMm, GROUP_GAP_MM));
+  return packGroups(packedBands, 0, GROUP_GAP_MM).map(({ instance, xMm, yMm }) => ({
     ...instance,
     canvasXMm: xMm,
     canvasYMm: yMm,

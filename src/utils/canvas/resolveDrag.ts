@@ -5,7 +5,7 @@ import type { Selection } from '../../types/workspace';
 import { findDeviceAt, findSocketAt, TOUCH_RADIUS } from './hitTesting';
 import type { CanvasLayout } from './layoutCanvas';
 import { containsPoint, createSquare, expandRect, measureDistanceMm } from './rects';
-import { getMinPointsPerMm } from './scene/createScene';
+import { getMinPointsPerMm } from './scene/scenePanels';
 
 /** Keeps the space between the devices of an overview free for panning. */
 const MAX_DEVICE_MARGIN_MM = 30;

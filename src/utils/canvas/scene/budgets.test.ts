@@ -8,8 +8,9 @@ import { listVisibleSockets } from '../hitTesting';
 import { layoutCanvas } from '../layoutCanvas';
 import { getRectCentre } from '../rects';
 import { createViewport } from '../viewport';
-import { countPanelElements, createScene } from './createScene';
+import { createScene } from './createScene';
 import { createRenderFrame, getBitmapResolution, getFrameSize } from './renderFrame';
+import { countPanelElements } from './scenePanels';
 import { createSelectionHighlight } from './selectionHighlight';
 import { createSocketHighlight } from './socketHighlight';
 

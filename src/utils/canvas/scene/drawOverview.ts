@@ -9,8 +9,8 @@ import { createLinePathData } from '../cableCurves';
 import { getBounds, getRectCentre, intersectsRect } from '../rects';
 import { clampValue } from '../viewport';
 
-/** With more lines than this, each fades in proportion, so that the devices remain visible. */
-const OPAQUE_LINE_COUNT = 300;
+/** With more 1-point lines than this, each fades in proportion, so that the devices remain visible. */
+const OPAQUE_LINE_COUNT = 160;
 const MIN_LINE_OPACITY = 0.25;
 
 interface CableBundle {
@@ -19,14 +19,28 @@ interface CableBundle {
   pathData: string;
 }
 
-export function createRectContour(rect: RectMm, cornerRadiusMm = 0): Contour {
+function createRectContour(rect: RectMm): Contour {
   const { xMm, yMm } = getRectCentre(rect);
-  return createRect(rect.widthMm, rect.heightMm, cornerRadiusMm, xMm, yMm);
+  return createRect(rect.widthMm, rect.heightMm, 0, xMm, yMm);
 }
 
 /** Returns one physical pixel, or just under: the rasterisers draw such a line without outlining it. */
-export function getHairlineWidthMm({ pointsPerMm, pixelRatio }: RenderFrame): number {
+function getHairlineWidthMm({ pointsPerMm, pixelRatio }: RenderFrame): number {
   return 0.98 / (pointsPerMm * pixelRatio);
+}
+
+export function createHairlineStyle(
+  lineCount: number,
+  frame: RenderFrame,
+): Pick<PathShape, 'strokeWidthMm' | 'strokeOpacity'> {
+  return {
+    strokeOpacity: clampValue(
+      (OPAQUE_LINE_COUNT * frame.pixelRatio) / lineCount,
+      MIN_LINE_OPACITY,
+      1,
+    ),
+    strokeWidthMm: getHairlineWidthMm(frame),
+  };
 }
 
 const getRectPathData = memoizeByObject(({ panels }: DeviceLayout) =>
@@ -56,8 +70,7 @@ export function drawCableBundles(cables: readonly SceneCable[], frame: RenderFra
     ([strokeColor, group]) => ({
       pathData: group.map(({ pathData }) => pathData).join(''),
       strokeColor,
-      strokeOpacity: clampValue(OPAQUE_LINE_COUNT / bundles.length, MIN_LINE_OPACITY, 1),
-      strokeWidthMm: getHairlineWidthMm(frame),
+      ...createHairlineStyle(bundles.length, frame),
     }),
   );
 }

@@ -1,6 +1,7 @@
 import type { ScreenSize, Viewport } from '../../../types/canvas';
+import type { PointMm } from '../../../types/drawing';
 import type { RenderFrame } from '../../../types/scene';
-import { containsRect } from '../rects';
+import { containsRect, getRectCentre } from '../rects';
 import { clampValue, getVisibleRegion } from '../viewport';
 import { MAX_BITMAP_BYTES } from './budgets';
 
@@ -44,6 +45,15 @@ export function getFrameSize({ region, pointsPerMm }: RenderFrame): ScreenSize {
 /** Returns 1, or less on a desktop display whose frame would exceed the memory limit. */
 export function getBitmapResolution(frame: RenderFrame): number {
   return Math.min(1, getBitmapHeadroom(getFrameSize(frame), frame.pixelRatio));
+}
+
+/** Returns 0 for a point at the centre of the screen, and 1 for one on its edge. */
+export function measureCentreOffset({ xMm, yMm }: PointMm, { visibleRegion }: RenderFrame): number {
+  const centre = getRectCentre(visibleRegion);
+  return Math.max(
+    Math.abs(xMm - centre.xMm) / (visibleRegion.widthMm / 2),
+    Math.abs(yMm - centre.yMm) / (visibleRegion.heightMm / 2),
+  );
 }
 
 export function needsRedraw(frame: RenderFrame, viewport: Viewport, size: ScreenSize): boolean {

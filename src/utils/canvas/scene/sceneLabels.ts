@@ -1,9 +1,10 @@
-import type { PointMm } from '../../../types/drawing';
+import type { PointMm, RectMm } from '../../../types/drawing';
 import type { PanelCaption, RenderFrame, ScenePanel, SceneText } from '../../../types/scene';
 import type { CanvasLayout } from '../layoutCanvas';
 import { PANEL_GAP_MM } from '../layoutDevice';
 import { containsPoint, getRectCentre, intersectsRect } from '../rects';
 import { MAX_CAPTION_COUNT } from './budgets';
+import { measureCentreOffset } from './renderFrame';
 
 export const CAPTION_HEIGHT = 18;
 const MAX_CAPTION_WIDTH = 220;
@@ -14,29 +15,19 @@ const MIN_LEGIBLE_FONT_SIZE = 4.5;
 function limitToCentre<Item>(
   items: readonly Item[],
   getPoint: (item: Item) => PointMm,
-  { visibleRegion }: RenderFrame,
+  frame: RenderFrame,
   count: number,
 ): Item[] {
-  const centre = getRectCentre(visibleRegion);
-  const measureOffset = ({ xMm, yMm }: PointMm): number =>
-    Math.max(
-      Math.abs(xMm - centre.xMm) / visibleRegion.widthMm,
-      Math.abs(yMm - centre.yMm) / visibleRegion.heightMm,
-    );
   return items
-    .map((item, index) => ({ item, index, offset: measureOffset(getPoint(item)) }))
+    .map((item, index) => ({ item, index, offset: measureCentreOffset(getPoint(item), frame) }))
     .sort((first, second) => first.offset - second.offset)
     .slice(0, count)
     .sort((first, second) => first.index - second.index)
     .map(({ item }) => item);
 }
 
-/** A caption may be wider than its panel, up to the next panel or caption on its line. */
-function measureCaptionWidthMm(
-  { rect }: ScenePanel,
-  layout: CanvasLayout,
-  pointsPerMm: number,
-): number {
+/** A caption may be wider than `rect`, up to the next panel or caption on its line. */
+function measureCaptionWidthMm(rect: RectMm, layout: CanvasLayout, pointsPerMm: number): number {
   const lineHeightMm = CAPTION_HEIGHT / pointsPerMm;
   const widthMm = Math.max(rect.widthMm, MAX_CAPTION_WIDTH / pointsPerMm);
   const line = { xMm: rect.xMm, yMm: rect.yMm - lineHeightMm, widthMm, heightMm: 2 * lineHeightMm };
@@ -61,7 +52,11 @@ export function listCaptions(
   const getCentre = ({ rect }: ScenePanel): PointMm => getRectCentre(rect);
   return limitToCentre(captionedPanels, getCentre, frame, MAX_CAPTION_COUNT).map((scenePanel) => ({
     scenePanel,
-    maxWidthMm: measureCaptionWidthMm(scenePanel, layout, frame.pointsPerMm),
+    maxWidthMm: measureCaptionWidthMm(
+      fitsPanelGap ? scenePanel.rect : scenePanel.deviceLayout.bounds,
+      layout,
+      frame.pointsPerMm,
+    ),
   }));
 }
 

@@ -3,16 +3,18 @@ import type { PathShape } from '../../../types/drawing';
 import type { Highlight, Scene, SceneCable, SceneLayer } from '../../../types/scene';
 import type { Selection, WorkspaceState } from '../../../types/workspace';
 import { createCircle, formatPathData } from '../../drawing/contour';
-import { getSocketKey } from '../../graph/socketNodes';
-import { listVisibleSockets, TOUCH_RADIUS } from '../hitTesting';
+import { getSocketKey, getSocketNodesById } from '../../graph/socketNodes';
+import { TOUCH_RADIUS } from '../hitTesting';
+import { getSocketAnchor } from '../layoutDevice';
 import { createSquare } from '../rects';
 import { MAX_HIGHLIGHT_CURVE_COUNT, MAX_HIGHLIGHT_PANEL_ELEMENT_COUNT } from './budgets';
 import { positionCableTags, type TagRequest } from './cableTags';
-import { countPanelElements, cullCables, type SceneInput } from './createScene';
+import { cullCables, type SceneInput } from './createScene';
 import { drawCables, drawPlainCables, drawStatusMarkers, getCableWidthMm } from './drawCables';
 import { drawCableBundles, drawDeviceRects } from './drawOverview';
 import { CAPTION_HEIGHT } from './sceneLabels';
-import { drawLitSockets, GLOW_OPACITY } from './socketHighlight';
+import { countPanelElements } from './scenePanels';
+import { GLOW_OPACITY } from './socketHighlight';
 
 const CABLE_GLOW_WIDTH_RATIO = 4.5;
 const SELECTION_OUTLINE_WIDTH = 1.5;
@@ -56,29 +58,35 @@ function drawLitDevices(
   return { backgroundPaths: [], panels };
 }
 
-/** Outlines a selected device, rings a selected socket, and gives a selected cable its handles. */
+function drawHandles(anchors: readonly SocketAnchor[], { frame, palette }: SceneInput): PathShape {
+  const diameterMm = HANDLE_DIAMETER / frame.pointsPerMm;
+  return {
+    pathData: formatPathData(anchors.map(({ xMm, yMm }) => createCircle(diameterMm, xMm, yMm))),
+    fillColor: palette.cable.handle,
+    fillOpacity: GLOW_OPACITY,
+    strokeColor: palette.cable.handle,
+    strokeWidthMm: SELECTION_OUTLINE_WIDTH / frame.pointsPerMm,
+  };
+}
+
+/** Outlines a selected device, and circles a selected socket or both ends of a selected cable. */
 function drawSelectionMark(selection: Selection, input: SceneInput): PathShape[] {
   const { layout, frame, palette } = input;
-  const device = layout.devicesById.get(findSelectedInstanceId(selection) ?? '');
-  const strokeWidthMm = SELECTION_OUTLINE_WIDTH / frame.pointsPerMm;
   if (selection.kind === 'cable') {
     const cable = layout.cablesById.get(selection.cableId);
-    const handles = (cable ? [cable.from, cable.to] : []).map(({ xMm, yMm }) =>
-      createCircle(HANDLE_DIAMETER / frame.pointsPerMm, xMm, yMm),
-    );
-    const fill = { fillColor: palette.cable.handle, fillOpacity: GLOW_OPACITY };
-    const pathData = formatPathData(handles);
-    return [{ pathData, ...fill, strokeColor: palette.cable.handle, strokeWidthMm }];
+    return cable ? [drawHandles([cable.from, cable.to], input)] : [];
   }
+  const device = layout.devicesById.get(findSelectedInstanceId(selection) ?? '');
   if (!device) return [];
-  if (selection.kind === 'device') {
-    const { pathData } = drawDeviceRects([device], frame);
-    return [{ pathData, strokeColor: palette.selection, strokeWidthMm }];
+  if (selection.kind === 'socket') {
+    const node = getSocketNodesById(device.instance, device.device).get(
+      selection.socketRef.socketId,
+    );
+    return node ? [drawHandles([getSocketAnchor(device, node)], input)] : [];
   }
-  const litSockets = listVisibleSockets(device)
-    .filter((socket) => isEndSelected(socket, selection))
-    .map((socket) => ({ socket, ringColor: palette.cable.handle, isRingOnly: true }));
-  return drawLitSockets(litSockets, frame.pointsPerMm);
+  const { pathData } = drawDeviceRects([device], frame);
+  const strokeWidthMm = SELECTION_OUTLINE_WIDTH / frame.pointsPerMm;
+  return [{ pathData, strokeColor: palette.selection, strokeWidthMm }];
 }
 
 function drawFocusedCables(cables: SceneCable[], focus: Focus, input: SceneInput): PathShape[] {

@@ -12,6 +12,7 @@ import { getCableWidthMm } from './drawCables';
 const RING_MARGIN_MM = 0.8;
 const RING_WIDTH_RATIO = 0.6;
 const GLOW_WIDTH_RATIO = 1.9;
+const DIMMED_RING_OPACITY = 0.55;
 export const GLOW_OPACITY = 0.25;
 /** Beyond either limit, a lit socket is a plain disc instead of its connector. */
 const MIN_CONNECTOR_POINTS_PER_MM = 0.5;
@@ -44,18 +45,32 @@ function drawConnectors(litSockets: readonly LitSocket[], pointsPerMm: number): 
   return [{ pathData, fillColor: MATERIAL_COLORS.plastic }, ...mergeFills(fills)];
 }
 
-export function drawLitSockets(litSockets: readonly LitSocket[], pointsPerMm: number): PathShape[] {
+function drawRings(
+  litSockets: readonly LitSocket[],
+  strokeWidthMm: number,
+  strokeOpacity: number,
+): PathShape[] {
+  return Array.from(
+    groupBy(litSockets, ({ ringColor }) => ringColor),
+    ([strokeColor, group]) => ({
+      pathData: formatSilhouettes(group),
+      strokeColor,
+      strokeWidthMm,
+      strokeOpacity,
+    }),
+  );
+}
+
+function drawLitSockets(litSockets: readonly LitSocket[], pointsPerMm: number): PathShape[] {
   const widthMm = getCableWidthMm(pointsPerMm);
-  const socketsByColor = groupBy(litSockets, ({ ringColor }) => ringColor);
-  const rings = [...socketsByColor].flatMap(([strokeColor, group]) => {
-    const ring = { pathData: formatSilhouettes(group), strokeColor };
-    return [
-      { ...ring, strokeWidthMm: widthMm * GLOW_WIDTH_RATIO, strokeOpacity: GLOW_OPACITY },
-      { ...ring, strokeWidthMm: widthMm * RING_WIDTH_RATIO },
-    ];
-  });
   const brightSockets = litSockets.filter(({ isRingOnly }) => !isRingOnly);
-  return [...drawConnectors(brightSockets, pointsPerMm), ...rings];
+  const dimmedSockets = litSockets.filter(({ isRingOnly }) => isRingOnly);
+  return [
+    ...drawRings(dimmedSockets, widthMm * RING_WIDTH_RATIO, DIMMED_RING_OPACITY),
+    ...drawRings(brightSockets, widthMm * GLOW_WIDTH_RATIO, GLOW_OPACITY),
+    ...drawConnectors(brightSockets, pointsPerMm),
+    ...drawRings(brightSockets, widthMm * RING_WIDTH_RATIO, 1),
+  ];
 }
 
 /** Returns the highlight of a cable drag: only the given sockets stay lit. */

@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { SetupContent } from '../../../dev/factories/graph';
+import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { createTestStore } from '../../../dev/factories/store';
+import { createWiredStudio } from '../../../dev/factories/studio';
+import { getOpenGraph } from '../../store/core/selectors';
+import { SetupGraphContext } from '../../store/core/storeContext';
+import { highlightCablesOnCanvas } from '../../store/core/workspaceCommands';
+import { WiringView } from './WiringView';
+
+async function renderWiringView(content: SetupContent) {
+  const store = await createTestStore(content);
+  await renderWithProviders(
+    <NavigationContainer>
+      <SetupGraphContext value={getOpenGraph(store)}>
+        <WiringView />
+      </SetupGraphContext>
+    </NavigationContainer>,
+    store,
+  );
+  const [view] = screen.container.queryAll(({ props }) => props.onLayout !== undefined);
+  await fireEvent(view!, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  return store;
+}
+
+it('offers to add devices to an empty setup', async () => {
+  await renderWiringView({});
+
+  expect(screen.getByRole('button', { name: 'Add devices' })).toBeOnTheScreen();
+});
+
+it('opens a device when VoiceOver activates its panel', async () => {
+  const store = await renderWiringView(createWiredStudio());
+
+  await fireEvent(screen.getByRole('button', { name: 'Router, Rear' }), 'accessibilityTap');
+
+  expect(store.getState().workspace.inspectorTarget).toEqual({
+    kind: 'device',
+    instanceId: 'Router',
+  });
+});
+
+it('tags only the highlighted cables', async () => {
+  const store = await renderWiringView(createWiredStudio());
+
+  await act(() => highlightCablesOnCanvas(store, ['D001']));
+
+  expect(screen.getByText(/^[VD]001$/, { includeHiddenElements: true })).toHaveTextContent('D001');
+});

@@ -1,0 +1,66 @@
+import type { DeviceLayout } from '../../../types/canvas';
+import type { PanelDetail } from '../../../types/drawing';
+import type { RenderFrame, ScenePanel } from '../../../types/scene';
+import { sumBy } from '../../collections/sumBy';
+import { drawPanel } from '../../drawing/drawPanel';
+import type { CanvasLayout } from '../layoutCanvas';
+import { getRectCentre, intersectsRect } from '../rects';
+import { MAX_CAPTION_COUNT, MAX_SCENE_PANEL_ELEMENT_COUNT } from './budgets';
+import { measureCentreOffset } from './renderFrame';
+
+/** A BNC socket is 6 points wide where connectors appear, and 3 points where dots do. */
+const MIN_POINTS_PER_MM: Record<PanelDetail, number> = { full: 0.5, dots: 0.25 };
+/** A small setup keeps its detail further out, since a phone shows it whole only there. */
+const SMALL_SETUP_THRESHOLD_FACTOR = 0.4;
+
+export function getMinPointsPerMm(detail: PanelDetail, layout: CanvasLayout): number {
+  const isSmallSetup = layout.devicesById.size <= MAX_CAPTION_COUNT;
+  return MIN_POINTS_PER_MM[detail] * (isSmallSetup ? SMALL_SETUP_THRESHOLD_FACTOR : 1);
+}
+
+/** A panel mounts one group, and one element for each of its paths. */
+export function countPanelElements(panels: readonly ScenePanel[]): number {
+  return sumBy(panels, ({ drawing }) => 1 + drawing.paths.length);
+}
+
+function listDotPanels(deviceLayout: DeviceLayout, { region }: RenderFrame): ScenePanel[] {
+  return deviceLayout.panels
+    .filter(({ rect }) => intersectsRect(rect, region))
+    .map(({ panel, rect }) => ({
+      key: `${deviceLayout.instance.id} ${panel.side}`,
+      deviceLayout,
+      panel,
+      rect,
+      drawing: drawPanel(deviceLayout.device, panel.side, 'dots'),
+    }));
+}
+
+/**
+ * Returns the panels in `frame`, in full detail from the centre outward for as long as the element
+ * budget lasts. Returns undefined where scale or budget allows only the overview.
+ */
+export function listScenePanels(
+  layout: CanvasLayout,
+  frame: RenderFrame,
+): ScenePanel[] | undefined {
+  if (frame.pointsPerMm < getMinPointsPerMm('dots', layout)) return undefined;
+  const panels = layout.deviceIndex
+    .listItems(frame.region)
+    .flatMap((device) => listDotPanels(device, frame));
+  let spareElementCount = MAX_SCENE_PANEL_ELEMENT_COUNT - countPanelElements(panels);
+  if (spareElementCount < 0) return undefined;
+  if (frame.pointsPerMm < getMinPointsPerMm('full', layout)) return panels;
+
+  const measureOffset = ({ rect }: ScenePanel): number =>
+    measureCentreOffset(getRectCentre(rect), frame);
+  const panelsFromCentre = [...panels].sort(
+    (first, second) => measureOffset(first) - measureOffset(second),
+  );
+  for (const scenePanel of panelsFromCentre) {
+    const drawing = drawPanel(scenePanel.deviceLayout.device, scenePanel.panel.side, 'full');
+    spareElementCount -= drawing.paths.length - scenePanel.drawing.paths.length;
+    if (spareElementCount < 0) break;
+    scenePanel.drawing = drawing;
+  }
+  return panels;
+}
