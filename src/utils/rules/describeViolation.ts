@@ -3,7 +3,7 @@ import type { ReasonParameter, Violation } from '../../types/rules';
 import { localizeName } from '../catalogue/localizeName';
 import { formatDecimal, formatLength } from '../format/formatNumber';
 
-export interface ViolationText {
+interface ViolationText {
   title: string;
   reason: string;
 }
