@@ -61,6 +61,16 @@ test('setup details survive a restart', async ({ page }) => {
   await expect(getButton(page, 'SDI rate, 3G-SDI')).toBeVisible();
 });
 
+test("a card's warning count opens the warnings", async ({ page }) => {
+  await launchApp(page, {
+    content: { ...content, cables: [createCable('panel/front-1', 'missing/in')] },
+  });
+
+  await tapButtons(page, '1 warning');
+
+  await expect(page.getByRole('complementary')).toContainText('V001');
+});
+
 test.describe('with a stored setup', () => {
   test.beforeEach(({ page }) => launchApp(page, { content }));
 

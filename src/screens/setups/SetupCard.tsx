@@ -9,6 +9,7 @@ import { Card } from '../../component/controls/Card';
 import { Icon } from '../../component/controls/Icon';
 import { IconButton } from '../../component/controls/IconButton';
 import { Touchable } from '../../component/controls/Touchable';
+import { useMeasuredWidth } from '../../component/controls/useMeasuredWidth';
 import { WarningCountChip } from '../../component/controls/WarningCountChip';
 import { STATUS_ICONS } from '../../component/theme/icons';
 import { createThemedStyles } from '../../component/theme/theme';
@@ -24,6 +25,7 @@ const DRAWING_HEIGHT = 128;
 interface SetupCardProps {
   item: SetupListItem;
   onOpen: () => void;
+  onOpenWarnings: () => void;
   onOpenMenu: () => void;
 }
 
@@ -42,11 +44,17 @@ function describeContent(
   ].join(' · ');
 }
 
-export function SetupCard({ item, onOpen, onOpenMenu }: SetupCardProps): ReactElement {
+export function SetupCard({
+  item,
+  onOpen,
+  onOpenWarnings,
+  onOpenMenu,
+}: SetupCardProps): ReactElement {
   const styles = useStyles();
   const localization = useLocalization();
   const { translate } = localization;
   const catalogue = useAppState(selectCatalogue);
+  const [buttonsWidth = MIN_TOUCH_SIZE, handleButtonsLayout] = useMeasuredWidth();
   const { name } = item.setup;
   const summary = item.summary === 'unreadable' ? undefined : item.summary;
   const description = describeContent(item, localization);
@@ -72,19 +80,22 @@ export function SetupCard({ item, onOpen, onOpenMenu }: SetupCardProps): ReactEl
             />
           )}
         </View>
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, { paddingRight: buttonsWidth + SPACING.md }]}>
           <AppText variant="heading" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
-          {summary && summary.deviceCount + summary.cableCount > 0 && (
-            <WarningCountChip warningCount={summary.warningCount} />
-          )}
         </View>
         <AppText variant="secondary" style={styles.description}>
           {description}
         </AppText>
       </Touchable>
-      <View style={styles.menuButton}>
+      <View onLayout={handleButtonsLayout} style={styles.buttons}>
+        {summary && summary.deviceCount + summary.cableCount > 0 && (
+          <WarningCountChip
+            warningCount={summary.warningCount}
+            onPress={summary.warningCount > 0 ? onOpenWarnings : onOpen}
+          />
+        )}
         <IconButton
           icon={Ellipsis}
           color="textSecondary"
@@ -106,13 +117,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
     paddingTop: 10,
     paddingLeft: SPACING.lg,
-    paddingRight: MIN_TOUCH_SIZE + SPACING.xs,
   },
   name: { flex: 1, marginVertical: 2 },
   description: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  menuButton: { position: 'absolute', top: DRAWING_HEIGHT + 1, right: SPACING.xs },
+  buttons: {
+    flexDirection: 'row',
+    position: 'absolute',
+    top: DRAWING_HEIGHT + 1,
+    right: SPACING.xs,
+  },
 }));

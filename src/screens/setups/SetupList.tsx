@@ -14,9 +14,10 @@ import { SetupMenu } from './SetupMenu';
 interface SetupListProps {
   items: readonly SetupListItem[];
   onOpen: (setupId: string) => void;
+  onOpenWarnings: (setupId: string) => void;
 }
 
-export function SetupList({ items, onOpen }: SetupListProps): ReactElement {
+export function SetupList({ items, onOpen, onOpenWarnings }: SetupListProps): ReactElement {
   const { translate } = useLocalization();
   const [query, setQuery] = useState('');
   const [menuSetupId, setMenuSetupId] = useState<string>();
@@ -52,6 +53,7 @@ export function SetupList({ items, onOpen }: SetupListProps): ReactElement {
             <SetupCard
               item={item}
               onOpen={() => onOpen(item.id)}
+              onOpenWarnings={() => onOpenWarnings(item.id)}
               onOpenMenu={() => openMenu(item.id)}
             />
           )}

@@ -9,7 +9,9 @@ import { IconButton } from '../../component/controls/IconButton';
 import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
+import { openSetup } from '../../store/core/openSetup';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
+import { openInspector } from '../../store/core/workspaceCommands';
 import type { RootNavigation } from '../../types/navigation';
 import { ImportDialog } from '../files/ImportDialog';
 import { useFileImport } from '../files/useFileImport';
@@ -34,6 +36,12 @@ export function SetupsScreen(): ReactElement {
 
   function openWorkspace(setupId: string): void {
     navigation.navigate('Workspace', { setupId });
+  }
+
+  function openWarnings(setupId: string): void {
+    void openSetup(store, setupId);
+    openInspector(store, { kind: 'problems' });
+    openWorkspace(setupId);
   }
 
   return (
@@ -68,7 +76,9 @@ export function SetupsScreen(): ReactElement {
           secondaryAction={importAction}
         />
       )}
-      {items && items.length > 0 && <SetupList items={items} onOpen={openWorkspace} />}
+      {items && items.length > 0 && (
+        <SetupList items={items} onOpen={openWorkspace} onOpenWarnings={openWarnings} />
+      )}
       {isCreating && (
         <NewSetupSheet onCreated={openWorkspace} onClose={() => setIsCreating(false)} />
       )}
