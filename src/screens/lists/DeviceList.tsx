@@ -6,8 +6,8 @@ import { type ReactElement, useState } from 'react';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { NoResultsState } from '../../component/controls/NoResultsState';
 import { SearchField } from '../../component/controls/SearchField';
-import { createListGroup, GroupedList } from '../../component/lists/GroupedList';
-import { GroupHeading } from '../../component/lists/GroupHeading';
+import { createSectionGroups } from '../../component/lists/createSectionGroups';
+import { GroupedList } from '../../component/lists/GroupedList';
 import { useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { RootNavigation } from '../../types/navigation';
 import { listDeviceSections } from '../../utils/lists/listDeviceSections';
@@ -37,18 +37,10 @@ export function DeviceList(): ReactElement {
     );
   }
 
-  const groups = sections.map(({ id, title, rows }) =>
-    createListGroup(
-      id,
-      () => (
-        <GroupHeading
-          title={title}
-          summary={translate('common.deviceCount', { count: rows.length })}
-        />
-      ),
-      rows,
-      (row) => <DeviceListRow row={row} />,
-    ),
+  const groups = createSectionGroups(
+    sections,
+    (rows) => translate('common.deviceCount', { count: rows.length }),
+    (row) => <DeviceListRow row={row} />,
   );
   return (
     <GroupedList

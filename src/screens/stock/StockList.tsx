@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { NoResultsState } from '../../component/controls/NoResultsState';
 import { SearchField } from '../../component/controls/SearchField';
-import { createListGroup, GroupedList } from '../../component/lists/GroupedList';
-import { GroupHeading } from '../../component/lists/GroupHeading';
+import { createSectionGroups } from '../../component/lists/createSectionGroups';
+import { GroupedList } from '../../component/lists/GroupedList';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
 import type { StockItem } from '../../types/records';
 import { listStockSearchTexts, listStockSections } from '../../utils/stock/listStockSections';
@@ -17,18 +17,10 @@ export function StockList({ onEdit }: { onEdit: (item: StockItem) => void }): Re
   const [query, setQuery] = useState('');
   const allSections = listStockSections(stockItems, language);
   const sections = useSearchedSections(allSections, query, listStockSearchTexts);
-  const groups = sections.map(({ id, title, rows }) =>
-    createListGroup(
-      id,
-      () => (
-        <GroupHeading
-          title={title}
-          summary={translate('common.cableCount', { count: sumQuantities(rows) })}
-        />
-      ),
-      rows,
-      (item) => <StockRow item={item} onPress={() => onEdit(item)} />,
-    ),
+  const groups = createSectionGroups(
+    sections,
+    (items) => translate('common.cableCount', { count: sumQuantities(items) }),
+    (item) => <StockRow item={item} onPress={() => onEdit(item)} />,
   );
   return (
     <GroupedList
