@@ -105,11 +105,6 @@ test('acceptance 12: in German, labels, rule reasons and PDF headings are German
     'Live',
   ]);
 
-  await wiring.measurePanel('Camera', '.+');
-  await touch.longPressAndDrag(cameraOutput, routerOutput);
-  await touch.release();
-  await expect(page.getByRole('alert')).toContainText('Ausgang auf Ausgang.');
-
   await tapButtons(page, 'Setup-Menü', 'PDF exportieren');
   await page.getByRole('checkbox', { name: /^Kabeletiketten/ }).tap();
   const pages = await downloadPdf(getButton(page, 'PDF erstellen'));
@@ -125,4 +120,9 @@ test('acceptance 12: in German, labels, rule reasons and PDF headings are German
     'Kabeletiketten',
   ]);
   expect(pages[0].text).toMatch(/Datum \d\d\.\d\d\.\d{4} .* Seite 1 von \d+$/);
+
+  await wiring.measurePanel('Camera', '.+');
+  await touch.longPressAndDrag(cameraOutput, routerOutput);
+  await touch.release();
+  await expect(page.getByRole('alert')).toContainText('Ausgang auf Ausgang.');
 });

@@ -45,4 +45,5 @@ export interface WorkspaceState {
   canvasPosition?: { viewport: Viewport; size: ScreenSize };
   rackView?: RackViewState;
   listOptions?: ListOptions;
+  isPdfExportOpen?: boolean;
 }

@@ -1,14 +1,19 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
 import { SPACING } from '../../component/theme/tokens';
-import { useAppState, useLocalization, useSetupGraph } from '../../store/core/storeContext';
+import {
+  useAppState,
+  useAppStore,
+  useLocalization,
+  useSetupGraph,
+} from '../../store/core/storeContext';
+import { setPdfExportOpen } from '../../store/pdf/pdfCommands';
 import type { ListKind } from '../../types/lists';
 import { createListTable } from '../../utils/lists/createListTable';
-import { ExportPdfSheet } from '../pdf/ExportPdfSheet';
 import { useCsvExport } from './useCsvExport';
 
 interface ExportButtonsProps {
@@ -18,11 +23,11 @@ interface ExportButtonsProps {
 }
 
 export function ExportButtons({ kind, size }: ExportButtonsProps): ReactElement {
+  const store = useAppStore();
   const graph = useSetupGraph();
   const localization = useLocalization();
   const stockItems = useAppState((state) => state.tables.stockItem);
   const { isSharing, shareCsv } = useCsvExport();
-  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false);
 
   function exportList(): void {
     const table = createListTable(kind, graph, stockItems, localization);
@@ -44,10 +49,9 @@ export function ExportButtons({ kind, size }: ExportButtonsProps): ReactElement 
         size={size}
         icon={Share}
         label={localization.translate('pdf.export')}
-        onPress={() => setIsPdfSheetOpen(true)}
+        onPress={() => setPdfExportOpen(store, true)}
         style={styles.button}
       />
-      {isPdfSheetOpen && <ExportPdfSheet onClose={() => setIsPdfSheetOpen(false)} />}
     </View>
   );
 }

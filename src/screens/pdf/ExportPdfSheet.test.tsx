@@ -16,7 +16,7 @@ async function startExport() {
   const shareFile = jest.spyOn(store.services.files, 'shareFile');
   await renderWithProviders(
     <SetupGraphContext value={getOpenGraph(store)}>
-      <ExportPdfSheet onClose={jest.fn()} />
+      <ExportPdfSheet />
     </SetupGraphContext>,
     store,
   );

@@ -9,7 +9,7 @@ import { Sheet } from '../../component/controls/Sheet';
 import { useToast } from '../../component/controls/toastContext';
 import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
-import { setPaperSize } from '../../store/pdf/pdfCommands';
+import { setPaperSize, setPdfExportOpen } from '../../store/pdf/pdfCommands';
 import { DOCUMENT_KINDS, type DocumentKind } from '../../types/pdf';
 import { PAPER_SIZES, type PaperSize } from '../../types/records';
 import type { SharedFile } from '../../types/services';
@@ -21,13 +21,14 @@ const PAPER_OPTIONS = PAPER_SIZES.map((value) => ({ value, label: value }));
 /** Labels are usually printed separately, on adhesive paper. */
 const DEFAULT_KINDS: readonly DocumentKind[] = DOCUMENT_KINDS.filter((kind) => kind !== 'labels');
 
-export function ExportPdfSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function ExportPdfSheet(): ReactElement {
   const store = useAppStore();
   const { setup } = useSetupGraph();
   const { translate } = useLocalization();
   const showToast = useToast();
   const [documentKinds, setDocumentKinds] = useState(DEFAULT_KINDS);
-  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
+  const closeSheet = (): void => setPdfExportOpen(store, false);
+  const { dismissalProps, dismissSheet } = useSheetDismissal(closeSheet);
   const { state, startExport, cancelExport } = usePdfExport((file) =>
     dismissSheet(() => shareFile(file)),
   );
@@ -71,7 +72,7 @@ export function ExportPdfSheet({ onClose }: { onClose: () => void }): ReactEleme
       title={translate('pdf.export')}
       subtitle={setup.name}
       footer={footer}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <RowGroup>
         <SegmentedRow

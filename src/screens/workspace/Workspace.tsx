@@ -2,13 +2,16 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../component/controls/Screen';
+import { useAppState } from '../../store/core/storeContext';
 import { RouterLinkProvider } from '../live/RouterLinkProvider';
+import { ExportPdfSheet } from '../pdf/ExportPdfSheet';
 import { ActiveView } from './ActiveView';
 import { Inspector } from './Inspector';
 import { WorkspaceHeader } from './WorkspaceHeader';
 
 /** The tree is the same in both layouts, so rotation and split view keep every view's state. */
 export const Workspace = memo(function Workspace(): ReactElement {
+  const isPdfExportOpen = useAppState((state) => state.workspace.isPdfExportOpen);
   return (
     <RouterLinkProvider>
       <Screen>
@@ -19,6 +22,7 @@ export const Workspace = memo(function Workspace(): ReactElement {
           </View>
           <Inspector />
         </View>
+        {isPdfExportOpen && <ExportPdfSheet />}
       </Screen>
     </RouterLinkProvider>
   );

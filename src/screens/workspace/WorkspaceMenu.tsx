@@ -7,8 +7,8 @@ import { ActionSheet, type SheetAction } from '../../component/controls/ActionSh
 import { IconButton } from '../../component/controls/IconButton';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
+import { setPdfExportOpen } from '../../store/pdf/pdfCommands';
 import { useShareSetupAction } from '../files/useShareSetupAction';
-import { ExportPdfSheet } from '../pdf/ExportPdfSheet';
 
 export function WorkspaceMenu(): ReactElement {
   const store = useAppStore();
@@ -16,7 +16,6 @@ export function WorkspaceMenu(): ReactElement {
   const { setup } = useSetupGraph();
   const shareAction = useShareSetupAction(setup);
   const [isOpen, setIsOpen] = useState(false);
-  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false);
 
   const actions: SheetAction[] = [
     {
@@ -24,7 +23,11 @@ export function WorkspaceMenu(): ReactElement {
       icon: Settings2,
       onPress: () => openInspector(store, { kind: 'setup' }),
     },
-    { label: translate('pdf.export'), icon: FileText, onPress: () => setIsPdfSheetOpen(true) },
+    {
+      label: translate('pdf.export'),
+      icon: FileText,
+      onPress: () => setPdfExportOpen(store, true),
+    },
     shareAction,
   ];
 
@@ -38,7 +41,6 @@ export function WorkspaceMenu(): ReactElement {
       {isOpen && (
         <ActionSheet title={setup.name} actions={actions} onClose={() => setIsOpen(false)} />
       )}
-      {isPdfSheetOpen && <ExportPdfSheet onClose={() => setIsPdfSheetOpen(false)} />}
     </>
   );
 }

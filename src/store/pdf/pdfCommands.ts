@@ -5,6 +5,7 @@ import { putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
 import { getOpenGraph } from '../core/selectors';
+import { updateWorkspace } from '../core/workspaceCommands';
 import { yieldToEventLoop } from '../core/yieldToEventLoop';
 
 interface GenerateOptions {
@@ -15,6 +16,10 @@ interface GenerateOptions {
 
 /** On a phone each yield waits for the next frame, so yielding after every page would be slow. */
 const TIME_SLICE_MS = 60;
+
+export function setPdfExportOpen(store: AppStore, isPdfExportOpen: boolean): void {
+  updateWorkspace(store, { isPdfExportOpen });
+}
 
 /** The choice is not an edit of the plan, so it is no undo step. */
 export function setPaperSize(store: AppStore, defaultPaper: PaperSize): void {

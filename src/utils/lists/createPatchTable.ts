@@ -51,7 +51,7 @@ export function createPatchTable(graph: SetupGraph, localization: Localization):
     emptyText: translate('lists.patch.empty'),
     notes: [describeUnconfirmedLengths(graph, localization)].filter((note) => note !== undefined),
     ...tabulateRows(listPatchRows(graph), [
-      defineColumn(translate('lists.columns.number'), 'code', 2, (row) => row.cable.cableNumber),
+      defineColumn(translate('lists.columns.number'), 'code', 2.3, (row) => row.cable.cableNumber),
       ...listEndColumns(graph, 'from', localization),
       ...listEndColumns(graph, 'to', localization),
       defineDetailColumn(translate('lists.columns.signal'), cableTypeTitle, ({ check }) =>

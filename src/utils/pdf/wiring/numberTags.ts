@@ -11,7 +11,7 @@ import { sumHeightsMm } from '../page/stacking';
 import type { ContentStream } from '../writer/ContentStream';
 import { createTextLine, type TextMeasurer } from '../writer/textLines';
 import { projectCurve } from './cableLines';
-import { MAX_SCALE_DIVISOR, type Sheet } from './planSheets';
+import { MAX_SCALE_DIVISOR, type Sheet, type SheetCable } from './planSheets';
 
 interface NumberTag extends Footprint {
   lines: TextLine[];
