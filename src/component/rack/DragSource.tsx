@@ -8,7 +8,7 @@ import {
   useCompetingGestures,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ScreenPoint } from '../../types/canvas';
@@ -49,6 +49,9 @@ export function DragSource({
   style,
   children,
 }: DragSourceProps): ReactElement {
+  // By the time a drag activates, the pointer may have left the item that it went down on.
+  const pressPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+
   const onUpdate = ({ absoluteX, absoluteY }: PanGestureActiveEvent): void => {
     'worklet';
     pointer.set({ x: absoluteX, y: absoluteY });
@@ -56,7 +59,7 @@ export function DragSource({
   };
   const onActivate = (event: PanGestureActiveEvent): void => {
     'worklet';
-    scheduleOnRN(onStart, { x: event.x, y: event.y });
+    scheduleOnRN(onStart, pressPoint.get());
     onUpdate(event);
   };
   const onDeactivate = ({ canceled }: { canceled: boolean }): void => {
@@ -69,6 +72,10 @@ export function DragSource({
     activateAfterLongPress: LONG_PRESS_MS,
     minDistance: LONG_PRESS_MIN_DISTANCE,
     maxPointers: 1,
+    onBegin: ({ x, y }) => {
+      'worklet';
+      pressPoint.set({ x, y });
+    },
     onActivate,
     onUpdate,
     onDeactivate,

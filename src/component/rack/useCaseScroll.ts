@@ -1,4 +1,4 @@
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { LayoutRectangle, ScrollViewInstance, ScrollViewProps } from 'react-native';
 
 import type { ScreenPoint } from '../../types/canvas';
@@ -21,13 +21,22 @@ interface CaseScroll {
   scrollAtEdge: (point: ScreenPoint, elapsedMs: number) => void;
 }
 
-/** Tracks the vertical scroll view of a case, for culling and for drags. */
-export function useCaseScroll(): CaseScroll {
+/**
+ * Tracks the vertical scroll view of a case, for culling and for drags. Whenever the content
+ * coordinate `revealY` changes to one that is out of view, the view scrolls to it.
+ */
+export function useCaseScroll(revealY: number | undefined): CaseScroll {
   const ref = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
   const contentHeight = useRef(0);
   const [frame, setFrame] = useState<Pick<LayoutRectangle, 'y' | 'height'>>({ y: 0, height: 0 });
   const [steppedOffset, setSteppedOffset] = useState(0);
+
+  useEffect(() => {
+    if (revealY === undefined || frame.height === 0) return;
+    if (revealY >= offset.current && revealY <= offset.current + frame.height) return;
+    ref.current?.scrollTo({ y: Math.max(0, revealY - frame.height / 4) });
+  }, [revealY, frame.height]);
 
   function scrollAtEdge(point: ScreenPoint, elapsedMs: number): void {
     const proximity = getEdgeProximity(point.y - frame.y, frame.height, EDGE_ZONE_HEIGHT);

@@ -12,7 +12,7 @@ import { openInspector } from '../../store/core/workspaceCommands';
 import { flipCase } from '../../store/rack/caseCommands';
 import type { RackCase } from '../../types/records';
 import { calculateCaseTotals } from '../../utils/rack/caseTotals';
-import { describeMissingFigures, describeTotals } from '../../utils/rack/describeTotals';
+import { describeMissingFigures, listTotalTexts } from '../../utils/rack/describeTotals';
 import { ViewSideSwitch } from './ViewSideSwitch';
 
 interface CaseHeaderProps {
@@ -31,16 +31,15 @@ export const CaseHeader = memo(function CaseHeader({
   const localization = useLocalization();
   const { translate } = localization;
   const totals = calculateCaseTotals(useSetupGraph(), rackCase);
-  const notes = [
-    rackCase.flipped && translate('rack.case.flipped'),
-    describeMissingFigures(totals, localization),
-  ];
+  const [usedUnits, ...figures] = listTotalTexts(rackCase, totals, localization);
   return (
     <View style={[styles.header, { paddingHorizontal: margin }]}>
       <View style={styles.row}>
         <PageTitle
           name={rackCase.name}
-          summary={describeTotals(rackCase, totals, localization)}
+          summary={
+            rackCase.flipped ? `${usedUnits} · ${translate('rack.case.flipped')}` : usedUnits
+          }
           onPress={() => openInspector(store, { kind: 'rackCase', caseId: rackCase.id })}
         />
         {hasSideSwitch && <ViewSideSwitch />}
@@ -51,14 +50,16 @@ export const CaseHeader = memo(function CaseHeader({
           onPress={() => flipCase(store, rackCase.id)}
         />
       </View>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.notes}
-      >
-        {notes.filter(Boolean).join(' · ')}
-      </AppText>
+      <View style={styles.figures}>
+        {figures.length > 0 && (
+          <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {figures.join(' · ')}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {describeMissingFigures(totals, localization)}
+        </AppText>
+      </View>
     </View>
   );
 });
@@ -66,6 +67,12 @@ export const CaseHeader = memo(function CaseHeader({
 const styles = StyleSheet.create({
   header: { gap: 2, paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  // The line keeps its height while empty, so that the case does not move when a note appears.
-  notes: { minHeight: TEXT_STYLES.caption.lineHeight },
+  // The line keeps its height while empty, so that the case does not move with its first device.
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    minHeight: TEXT_STYLES.label.lineHeight,
+  },
 });

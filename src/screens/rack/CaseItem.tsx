@@ -42,7 +42,9 @@ export const CaseItem = memo(function CaseItem({
   const store = useAppStore();
   const localization = useLocalization();
   const target = getContentRef(item);
-  const isSelected = useAppState(({ workspace }) => shallow(workspace.inspectorTarget, target));
+  const isSelected = useAppState(({ workspace }) =>
+    shallow(workspace.rackView?.placementSubject ?? workspace.inspectorTarget, target),
+  );
   const { rect, visiblePanel } = item;
   const isPlateVisible = (visiblePanel?.rect.widthMm ?? 0) < rect.widthMm - PLATE_TOLERANCE_MM;
   const labelParts = [

@@ -8,6 +8,7 @@ import { useAppState, useSetupGraph } from '../../store/core/storeContext';
 import { selectViewSide } from '../../store/rack/rackViewCommands';
 import type { CaseDrop } from '../../types/rack';
 import type { RackCase } from '../../types/records';
+import { getRectCentre } from '../../utils/canvas/rects';
 import { layoutCase } from '../../utils/rack/layoutCase';
 import { resolveCaseDrop } from '../../utils/rack/resolveDrop';
 import { CaseElevation } from './CaseElevation';
@@ -40,8 +41,12 @@ export const CasePage = memo(function CasePage({
   const graph = useSetupGraph();
   const viewSide = useAppState(selectViewSide);
   const layout = useMemo(() => layoutCase(graph, rackCase, viewSide), [graph, rackCase, viewSide]);
+  const selectedId = useAppState(({ workspace: { selection } }) =>
+    selection?.kind === 'device' ? selection.instanceId : undefined,
+  );
+  const selectedItem = layout.items.find(({ id }) => id === selectedId);
   const { scrollViewProps, steppedOffset, viewportHeight, getContentY, scrollAtEdge } =
-    useCaseScroll();
+    useCaseScroll(selectedItem && getRectCentre(selectedItem.rect).yMm * pointsPerMm);
   const { widthMm, heightMm } = layout;
   const margin = (width - widthMm * pointsPerMm) / 2;
 

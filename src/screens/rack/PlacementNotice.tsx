@@ -11,7 +11,6 @@ import type { Localization } from '../../types/localization';
 import type { DragItem, Drop } from '../../types/rack';
 import { describeDrop } from '../../utils/rack/describeDrop';
 import { describeRefusal } from '../../utils/rack/describeIssue';
-import { getContentName } from '../../utils/rack/describePosition';
 import { useRackActions } from './rackContext';
 import type { Refusal } from './useDropCommit';
 import { usePendingPlacement } from './usePendingPlacement';
@@ -64,11 +63,10 @@ export function PlacementNotice({
       return { tone: 'neutral', icon: Move, title: translate('rack.placement.dragHint') };
     if (refusal) return createRefusalNotice(refusal);
     if (!placement) return undefined;
-    const name = getContentName(placement.content, localization);
     return {
       tone: 'neutral',
       icon: Pointer,
-      title: translate('rack.placement.tapHint', { name }),
+      title: translate('rack.placement.tapHint'),
       action: { label: translate('common.cancel'), onPress: () => stopPlacement(store) },
     };
   }

@@ -43,7 +43,7 @@ export function RackView(): ReactElement {
   const pagerFrame = { ...pagerLayout, x: hasSideTray ? SIDE_TRAY_WIDTH : 0 };
   const hasWideToolbar = pagerFrame.width >= MIN_WIDE_TOOLBAR_WIDTH;
 
-  const paging = useRackPaging(pagerFrame.width);
+  const paging = useRackPaging(pagerFrame);
   const { pageWidth, pointsPerMm } = paging;
   const { zonesByPageId, resolveDrop, scrollAtEdges } = useDropZones(paging, pagerFrame);
   const { applyDrop, refusal, clearRefusal } = useDropCommit();

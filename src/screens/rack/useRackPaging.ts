@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { SCREEN_MARGIN } from '../../component/theme/tokens';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
 import { updateRackView } from '../../store/rack/rackViewCommands';
+import type { ScreenSize } from '../../types/canvas';
 import type { RackPage } from '../../types/rack';
 import { clampValue } from '../../utils/canvas/viewport';
 import { CASE_WIDTH_MM } from '../../utils/rack/caseGeometry';
@@ -10,6 +11,8 @@ import { findPageId, listRackPages } from '../../utils/rack/rackPages';
 
 const MIN_PAGE_WIDTH = 360;
 const MAX_CASE_WIDTH = 560;
+/** On a low screen a case is drawn narrower than its page, so that more of its units show. */
+const MAX_CASE_WIDTH_PER_HEIGHT = 0.72;
 
 export interface RackPaging {
   pages: readonly RackPage[];
@@ -22,7 +25,7 @@ export interface RackPaging {
 }
 
 /** Divides `width` into pages, and keeps the page of the inspector's target in view. */
-export function useRackPaging(width: number): RackPaging {
+export function useRackPaging({ width, height }: ScreenSize): RackPaging {
   const store = useAppStore();
   const graph = useSetupGraph();
   const pageId = useAppState((state) => state.workspace.rackView?.pageId);
@@ -34,7 +37,8 @@ export function useRackPaging(width: number): RackPaging {
   const firstIndex = clampIndex(pages.findIndex(({ id }) => id === pageId));
   const visiblePages = pages.slice(firstIndex, firstIndex + visibleCount);
   const pageWidth = width / visibleCount;
-  const caseWidth = clampValue(Math.floor(pageWidth) - 2 * SCREEN_MARGIN, 1, MAX_CASE_WIDTH);
+  const widthLimit = clampValue(height * MAX_CASE_WIDTH_PER_HEIGHT, MIN_PAGE_WIDTH, MAX_CASE_WIDTH);
+  const caseWidth = Math.floor(clampValue(pageWidth - 2 * SCREEN_MARGIN, 1, widthLimit));
 
   function showPageAt(index: number): void {
     updateRackView(store, { pageId: pages[clampIndex(index)]?.id });

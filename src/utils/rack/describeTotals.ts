@@ -13,20 +13,29 @@ export function formatFigureTotal(
   return `${formatDecimal(sum, language, unit === 'kg' ? 1 : 0)} ${unit}`;
 }
 
+/** Returns "8 of 12 U", followed by "19 kg" and "410 W" where any device has that figure. */
+export function listTotalTexts(
+  rackCase: RackCase,
+  totals: CaseTotals,
+  localization: Localization,
+): [string, ...string[]] {
+  const usedUnits = localization.translate('rack.totals.usedUnits', {
+    used: totals.usedUnitCount,
+    total: rackCase.heightRU,
+  });
+  if (totals.deviceCount === 0) return [usedUnits];
+  const weight = formatFigureTotal(totals.weightKg, 'kg', localization);
+  const power = formatFigureTotal(totals.powerW, 'W', localization);
+  return [usedUnits, ...[weight, power].filter((text) => text !== undefined)];
+}
+
 /** Returns "8 of 12 U · 19 kg · 410 W". */
 export function describeTotals(
   rackCase: RackCase,
   totals: CaseTotals,
   localization: Localization,
 ): string {
-  const usedUnits = localization.translate('rack.totals.usedUnits', {
-    used: totals.usedUnitCount,
-    total: rackCase.heightRU,
-  });
-  if (totals.deviceCount === 0) return usedUnits;
-  const weight = formatFigureTotal(totals.weightKg, 'kg', localization);
-  const power = formatFigureTotal(totals.powerW, 'W', localization);
-  return [usedUnits, weight, power].filter(Boolean).join(' · ');
+  return listTotalTexts(rackCase, totals, localization).join(' · ');
 }
 
 /** States how many devices the totals leave out; undefined when they are complete. */
