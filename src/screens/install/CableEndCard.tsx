@@ -30,13 +30,15 @@ export function CableEndCard({ row, end }: CableEndCardProps): ReactElement {
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.device}>
-          <AppText variant="heading">{getEndDeviceName(row[end], localization)}</AppText>
-          <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
+        <View style={styles.names}>
+          <AppText variant="heading" style={styles.device}>
+            {getEndDeviceName(row[end], localization)}
+          </AppText>
+          <AppText variant="heading" color={row.family} style={styles.socket}>
+            {getEndSocketLabel(row[end])}
+          </AppText>
         </View>
-        <AppText variant="heading" color={row.family} style={styles.socket}>
-          {getEndSocketLabel(row[end])}
-        </AppText>
+        <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
       </View>
       {node && panel && (
         <SocketLocator
@@ -50,12 +52,8 @@ export function CableEndCard({ row, end }: CableEndCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-  },
+  header: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  names: { flexDirection: 'row', gap: SPACING.md },
   device: { flex: 1 },
   socket: { maxWidth: '45%', textAlign: 'right' },
 });
