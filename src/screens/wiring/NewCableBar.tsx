@@ -8,7 +8,7 @@ import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/st
 import { openInspector } from '../../store/core/workspaceCommands';
 import { countFreeRangePairs } from '../../utils/patching/planCableRange';
 import { checkCable } from '../../utils/rules/checkConnection';
-import { describeCheck } from './describeCheck';
+import { describeCheck, describeTypeAndLength } from './describeCheck';
 
 const DURATION_MS = 8000;
 
@@ -32,7 +32,10 @@ export function NewCableBar({ cableId, onDismiss }: NewCableBarProps): ReactElem
 
   const check = cable && checkCable(graph, cable);
   if (!check) return null;
-  const { tone, title, message = title } = describeCheck(check, localization);
+  const { tone, message = describeTypeAndLength(check, localization) } = describeCheck(
+    check,
+    localization,
+  );
   const { cableNumber } = cable;
 
   function openSheet(kind: 'cable' | 'repeat'): void {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useViewport, type ViewportController } from '../../component/canvas/useViewport';
@@ -8,6 +8,7 @@ import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeC
 import { updateWorkspace } from '../../store/core/workspaceCommands';
 import type { ScreenSize } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
+import type { Selection } from '../../types/workspace';
 import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
 import { findRevealViewport, findSelectionBounds } from '../../utils/canvas/selectionBounds';
 import {
@@ -75,9 +76,12 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
     updateWorkspace(store, { canvasPosition: { viewport: renderedViewport, size } });
   }, [store, renderedViewport, size]);
 
+  const revealedSelection = useRef<Selection>(undefined);
   useEffect(() => {
     if (!revealRequest) return;
-    const viewport = findRevealViewport(graph, store.getState().workspace, area);
+    const { workspace } = store.getState();
+    revealedSelection.current = workspace.selection;
+    const viewport = findRevealViewport(graph, workspace, area);
     if (viewport) animateTo(viewport);
     updateWorkspace(store, { revealRequest: undefined });
   }, [store, graph, revealRequest, area, animateTo]);
@@ -86,7 +90,12 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
     const { selection } = store.getState().workspace;
     if (!selection || selection !== inspectorTarget) return;
     const bounds = findSelectionBounds(getOpenGraph(store), [selection]);
-    if (bounds) animateTo(keepInArea(getTargetViewport(), bounds, area));
+    if (!bounds) return;
+    // A side inspector narrows the area only after the reveal, so the item is centred again.
+    const isRevealed = selection === revealedSelection.current;
+    animateTo(
+      isRevealed ? fitViewport(bounds, area) : keepInArea(getTargetViewport(), bounds, area),
+    );
   }, [store, inspectorTarget, area, animateTo, getTargetViewport]);
 
   const commands = useMemo(() => {
