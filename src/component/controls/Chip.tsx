@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
