@@ -11,7 +11,7 @@ import { getOpenGraph } from '../core/selectors';
 
 // A command does nothing when a sync has deleted its case.
 
-export type CaseFields = Pick<RackCase, 'name' | 'heightRU' | 'depthMm'>;
+type CaseFields = Pick<RackCase, 'name' | 'heightRU' | 'depthMm'>;
 
 function saveCases(store: AppStore, rackCases: readonly RackCase[]): void {
   commitChanges(
