@@ -1,8 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { SetupContent } from '../../dev/factories/graph';
+import { createLocalization } from '../../dev/factories/localization';
 import { parseSocketRef } from '../../dev/factories/records';
 import type { Catalogue } from '../../src/types/catalogue';
+import type { Localization } from '../../src/types/localization';
 import { createCatalogue } from '../../src/utils/catalogue/createCatalogue';
 import { launchApp, type Seed } from './launchApp';
 import type { PagePoint, TouchInput } from './TouchInput';
@@ -19,6 +21,7 @@ export class WiringPage {
   private constructor(
     private readonly page: Page,
     { instances = [], customDevices = [] }: SetupContent,
+    private readonly localization: Localization,
   ) {
     this.catalogue = createCatalogue(customDevices);
     this.deviceIdsByName = new Map(instances.map((item) => [item.name, item.catalogueDeviceId]));
@@ -28,7 +31,7 @@ export class WiringPage {
     await launchApp(page, { ...seed, content });
     const name = new RegExp(`^${content.setup?.name ?? 'Studio A'}`);
     await page.getByRole('button', { name }).click();
-    return new WiringPage(page, content);
+    return new WiringPage(page, content, createLocalization(seed?.preferences?.language));
   }
 
   /** Adds devices through the picker. The keys are the names that the app is expected to give. */
@@ -44,7 +47,8 @@ export class WiringPage {
   }
 
   getPanel(name: string, side = 'rear'): Locator {
-    return this.page.getByRole('button', { name: new RegExp(`^${name}, ${side}$`, 'i') });
+    const sideName = this.localization.translate(`common.panelSide.${side}`);
+    return this.page.getByRole('button', { name: `${name}, ${sideName}`, exact: true });
   }
 
   /** Returns the paths that draw cable curves in `color`. */

@@ -1,0 +1,78 @@
+import path from 'node:path';
+
+import type { Locator, Page } from '@playwright/test';
+
+import { WiringPage } from '../../e2e/support/WiringPage';
+import type { Localization } from '../../src/types/localization';
+import type { Language } from '../../src/types/preferences';
+import type { SetupContent } from '../factories/graph';
+import { createLocalization } from '../factories/localization';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Longer than any transition in the app. */
+const SETTLE_DURATION_MS = 450;
+
+/** Operates the app in any language, by translation keys, and saves its screenshots. */
+export class AppDriver {
+  readonly translate: Localization['translate'];
+
+  constructor(
+    private readonly page: Page,
+    private readonly language: Language,
+    private readonly outputDirectory: string,
+  ) {
+    this.translate = createLocalization(language).translate;
+  }
+
+  openSetup(content: SetupContent): Promise<WiringPage> {
+    return WiringPage.openSetup(this.page, content, { preferences: { language: this.language } });
+  }
+
+  /** Matches `label` up to a comma or colon. The last match is the one in the topmost sheet. */
+  getControl(role: Role, label: string): Locator {
+    const escapedLabel = label.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+    return this.page.getByRole(role, { name: new RegExp(`^${escapedLabel}($|[,:])`) }).last();
+  }
+
+  async tapControl(role: Role, key: string, parameters?: Record<string, unknown>): Promise<void> {
+    await this.getControl(role, this.translate(key, { ...parameters })).tap();
+  }
+
+  async tapButtons(...keys: string[]): Promise<void> {
+    for (const key of keys) await this.tapControl('button', key);
+  }
+
+  async fillField(key: string, text: string): Promise<void> {
+    await this.getControl('textbox', this.translate(key)).fill(text);
+  }
+
+  async fillSearch(text: string): Promise<void> {
+    await this.page.getByRole('searchbox').last().fill(text);
+  }
+
+  async chooseFile(buttonKey: string, name: string, buffer: Buffer): Promise<void> {
+    const pendingChooser = this.page.waitForEvent('filechooser');
+    await this.tapButtons(buttonKey);
+    await (await pendingChooser).setFiles({ name, mimeType: 'text/plain', buffer });
+  }
+
+  async scrollToButton(key: string): Promise<void> {
+    await this.getControl('button', this.translate(key)).scrollIntoViewIfNeeded();
+  }
+
+  async closeSheet(): Promise<void> {
+    await this.tapButtons('common.close');
+    await this.page.waitForTimeout(SETTLE_DURATION_MS);
+  }
+
+  async captureScreen(name: string): Promise<Buffer> {
+    await this.page.waitForTimeout(SETTLE_DURATION_MS);
+    return this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
+  }
+
+  async captureAndCloseSheet(name: string): Promise<void> {
+    await this.captureScreen(name);
+    await this.closeSheet();
+  }
+}

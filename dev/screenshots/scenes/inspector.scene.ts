@@ -1,0 +1,31 @@
+import { test } from '../fixtures';
+
+test('device, socket and cable sheets', async ({ page, app, content }) => {
+  const wiring = await app.openSetup(content.createFlypack());
+  const openRouter = (): Promise<void> =>
+    wiring.getPanel(content.getName('router')).press('Enter');
+  await openRouter();
+  await app.captureScreen('inspector-device');
+  await app.scrollToButton('inspector.device.delete');
+  await app.captureScreen('inspector-device-end');
+
+  await app.tapButtons('inspector.replace.action');
+  await app.fillSearch('Videohub 10x10 12G');
+  await app.getControl('button', 'Videohub 10x10 12G').tap();
+  await app.captureAndCloseSheet('inspector-replace');
+  await app.tapButtons('common.back', 'live.planned.title');
+  await app.captureAndCloseSheet('inspector-planned-routing');
+
+  await app.tapButtons('inspector.device.sockets');
+  await app.captureScreen('inspector-sockets');
+  await app.fillSearch('SDI OUT 1');
+  await app.getControl('radio', 'SDI OUT 1').tap();
+  await app.captureScreen('inspector-socket');
+  await app.tapButtons('inspector.connect.title');
+  await app.captureAndCloseSheet('inspector-connect');
+
+  await page.getByRole('button', { name: /V005$/ }).tap();
+  await app.captureScreen('inspector-cable');
+  await app.scrollToButton('inspector.cable.delete');
+  await app.captureScreen('inspector-cable-end');
+});

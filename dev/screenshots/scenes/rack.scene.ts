@@ -1,0 +1,34 @@
+import { test } from '../fixtures';
+
+test('rack', async ({ page, app, touch, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapControl('tab', 'workspace.views.rack');
+  await app.captureScreen('rack-front');
+  await app.tapControl('radio', 'rack.side.rear');
+  await app.captureScreen('rack-rear');
+
+  await app.tapControl('button', 'rack.edit', { name: content.getName('video') });
+  await app.captureAndCloseSheet('rack-case');
+  await app.tapButtons('rack.add.menu');
+  await app.captureScreen('rack-add-menu');
+  await app.tapButtons('rack.add.case');
+  await app.captureAndCloseSheet('rack-add-case');
+  await app.tapButtons('rack.add.menu', 'rack.add.location');
+  await app.captureAndCloseSheet('rack-add-location');
+
+  const trayLabel = app.translate('rack.tray.place', { name: content.getName('patch-panel') });
+  const trayCard = app.getControl('button', trayLabel);
+  await trayCard.tap();
+  await app.captureScreen('rack-slots');
+  await app.tapButtons('common.cancel');
+  const switcher = page.getByTestId('case-elevation').getByLabel(content.getName('switcher'));
+  await touch.longPressAndDrag(trayCard, switcher.first());
+  await app.captureScreen('rack-drag');
+  await touch.release();
+  await app.captureScreen('rack-refused');
+
+  await app.getControl('button', content.getName('stage')).tap();
+  await app.captureScreen('rack-location');
+  await app.tapControl('button', 'rack.edit', { name: content.getName('stage') });
+  await app.captureScreen('rack-location-details');
+});

@@ -1,0 +1,48 @@
+import { test } from '../fixtures';
+
+test('dragging a cable', async ({ page, app, touch, content }) => {
+  const wiring = await app.openSetup(content.createStudio());
+  const router = content.getName('router');
+  const output = await wiring.locateSocket(`${router}/sdi-out-1`);
+  const input = await wiring.locateSocket(`${content.getName('floor-monitor')}/sdi-in-1`);
+  const otherOutput = await wiring.locateSocket(`${content.getName('camera-2')}/sdi-out`);
+  await app.captureScreen('wiring');
+
+  await touch.longPress(output);
+  await app.captureScreen('wiring-drag-start');
+  await touch.moveTo(otherOutput);
+  await app.captureScreen('wiring-drag-invalid');
+  await touch.release();
+  await app.captureScreen('wiring-refused');
+  await app.tapButtons('wiring.details');
+  await app.captureAndCloseSheet('wiring-refusal-details');
+
+  await touch.longPressAndDrag(output, input);
+  await app.captureScreen('wiring-drag-valid');
+  await touch.release();
+  await app.captureScreen('wiring-connected');
+  await app.tapButtons('inspector.repeat.action');
+  await app.captureScreen('wiring-repeat');
+});
+
+test('workspace tools', async ({ app, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapButtons('wiring.filter.title');
+  await app.captureAndCloseSheet('tools-filter');
+  await app.tapButtons('wiring.find.open');
+  await app.fillSearch('2');
+  await app.captureAndCloseSheet('tools-find');
+
+  await app.tapButtons('workspace.menu');
+  await app.captureScreen('tools-menu');
+  await app.tapButtons('workspace.details.title');
+  await app.captureAndCloseSheet('tools-setup-details');
+  await app.tapControl('button', 'common.warningCount', { count: 1 });
+  await app.tapButtons('problems.showFixes');
+  await app.captureAndCloseSheet('tools-warnings');
+
+  await app.tapButtons('wiring.addDevices');
+  await app.fillSearch('Videohub');
+  await app.tapControl('button', 'catalogue.picker.select', { model: 'Videohub 10x10 12G' });
+  await app.captureScreen('tools-device-picker');
+});
