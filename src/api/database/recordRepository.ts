@@ -60,8 +60,9 @@ export async function queryEditedDeletedSetups(driver: SqlDriver): Promise<Store
 
 /** Returns the tombstones of custom devices that an existing setup uses. */
 export async function queryUsedDeletedDevices(driver: SqlDriver): Promise<StoredRecord[]> {
+  // With `+id`, SQLite starts from the tombstones, and reads no instance when there are none.
   const rows = await driver.queryRows<RecordRow>(
-    `SELECT * FROM record WHERE type = 'customDevice' AND isDeleted = 1 AND id IN (
+    `SELECT * FROM record WHERE type = 'customDevice' AND isDeleted = 1 AND +id IN (
       SELECT payload ->> 'catalogueDeviceId' FROM record
       WHERE type = 'instance' AND isDeleted = 0 AND json_valid(payload)
         AND setupId IN (SELECT id FROM record WHERE type = 'setup' AND isDeleted = 0)

@@ -1,13 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { AppText } from '../../component/controls/AppText';
 import { Banner } from '../../component/controls/Banner';
-import { Row } from '../../component/controls/Row';
-import { RowGroup } from '../../component/controls/RowGroup';
+import { Button } from '../../component/controls/Button';
+import { Sheet } from '../../component/controls/Sheet';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Backup } from '../../types/files';
 import type { SharedFile } from '../../types/services';
-import { NoticeDialog } from './NoticeDialog';
 
 interface BackupFilesDialogProps {
   backup: Backup;
@@ -22,8 +22,9 @@ export function BackupFilesDialog({
   onClose,
 }: BackupFilesDialogProps): ReactElement {
   const { translate } = useLocalization();
+  const [nextFileIndex, setNextFileIndex] = useState(0);
   return (
-    <NoticeDialog title={translate('files.backup.saveTitle')} onClose={onClose}>
+    <Sheet isDialog title={translate('files.backup.saveTitle')} onClose={onClose}>
       {omittedNames.length > 0 && (
         <Banner
           tone="warning"
@@ -31,16 +32,21 @@ export function BackupFilesDialog({
           message={translate('files.backup.omittedHint')}
         />
       )}
-      <RowGroup footnote={translate('files.backup.saveHint', { count: files.length })}>
-        {files.map((file) => (
-          <Row
-            key={file.fileName}
-            icon={Share}
-            title={file.fileName}
-            onPress={() => onShare(file)}
-          />
-        ))}
-      </RowGroup>
-    </NoticeDialog>
+      {files.length > 1 && (
+        <AppText color="textSecondary">{translate('files.backup.partsHint')}</AppText>
+      )}
+      {files.map((file, index) => (
+        <Button
+          key={file.fileName}
+          icon={Share}
+          variant={index === nextFileIndex ? 'primary' : 'secondary'}
+          label={translate('files.backup.save', { count: files.length, partNumber: index + 1 })}
+          onPress={() => {
+            setNextFileIndex(index + 1);
+            onShare(file);
+          }}
+        />
+      ))}
+    </Sheet>
   );
 }

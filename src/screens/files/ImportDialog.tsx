@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../component/controls/Banner';
+import { Button } from '../../component/controls/Button';
+import { Sheet } from '../../component/controls/Sheet';
 import { useLocalization } from '../../store/core/storeContext';
 import { ImportSetupDialog } from './ImportSetupDialog';
-import { NoticeDialog } from './NoticeDialog';
 import { RestoreDialog } from './RestoreDialog';
 import type { FileImport } from './useFileImport';
 
@@ -14,16 +15,18 @@ export function ImportDialog({ fileImport }: { fileImport: FileImport }): ReactE
   if (file.kind === 'setup') return <ImportSetupDialog file={file} onClose={closeImport} />;
   if (file.kind === 'backup') return <RestoreDialog backup={file} onClose={closeImport} />;
   return (
-    <NoticeDialog
+    <Sheet
+      isDialog
       title={translate('files.refused.title')}
       subtitle={file.fileName}
       onClose={closeImport}
+      footer={<Button label={translate('common.ok')} onPress={closeImport} />}
     >
       <Banner
         tone="error"
         title={translate(`files.refused.${file.problem}.title`)}
         message={translate(`files.refused.${file.problem}.message`)}
       />
-    </NoticeDialog>
+    </Sheet>
   );
 }

@@ -26,25 +26,25 @@ function listVisibleRecords(records: readonly StoredRecord[]): StoredRecord[] {
 }
 
 /** A setup stays in one file with its contents, and a custom device with its pictures. */
-function groupByOwner(records: readonly StoredRecord[]): StoredRecord[][] {
+function groupByOwner(records: readonly StoredRecord[]): Map<string, StoredRecord[]> {
   const deviceIdsByImageId = new Map(
     decodeRecordsOfType(records, 'customDevice').flatMap((device) =>
       listImageIds([device]).map((imageId) => [imageId, device.id] as const),
     ),
   );
-  const groups = groupBy(records, (record) => {
+  return groupBy(records, (record) => {
     if (record.setupId !== null) return getRecordKey({ type: 'setup', id: record.setupId });
     const deviceId = record.type === 'panelImage' && deviceIdsByImageId.get(record.id);
     return getRecordKey(deviceId ? { type: 'customDevice', id: deviceId } : record);
   });
-  return [...groups.values()];
 }
 
-function listOwnerNames(group: readonly StoredRecord[]): string[] {
-  return [
-    ...decodeRecordsOfType(group, 'setup').map(({ name }) => name),
-    ...decodeRecordsOfType(group, 'customDevice').map(({ model }) => model),
-  ];
+/** Returns undefined when the group's owner is unreadable. */
+function findOwnerName(group: readonly StoredRecord[]): string | undefined {
+  return (
+    decodeRecordsOfType(group, 'setup')[0]?.name ??
+    decodeRecordsOfType(group, 'customDevice')[0]?.model
+  );
 }
 
 /** Keeps unreadable records as they are, and writes no file that a restore would refuse. */
@@ -56,11 +56,11 @@ export function createBackup(
   const omittedNames: string[] = [];
   let part = { recordTexts: [] as string[], sizeBytes: 0 };
   const parts = [part];
-  for (const group of groupByOwner(listVisibleRecords(records))) {
+  for (const [ownerKey, group] of groupByOwner(listVisibleRecords(records))) {
     const text = formatRecords(group);
     const sizeBytes = utf8fromStringLoose(text).length + SEPARATOR_SIZE_BYTES;
     if (sizeBytes > capacityBytes || findCountProblem(group)) {
-      omittedNames.push(...listOwnerNames(group));
+      omittedNames.push(findOwnerName(group) ?? ownerKey);
       continue;
     }
     if (part.sizeBytes + sizeBytes > capacityBytes) {
