@@ -88,21 +88,16 @@ test.describe('with a mouse and a trackpad', () => {
   });
 
   test('a trackpad scroll pans, also above a socket', async ({ page }) => {
-    const { x, y } = await wiring.locateSocket('Router/sdi-in-5');
-    await page.mouse.move(x, y);
+    const socket = await wiring.locateSocket('Router/sdi-in-5');
 
     // The events of one scroll must follow each other within 30 ms, so the page sends them.
-    await page
-      .locator(':hover')
-      .last()
-      .evaluate((element) => {
-        for (const deltaY of [5, 50]) {
-          const event = new WheelEvent('wheel', { deltaY, bubbles: true });
-          element.dispatchEvent(
-            Object.defineProperty(event, 'wheelDeltaY', { value: -3 * deltaY }),
-          );
-        }
-      });
+    await page.evaluate(({ x, y }) => {
+      for (const deltaY of [5, 50]) {
+        const event = new WheelEvent('wheel', { clientX: x, clientY: y, deltaY, bubbles: true });
+        Object.defineProperty(event, 'wheelDeltaY', { value: -3 * deltaY });
+        document.elementFromPoint(x, y)!.dispatchEvent(event);
+      }
+    }, socket);
 
     await expect
       .poll(async () => (await wiring.measurePanel('Router')).y)

@@ -7,12 +7,12 @@ import { createInstance, createLocation, createRackCase } from '../factories/rec
 import { createRandom } from './createRandom';
 import { createSampleCables } from './createSampleCables';
 
-export const SAMPLE_SIZES = {
+const SAMPLE_SIZES = {
   small: { deviceCount: 20, cableCount: 60 },
   medium: { deviceCount: 100, cableCount: 600 },
   large: { deviceCount: 500, cableCount: 5000 },
 };
-export type SampleSize = keyof typeof SAMPLE_SIZES;
+type SampleSize = keyof typeof SAMPLE_SIZES;
 
 const MAX_RACK_UNITS = 2;
 const MIN_SOCKET_COUNT = 18;

@@ -61,6 +61,7 @@ export function useCanvasGestures(
   { onTap, onDoubleTap }: TapHandlers,
 ): ComposedGesture {
   const pressPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  const isPressed = useSharedValue(false);
   const isMotionReduced = useReducedMotion();
 
   const startItemDrag = (point: ScreenPoint, isOnHandle: boolean): void => {
@@ -125,6 +126,10 @@ export function useCanvasGestures(
   const pan = usePanGesture({
     averageTouches: true,
     enableTrackpadTwoFingerGesture: true,
+    onTouchesDown: () => {
+      'worklet';
+      isPressed.set(true);
+    },
     onBegin: ({ x, y }) => {
       'worklet';
       pressPoint.set({ x, y });
@@ -132,8 +137,8 @@ export function useCanvasGestures(
     },
     onActivate: ({ numberOfPointers, pointerType }) => {
       'worklet';
-      // A trackpad scroll has no pointers on iOS, and keeps the pointer type of the last click.
-      if (numberOfPointers !== 1) return;
+      // A trackpad scroll presses nothing, but reports the pointer type of the last click.
+      if (!isPressed.get() || numberOfPointers !== 1) return;
       const point = convertToCanvas(pressPoint.get(), liveViewport.get());
       if (pointerType === PointerType.MOUSE) startItemDrag(pressPoint.get(), false);
       else if (handleRects.some((rect) => containsPoint(rect, point))) {
@@ -142,6 +147,10 @@ export function useCanvasGestures(
     },
     onUpdate: updatePan,
     onDeactivate: endPan,
+    onFinalize: () => {
+      'worklet';
+      isPressed.set(false);
+    },
   });
 
   // The pan translates and the pinch only scales, by increments. The focal point jumps when a finger

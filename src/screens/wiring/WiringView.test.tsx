@@ -7,7 +7,7 @@ import { createTestStore } from '../../../dev/factories/store';
 import { createWiredStudio } from '../../../dev/factories/studio';
 import { getOpenGraph } from '../../store/core/selectors';
 import { SetupGraphContext } from '../../store/core/storeContext';
-import { highlightCablesOnCanvas } from '../../store/core/workspaceCommands';
+import { updateWorkspace } from '../../store/core/workspaceCommands';
 import { WiringView } from './WiringView';
 
 async function renderWiringView(content: SetupContent) {
@@ -45,7 +45,7 @@ it('opens a device when VoiceOver activates its panel', async () => {
 it('tags only the highlighted cables', async () => {
   const store = await renderWiringView(createWiredStudio());
 
-  await act(() => highlightCablesOnCanvas(store, ['D001']));
+  await act(() => updateWorkspace(store, { highlightedCableIds: new Set(['D001']) }));
 
   expect(screen.getByText(/^[VD]001$/, { includeHiddenElements: true })).toHaveTextContent('D001');
 });

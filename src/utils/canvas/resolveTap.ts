@@ -10,7 +10,7 @@ const MIN_SOCKET_TAP_POINTS_PER_MM = 0.9;
 /** Where targets compete, one within this many points of the tap takes precedence. */
 const PRECISE_RADIUS = 7;
 
-export type TapResult = Selection | { kind: 'zoom' } | { kind: 'background' };
+type TapResult = Selection | { kind: 'zoom' } | { kind: 'background' };
 
 /** Decides what a tap at `point` means. `cables` are those drawn above the panels. */
 export function resolveTap(
