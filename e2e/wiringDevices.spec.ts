@@ -112,3 +112,9 @@ test('a custom panel shows its picture', async ({ page }) => {
 
   expect(await page.getByTestId('panel-image').boundingBox()).toEqual(panelBox);
 });
+
+test("the preview's address loads a sample setup", async ({ page }) => {
+  await page.goto('/?sample=small&seed=2');
+
+  await expect(page.getByRole('button', { name: /^Sample small 2.*60 cables/ })).toBeVisible();
+});
