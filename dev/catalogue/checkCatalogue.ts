@@ -2,11 +2,8 @@
 import type { DeviceEntry } from '../../src/types/catalogueFile';
 import { listDuplicates } from '../../src/utils/catalogue/listDuplicates';
 import { readDeviceEntries } from './deviceDirectory';
+import { isMeasured } from './isMeasured';
 import { listEntryProblems } from './listEntryProblems';
-
-function isMeasured({ panels }: DeviceEntry): boolean {
-  return panels.every((panel) => !panel.sockets?.length || panel.layoutAccuracy === 'measured');
-}
 
 function formatCounts(entries: readonly DeviceEntry[]): string {
   const products = entries.filter((entry) => !entry.isGeneric);
