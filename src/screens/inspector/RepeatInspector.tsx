@@ -11,17 +11,28 @@ import { SPACING } from '../../component/theme/tokens';
 import { addCables } from '../../store/cables/cableCommands';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { updateWorkspace } from '../../store/core/workspaceCommands';
+import type { SocketNode } from '../../types/graph';
+import type { SocketRef } from '../../types/records';
+import { formatSocketName } from '../../utils/graph/socketNodes';
 import {
   countFreeRangePairs,
   listRangePairs,
   planCableRange,
 } from '../../utils/patching/planCableRange';
+import { checkCable } from '../../utils/rules/checkConnection';
 import { InspectorPage } from '../workspace/InspectorPage';
 import { MissingTarget } from '../workspace/MissingTarget';
 import { useUndoToast } from '../workspace/useUndoToast';
 import { PlannedCableRow } from './PlannedCableRow';
 
 const COMMON_TOTAL_COUNTS = [2, 4, 8, 16, 24, 32];
+
+/** Names the device only where it differs from that of the first cable's end. */
+function formatRangeEnd(node: SocketNode, firstSocketRef: SocketRef): string {
+  return node.instance.id === firstSocketRef.instanceId
+    ? node.socket.label
+    : formatSocketName(node);
+}
 
 /** Counts include the existing cable, because users think in ranges such as "1 to 16". */
 export function RepeatInspector({ cableId }: { cableId: string }): ReactElement {
@@ -37,8 +48,8 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
     () => (cable ? planCableRange(graph, cable, totalCount - 1) : []),
     [graph, cable, totalCount],
   );
-  const [firstPlan] = plans;
-  if (!cable || !firstPlan) return <MissingTarget />;
+  const firstCheck = cable && checkCable(graph, cable);
+  if (!firstCheck || plans.length === 0) return <MissingTarget />;
 
   const maxTotalCount = listRangePairs(graph, cable).length + 1;
   const countOptions = [
@@ -56,7 +67,7 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
   return (
     <InspectorPage
       title={translate('inspector.repeat.title', { number: cable.cableNumber })}
-      subtitle={`${firstPlan.check.fromNode.instance.name} → ${firstPlan.check.toNode.instance.name}`}
+      subtitle={`${formatSocketName(firstCheck.fromNode)} → ${formatSocketName(firstCheck.toNode)}`}
       footer={
         <Button
           label={translate('inspector.repeat.confirm', { count: newCables.length })}
@@ -94,7 +105,7 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
         {plans.map(({ check, cable: newCable }) => (
           <PlannedCableRow
             key={check.fromNode.key}
-            title={`${check.fromNode.socket.label} → ${check.toNode.socket.label}`}
+            title={`${formatRangeEnd(check.fromNode, cable.fromSocketRef)} → ${formatRangeEnd(check.toNode, cable.toSocketRef)}`}
             cableNumber={newCable?.cableNumber}
             check={check}
           />

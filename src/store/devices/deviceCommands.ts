@@ -38,7 +38,10 @@ export function addDevices(
   store: AppStore,
   quantities: readonly DeviceQuantity[],
 ): DeviceInstance[] {
-  const instances = createInstances(getOpenGraph(store), quantities, { translate: store.i18n.t });
+  const instances = createInstances(getOpenGraph(store), quantities, {
+    translate: store.i18n.t,
+    language: store.getState().preferences.language,
+  });
   saveInstances(store, instances);
   revealInstances(store, instances);
 

@@ -13,6 +13,14 @@ const { catalogue } = createGraph();
 const english = createLocalization();
 
 describe('createInstances', () => {
+  it('names a generic item after its model', () => {
+    const quantities = [{ catalogueDeviceId: 'generic-mains-outlet-schuko', count: 1 }];
+
+    const [instance] = createInstances(createGraph(), quantities, english);
+
+    expect(instance.name).toBe('Wall outlet 1');
+  });
+
   it('numbers new devices around the names in use', () => {
     const graph = createGraph({ instances: [createInstance('Camera 2', camera12g)] });
 

@@ -5,6 +5,7 @@ import { type DeviceInstance, MAX_NAME_LENGTH } from '../../types/records';
 import type { PanelSide, Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { findMainPanel } from '../catalogue/findMainPanel';
+import { localizeModel } from '../catalogue/localizeName';
 import { createRecordMeta } from '../records/recordChanges';
 import { positionInFreeSpace } from './freeSpace';
 
@@ -42,6 +43,14 @@ function createNumberedName(
   }
 }
 
+type NameLocalization = Pick<Localization, 'translate' | 'language'>;
+
+/** A generic model such as "Wall outlet, Schuko" says more than its category, up to the comma. */
+function getBaseName(device: CatalogueDevice, { translate, language }: NameLocalization): string {
+  if (device.isGeneric) return localizeModel(device, language).replace(/, .*/, '');
+  return translate(`wiring.deviceName.${device.category}`);
+}
+
 function collectNames(graph: SetupGraph): Set<string> {
   return new Set(Array.from(graph.instances.values(), ({ name }) => name));
 }
@@ -50,13 +59,13 @@ function collectNames(graph: SetupGraph): Set<string> {
 export function createInstances(
   graph: SetupGraph,
   quantities: readonly DeviceQuantity[],
-  { translate }: Pick<Localization, 'translate'>,
+  localization: NameLocalization,
 ): DeviceInstance[] {
   const usedNames = collectNames(graph);
   const instances = quantities.flatMap(({ catalogueDeviceId, count }) => {
     const device = graph.catalogue.findDevice(catalogueDeviceId);
     if (!device) throw new Error(`No device with catalogueDeviceId ${catalogueDeviceId}`);
-    const baseName = translate(`wiring.deviceName.${device.category}`);
+    const baseName = getBaseName(device, localization);
     return Array.from({ length: count }, (): DeviceInstance => {
       const name = createNumberedName(baseName, 1, usedNames);
       usedNames.add(name);

@@ -70,3 +70,19 @@ it('counts the free pairs up to the first occupied socket', () => {
 
   expect(countFreeRangePairs(graph, getCable(graph, 'V001'))).toBe(3);
 });
+
+it('continues on the next device of the same model after its only output', () => {
+  const deviceIds = {
+    ...routers,
+    'Camera 10': 'marshall-cv503',
+    'Camera 1': 'marshall-cv503',
+    'Camera 2': 'marshall-cv503',
+  };
+
+  const plans = planRange(deviceIds, [['Camera 1/sdi-out', 'first/sdi-in-1']], 8);
+
+  expect(plans.map(({ check }) => [check.fromNode.key, check.toNode.key])).toEqual([
+    ['Camera 2/sdi-out', 'first/sdi-in-2'],
+    ['Camera 10/sdi-out', 'first/sdi-in-3'],
+  ]);
+});

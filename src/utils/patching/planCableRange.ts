@@ -2,13 +2,14 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable } from '../../types/records';
 import { getNextCableNumber } from '../cables/cableNumbers';
 import { type ConnectionPlan, planConnection } from '../cables/planConnection';
+import { sortNaturally } from '../format/textOrder';
 import { previewChanges } from '../graph/createSetupGraph';
 import { findSocketNode, listSocketNodes } from '../graph/socketNodes';
 import { putRecord } from '../records/recordChanges';
 import { checkCable } from '../rules/checkConnection';
 
 /** Returns the sockets of the same kind that follow `firstNode` in its device's socket order. */
-function listFollowingNodes(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
+function listFollowingSockets(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
   const { panel, connectorTypeId, direction, signalTypeIds } = firstNode.socket;
   const similarNodes = listSocketNodes(graph, firstNode.instance).filter(
     ({ socket }) =>
@@ -20,7 +21,29 @@ function listFollowingNodes(graph: SetupGraph, firstNode: SocketNode): SocketNod
   return similarNodes.slice(similarNodes.findIndex(({ key }) => key === firstNode.key) + 1);
 }
 
-/** Returns the socket pairs that continue `cable` along both of its devices. */
+/** Returns the same socket on the following devices of the same model, in name order. */
+function listFollowingDeviceSockets(
+  graph: SetupGraph,
+  { instance, socket }: SocketNode,
+): SocketNode[] {
+  const sameModelInstances = sortNaturally(
+    [...graph.instances.values()].filter(
+      ({ catalogueDeviceId }) => catalogueDeviceId === instance.catalogueDeviceId,
+    ),
+    ({ name }) => name,
+  );
+  return sameModelInstances
+    .slice(sameModelInstances.findIndex(({ id }) => id === instance.id) + 1)
+    .flatMap(({ id }) => findSocketNode(graph, { instanceId: id, socketId: socket.id }) ?? []);
+}
+
+/** A socket without a successor continues on the next device: from Camera 1 to Camera 2. */
+function listFollowingNodes(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
+  const nodes = listFollowingSockets(graph, firstNode);
+  return nodes.length > 0 ? nodes : listFollowingDeviceSockets(graph, firstNode);
+}
+
+/** Returns the socket pairs that continue `cable` at both of its ends. */
 export function listRangePairs(graph: SetupGraph, cable: Cable): [SocketNode, SocketNode][] {
   const fromNode = findSocketNode(graph, cable.fromSocketRef);
   const toNode = findSocketNode(graph, cable.toSocketRef);
