@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -8,7 +8,9 @@ import Animated, {
 
 import type { ScreenPoint, ScreenSize } from '../../types/canvas';
 import { clampValue } from '../../utils/canvas/viewport';
-import { SPACING } from '../theme/tokens';
+import { AppText } from '../controls/AppText';
+import { createThemedStyles } from '../theme/theme';
+import { RADIUS, SPACING } from '../theme/tokens';
 
 const MARGIN = SPACING.sm;
 const FINGER_CLEARANCE = 60;
@@ -16,6 +18,8 @@ const FINGER_CLEARANCE = 60;
 interface PointerCalloutProps {
   pointer: SharedValue<ScreenPoint>;
   canvasWidth: number;
+  /** Names what the finger covers. */
+  caption: string | undefined;
   children: ReactNode;
 }
 
@@ -23,8 +27,10 @@ interface PointerCalloutProps {
 export function PointerCallout({
   pointer,
   canvasWidth,
+  caption,
   children,
 }: PointerCalloutProps): ReactElement {
+  const styles = useStyles();
   const size = useSharedValue<ScreenSize>({ width: 0, height: 0 });
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = pointer.get();
@@ -45,11 +51,26 @@ export function PointerCallout({
       }
       style={[styles.callout, { maxWidth: canvasWidth - 2 * MARGIN }, positionStyle]}
     >
+      {caption ? (
+        <View style={styles.caption}>
+          <AppText variant="label" color="textInverse" numberOfLines={1} ellipsizeMode="middle">
+            {caption}
+          </AppText>
+        </View>
+      ) : null}
       {children}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  callout: { position: 'absolute', left: 0, top: 0, flexDirection: 'row', pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  callout: { position: 'absolute', left: 0, top: 0, gap: SPACING.xs, pointerEvents: 'none' },
+  caption: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.text,
+  },
+}));

@@ -14,12 +14,14 @@ import { createThemedStyles } from '../../component/theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
+import { startDrag } from '../../store/devices/canvasDrag';
 import type { Location } from '../../types/records';
 import { formatLength } from '../../utils/format/formatNumber';
 import { createDragItem } from '../../utils/rack/dragItems';
 import { listContainedDevices } from '../../utils/rack/rackIndex';
 import { resolveLocationDrop } from '../../utils/rack/resolveDrop';
 import { DeviceRow } from './DeviceRow';
+import { MoveDevicesButton } from './MoveDevicesButton';
 import { useDropZone, useRackActions } from './rackContext';
 import { UnconfirmedBanner } from './UnconfirmedBanner';
 import { usePendingPlacement } from './usePendingPlacement';
@@ -60,6 +62,7 @@ export const LocationPage = memo(function LocationPage({
           })}
           onPress={() => openInspector(store, { kind: 'location', locationId: location.id })}
         />
+        <MoveDevicesButton location={location} />
       </View>
       {pendingDrop ? (
         <Button
@@ -98,7 +101,7 @@ export const LocationPage = memo(function LocationPage({
 
 const useStyles = createThemedStyles(({ colors, tintOpacity }) => ({
   page: { flex: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
-  header: { flexDirection: 'row', marginBottom: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   list: { flex: 1 },
   dropTarget: {
     borderColor: colors.success,

@@ -46,7 +46,11 @@ export function CableDragOverlay({
         liveViewport={liveViewport}
         color={check?.status === 'error' ? colors.error : colors[family]}
       />
-      <PointerCallout pointer={pointer} canvasWidth={canvasWidth}>
+      <PointerCallout
+        caption={target && formatSocketName(target.node)}
+        pointer={pointer}
+        canvasWidth={canvasWidth}
+      >
         {check ? (
           <CanvasNotice {...describeCheck(check, localization)} />
         ) : (

@@ -6,6 +6,7 @@ import {
   addLocation,
   confirmLocationFigures,
   deleteLocation,
+  moveToLocation,
   renameLocation,
 } from './locationCommands';
 
@@ -58,4 +59,20 @@ it('keeps the last location', async () => {
   deleteLocation(store, 'room');
 
   expect(getOpenGraph(store).locations.size).toBe(1);
+});
+
+it('moves several devices to a location as one undo step', async () => {
+  const store = await createTestStore({
+    locations: [createLocation(), createLocation({ id: 'stage', order: 1 })],
+    instances: ['first', 'second', 'third'].map((id) => createInstance(id, 'marshall-cv503')),
+  });
+
+  moveToLocation(store, 'stage', ['first', 'third']);
+
+  expect(store.getState().undoStack).toMatchObject([
+    [
+      { after: { id: 'first', locationId: 'stage' } },
+      { after: { id: 'third', locationId: 'stage' } },
+    ],
+  ]);
 });

@@ -1,6 +1,6 @@
 import type { Location } from '../../types/records';
 import { sortLocations } from '../../utils/length/cableEndpoints';
-import { listPlacementResets } from '../../utils/rack/planPlacement';
+import { listPlacementResets, replacePlacement } from '../../utils/rack/planPlacement';
 import { createRecordMeta, deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
@@ -38,6 +38,19 @@ export function confirmLocationFigures(
   figures: Partial<Pick<Location, 'distanceM' | 'localRunM'>> = {},
 ): void {
   updateLocation(store, locationId, { ...figures, isConfirmed: true });
+}
+
+export function moveToLocation(
+  store: AppStore,
+  locationId: string,
+  instanceIds: readonly string[],
+): void {
+  const graph = getOpenGraph(store);
+  const instances = instanceIds.flatMap((id) => graph.instances.get(id) ?? []);
+  commitChanges(
+    store,
+    instances.map((instance) => putRecord('instance', replacePlacement(instance, { locationId }))),
+  );
 }
 
 /** Its devices move to the default location. The last location stays, because estimates need one. */
