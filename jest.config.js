@@ -1,4 +1,4 @@
-const ESM_ONLY_PACKAGES = ['@exodus/bytes', 'uuid', 'rbush', 'quickselect'];
+const ESM_ONLY_PACKAGES = ['ensure-string', 'uuid', 'rbush', 'quickselect'];
 const REACT_NATIVE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',

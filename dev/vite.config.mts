@@ -13,13 +13,10 @@ const EXTENSIONS = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.ts
 const PREBUNDLED_PACKAGES = [
   '@cantoo/fontkit',
   '@cantoo/pdf-lib',
-  '@exodus/bytes/encoding-lite.js',
-  '@exodus/bytes/utf8.js',
   '@react-navigation/bottom-tabs',
   '@react-navigation/native',
   '@react-navigation/native-stack',
   '@shopify/flash-list',
-  'chardet',
   'i18next',
   'idb-keyval',
   'intl-pluralrules',

@@ -1,5 +1,3 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-
 const LINE_FEED = 0x0a;
 export const MAX_LINE_LENGTH_BYTES = 4096;
 
@@ -8,6 +6,7 @@ export class LineSplitter {
   /** True once a line has exceeded `MAX_LINE_LENGTH_BYTES`; the stream is then unusable. */
   hasOverflowed = false;
 
+  private readonly decoder = new TextDecoder();
   private readonly lineBytes = new Uint8Array(MAX_LINE_LENGTH_BYTES);
   private lineLength = 0;
 
@@ -16,7 +15,7 @@ export class LineSplitter {
     const lines: string[] = [];
     for (const byte of chunk) {
       if (byte === LINE_FEED) {
-        lines.push(utf8toStringLoose(this.lineBytes.subarray(0, this.lineLength)).trim());
+        lines.push(this.decoder.decode(this.lineBytes.subarray(0, this.lineLength)).trim());
         this.lineLength = 0;
       } else if (this.lineLength < MAX_LINE_LENGTH_BYTES) {
         this.lineBytes[this.lineLength] = byte;

@@ -1,4 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 
 import type { ListTable } from '../../types/lists';
@@ -25,6 +24,6 @@ export function createCsvFile(
   return {
     fileName: createSafeFileName(name, 'csv'),
     mimeType: 'text/csv',
-    bytes: utf8fromStringLoose(`${BYTE_ORDER_MARK}${csv}\r\n`),
+    bytes: new TextEncoder().encode(`${BYTE_ORDER_MARK}${csv}\r\n`),
   };
 }

@@ -1,5 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-
 import { type Backup, MAX_FILE_SIZE_BYTES } from '../../types/files';
 import type { StoredRecord } from '../../types/records';
 import { groupBy } from '../collections/groupBy';
@@ -58,7 +56,7 @@ export function createBackup(
   const parts = [part];
   for (const [ownerKey, group] of groupByOwner(listVisibleRecords(records))) {
     const text = formatRecords(group);
-    const sizeBytes = utf8fromStringLoose(text).length + SEPARATOR_SIZE_BYTES;
+    const sizeBytes = new TextEncoder().encode(text).length + SEPARATOR_SIZE_BYTES;
     if (sizeBytes > capacityBytes || findCountProblem(group)) {
       omittedNames.push(findOwnerName(group) ?? ownerKey);
       continue;

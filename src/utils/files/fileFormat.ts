@@ -1,4 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
 import {
@@ -63,7 +62,7 @@ export function encodeFile({ title, kind, createdAt, recordTexts }: FileContent)
   return {
     fileName: createSafeFileName(title, FILE_EXTENSION),
     mimeType: FILE_MIME_TYPE,
-    bytes: utf8fromStringLoose(text),
+    bytes: new TextEncoder().encode(text),
   };
 }
 

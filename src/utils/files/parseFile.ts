@@ -1,5 +1,3 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-
 import type { FileProblem, ParsedFile } from '../../types/files';
 import type { RecordChange } from '../../types/records';
 import { listDuplicates } from '../catalogue/listDuplicates';

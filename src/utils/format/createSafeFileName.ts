@@ -1,5 +1,3 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
-
 const FALLBACK_BASE_NAME = 'Loomplan';
 /** File systems allow 255 bytes; the remainder is for the extension and a copy's suffix. */
 const MAX_BASE_NAME_BYTES = 200;
@@ -10,7 +8,7 @@ const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=$|\.)/i;
 
 function truncateToBytes(text: string, maxByteCount: number): string {
   const characters = [...text].slice(0, maxByteCount);
-  while (utf8fromString(characters.join('')).length > maxByteCount) characters.pop();
+  while (new TextEncoder().encode(characters.join('')).length > maxByteCount) characters.pop();
   return characters.join('');
 }
 

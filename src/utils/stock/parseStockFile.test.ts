@@ -30,6 +30,31 @@ describe('reads 4 BNC cables of 7.5 m', () => {
   });
 });
 
+describe('text encodings', () => {
+  const TEXT = 'Typ;Länge;Anzahl\nKaltgeräte;2;4';
+
+  it.each([
+    ['UTF-8', Buffer.from(TEXT)],
+    ['UTF-8 with a BOM', Buffer.from(`\uFEFF${TEXT}`)],
+    ['UTF-16 LE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
+    ['UTF-16 BE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le').swap16()],
+    ['Windows-1252', Buffer.from(TEXT, 'latin1')],
+  ])('reads %s', (_encoding, bytes) => {
+    const { entries } = parseStockFile(bytes, createLocalization()).value;
+
+    expect(entries[0].name).toBe('Kaltgeräte');
+  });
+
+  it('reads Windows-1252 whose first umlaut follows 20 KB of ASCII', () => {
+    const asciiRows = 'BNC video cable,2,4\n'.repeat(1000);
+    const bytes = Buffer.from(`${HEADER}${asciiRows}Kaltgeräte,2,4`, 'latin1');
+
+    const { entries } = parseStockFile(bytes, createLocalization()).value;
+
+    expect(entries.at(-1).name).toBe('Kaltgeräte');
+  });
+});
+
 it('reads a bare length in the unit of the user', () => {
   const { entries } = parseText(`${HEADER}BNC,25,1`, createLocalization('en', 'ft')).value;
 

@@ -1,6 +1,7 @@
+import { ensureString } from 'ensure-string';
+
 import type { Localization } from '../../types/localization';
 import type { StockFile } from '../../types/stock';
-import { decodeText } from '../csv/decodeText';
 import { normalizeCsvText, readCsvRows } from '../csv/readCsvRows';
 import { acceptInput, type ParseResult, rejectInput } from '../format/parseInput';
 import { parseStockRows } from './parseStockRows';
@@ -35,7 +36,7 @@ export function parseStockFile(
   localization: Localization,
 ): ParseResult<StockFile> {
   const { translate } = localization;
-  const text = normalizeCsvText(decodeText(bytes));
+  const text = normalizeCsvText(ensureString(bytes));
   const match = findHeader(text.slice(0, HEADER_SEARCH_CHARACTER_COUNT));
   if (!match) return rejectInput(translate('stock.import.noHeader'));
 
