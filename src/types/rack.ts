@@ -53,9 +53,12 @@ export type RackConflict = { rackCase: RackCase; occupant: RackOccupant } & (
   | { kind: 'outsideCase' }
 );
 
-/** A device that is too deep gets a warning, but unlike a conflict it is never refused. */
-export type RackIssue =
-  RackConflict | { kind: 'tooDeep'; rackCase: RackCase; occupant: RackOccupant };
+/** A device that does not fit gets a warning, but unlike a conflict it is never refused. */
+type FitWarning = { rackCase: RackCase; occupant: RackOccupant } & (
+  { kind: 'tooDeep' | 'tooWide' | 'overfilled' } | { kind: 'tooTall'; requiredHeightRU: number }
+);
+
+export type RackIssue = RackConflict | FitWarning;
 
 export type RackContentRef =
   { kind: 'device'; instanceId: string } | { kind: 'rackItem'; rackItemId: string };

@@ -80,6 +80,7 @@ export function describeRackIssue(
         localization,
       ),
       depthMm: Math.ceil(occupant.depthMm ?? 0),
+      requiredHeightRU: issue.kind === 'tooTall' ? issue.requiredHeightRU : 0,
       caseName: rackCase.name,
       caseHeightRU: rackCase.heightRU,
       caseDepthMm: rackCase.depthMm,

@@ -5,7 +5,9 @@ import { appendToGroup } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
 import { findDevicePosition } from '../length/cableEndpoints';
 import { listConflicts } from './conflicts';
+import { listShelfIssues } from './listShelfIssues';
 import { createDeviceOccupant } from './occupants';
+import { listContainedInstances } from './rackIndex';
 
 function findDepthIssue(graph: SetupGraph, instance: DeviceInstance): RackIssue | undefined {
   const position = findDevicePosition(graph, instance);
@@ -20,17 +22,20 @@ function findDepthIssue(graph: SetupGraph, instance: DeviceInstance): RackIssue 
   };
 }
 
-/** Returns the overlaps, the items outside their case and the devices deeper than their case. */
+/** Returns the overlaps, the items outside their case and the devices that do not fit. */
 export const listRackIssues = memoizeByObject((graph: SetupGraph): readonly RackIssue[] => [
   ...listConflicts(graph),
   ...[...graph.instances.values()].flatMap((instance) => findDepthIssue(graph, instance) ?? []),
+  ...[...graph.rackItems.values()].flatMap((rackItem) => listShelfIssues(graph, rackItem)),
 ]);
 
 const groupIssuesByContentId = memoizeByObject((graph: SetupGraph) => {
   const issuesByContentId = new Map<string, RackIssue[]>();
   for (const issue of listRackIssues(graph)) {
     const obstacles = issue.kind === 'overlap' ? issue.obstacles : [];
-    for (const { id } of [issue.occupant, ...obstacles])
+    const contents =
+      issue.kind === 'overfilled' ? listContainedInstances(graph, issue.occupant.id) : [];
+    for (const { id } of [issue.occupant, ...obstacles, ...contents])
       appendToGroup(issuesByContentId, id, issue);
   }
   return issuesByContentId;
