@@ -9,14 +9,15 @@ import { describeViolation } from '../../utils/rules/describeViolation';
 interface PlannedCableRowProps {
   title: string;
   cableNumber: string | undefined;
-  check: ConnectionCheck;
+  /** Undefined when the cable's far end is missing. */
+  check: ConnectionCheck | undefined;
 }
 
 /** A cable in the preview of a bulk edit, with its first violation. */
 export function PlannedCableRow({ title, cableNumber, check }: PlannedCableRowProps): ReactElement {
   const localization = useLocalization();
-  const [violation] = check.violations;
-  const tone = violation?.severity ?? 'success';
+  const violation = check?.violations[0];
+  const tone = check ? (violation?.severity ?? 'success') : 'error';
   return (
     <Row
       icon={STATUS_ICONS[tone]}

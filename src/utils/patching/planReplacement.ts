@@ -1,6 +1,6 @@
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph, SocketNode } from '../../types/graph';
-import type { Cable, DeviceInstance, RecordChange } from '../../types/records';
+import type { Cable, DeviceInstance, RecordChange, SocketRef } from '../../types/records';
 import type { ConnectionCheck } from '../../types/rules';
 import { listDefaultPanelSides } from '../canvas/createInstances';
 import { displaceCoveredInstances } from '../canvas/freeSpace';
@@ -12,19 +12,20 @@ import {
   getSocketRef,
   listSocketNodes,
 } from '../graph/socketNodes';
-import { checkRackChanges } from '../rack/conflicts';
+import { findReplacementPlacement } from '../rack/findReplacementPlacement';
 import { replacePlacement } from '../rack/planPlacement';
 import { deleteRecord, putRecord } from '../records/recordChanges';
 import { listMatingCableTypes } from '../rules/cableMating';
 import { checkCable, checkConnection } from '../rules/checkConnection';
 import { type CabledSocket, matchSockets } from './matchSockets';
+import { transferRouterFields } from './transferRouterFields';
 
 export interface CableTransfer {
   cable: Cable;
   /** The cable's sockets on the replaced device: two for a patch cord, otherwise one. */
   oldSocketLabels: string[];
   /** Undefined when the new model has no socket for the cable, which is then deleted. */
-  result?: { check: ConnectionCheck; socketLabels: string[] };
+  result?: { check: ConnectionCheck | undefined; socketLabels: string[] };
 }
 
 export interface ReplacementPlan {
@@ -70,13 +71,50 @@ function moveCableEnds(
   };
 }
 
-/** Returns, by id, those of `cables` for which `replacement` has sockets. */
-function transferCables(
+/** Returns undefined when an end on the instance `instanceId` has no entry in `matches`. */
+function transferCable(
+  graph: SetupGraph,
+  cable: Cable,
+  instanceId: string,
+  matches: ReadonlyMap<string, SocketNode>,
+): Cable | undefined {
+  const transferEnd = (socketRef: SocketRef): SocketRef | undefined => {
+    if (socketRef.instanceId !== instanceId) return socketRef;
+    const match = matches.get(socketRef.socketId);
+    return match && getSocketRef(match);
+  };
+  const fromSocketRef = transferEnd(cable.fromSocketRef);
+  const toSocketRef = transferEnd(cable.toSocketRef);
+  if (!fromSocketRef || !toSocketRef) return undefined;
+
+  const fromNode = findSocketNode(graph, fromSocketRef);
+  const toNode = findSocketNode(graph, toSocketRef);
+  // The far end may be on a device that only a newer catalogue knows.
+  if (!fromNode || !toNode) return { ...cable, fromSocketRef, toSocketRef, isInstalled: false };
+  return moveCableEnds(graph, cable, fromNode, toNode);
+}
+
+/** Plans the exchange of `instance` for `device`. Its name, note and cable numbers stay. */
+export function planReplacement(
   graph: SetupGraph,
   instance: DeviceInstance,
-  replacement: DeviceInstance,
-  cables: readonly Cable[],
-): Map<string, Cable> {
+  device: CatalogueDevice,
+): ReplacementPlan {
+  const { id } = instance;
+  const draft = {
+    ...instance,
+    catalogueDeviceId: device.id,
+    visiblePanelSides: listDefaultPanelSides(device),
+  };
+  const placedDraft = findReplacementPlacement(graph, {
+    kind: 'device',
+    id,
+    instance: draft,
+    device,
+  });
+  const replacement = placedDraft ?? replacePlacement(draft);
+
+  const cables = graph.cablesByInstanceId.get(id) ?? [];
   const unwiredGraph = previewChanges(graph, [
     putRecord('instance', replacement),
     ...cables.map((cable) => deleteRecord('cable', cable)),
@@ -86,41 +124,12 @@ function transferCables(
     listCabledSockets(graph, instance),
     listSocketNodes(unwiredGraph, replacement),
   );
-  const movedCables = new Map<string, Cable>();
-  for (const cable of cables) {
-    const [fromNode, toNode] = [cable.fromSocketRef, cable.toSocketRef].map((socketRef) =>
-      socketRef.instanceId === instance.id
-        ? matches.get(socketRef.socketId)
-        : findSocketNode(graph, socketRef),
-    );
-    if (fromNode && toNode)
-      movedCables.set(cable.id, moveCableEnds(unwiredGraph, cable, fromNode, toNode));
-  }
-  return movedCables;
-}
-
-/** Plans the exchange of `instance` for `device`. Its name, note and cable numbers stay. */
-export function planReplacement(
-  graph: SetupGraph,
-  instance: DeviceInstance,
-  device: CatalogueDevice,
-): ReplacementPlan {
-  const rackedReplacement = {
-    ...instance,
-    catalogueDeviceId: device.id,
-    visiblePanelSides: listDefaultPanelSides(device),
-  };
-  const isUnracked =
-    (instance.rackUnitTop !== undefined && device.rackUnits === 0) ||
-    checkRackChanges(graph, [putRecord('instance', rackedReplacement)]).conflict !== undefined;
-  const replacement = isUnracked ? replacePlacement(rackedReplacement) : rackedReplacement;
-
-  const cables = graph.cablesByInstanceId.get(instance.id) ?? [];
-  const movedCables = transferCables(graph, instance, replacement, cables);
+  const movedCables = new Map(
+    cables.map((cable) => [cable.id, transferCable(unwiredGraph, cable, id, matches)]),
+  );
   const changes = [
-    ...[replacement, ...displaceCoveredInstances(graph, replacement)].map((record) =>
-      putRecord('instance', record),
-    ),
+    putRecord('instance', transferRouterFields({ graph, instance, replacement, matches })),
+    ...displaceCoveredInstances(graph, replacement).map((record) => putRecord('instance', record)),
     ...cables.map((cable) => {
       const movedCable = movedCables.get(cable.id);
       return movedCable ? putRecord('cable', movedCable) : deleteRecord('cable', cable);
@@ -142,5 +151,5 @@ export function planReplacement(
       };
     },
   );
-  return { transfers, isUnracked, changes };
+  return { transfers, isUnracked: !placedDraft, changes };
 }
