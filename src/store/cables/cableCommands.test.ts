@@ -52,6 +52,34 @@ it('moves the ignored cable with its number and label', async () => {
   ]);
 });
 
+it.each([
+  ['a free', 'switch/port-2'],
+  ['an occupied', 'switch/port-3'],
+])('keeps the chosen type of a cable that is moved to %s socket', async (_, targetKey) => {
+  const store = await createTestStore(
+    createWiredContent(
+      {
+        router: DEVICE_IDS.router,
+        spare: DEVICE_IDS.router,
+        switch: 'netgear-m4250-26g4f-poe-plus',
+      },
+      [
+        ['switch/port-1', 'router/ethernet', { id: 'cable', cableTypeId: 'ethernet-cat6a' }],
+        ['switch/port-3', 'spare/ethernet'],
+      ],
+    ),
+  );
+
+  const { cable } = connectSockets(
+    store,
+    parseSocketRef('router/ethernet'),
+    parseSocketRef(targetKey),
+    { ignoredCableId: 'cable' },
+  );
+
+  expect(cable.cableTypeId).toBe('ethernet-cat6a');
+});
+
 it('keeps a cable that an edit makes invalid', async () => {
   const store = await createStore([STORED_WIRE]);
 

@@ -1,7 +1,7 @@
 import type { ScreenPoint, SocketAnchor, Viewport } from '../../types/canvas';
 import type { PointMm } from '../../types/drawing';
-import type { ConnectionPlan } from '../../utils/cables/planConnection';
-import { type CableDragSubject, checkDragTarget } from '../../utils/canvas/cableDrag';
+import { type ConnectionPlan, getMoveOptions } from '../../utils/cables/planConnection';
+import type { CableDragSubject } from '../../utils/canvas/cableDrag';
 import { findSocketAt, TOUCH_RADIUS } from '../../utils/canvas/hitTesting';
 import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
 import { measureDistanceMm } from '../../utils/canvas/rects';
@@ -88,15 +88,7 @@ function dropCable(
   if (movedCable && isSameSocket(getFarSocketRef(movedCable, originRef), targetRef))
     return undefined;
 
-  const check = checkDragTarget(graph, subject, target.node);
-  const plan: ConnectionPlan =
-    check.status === 'error'
-      ? { check }
-      : connectSockets(store, originRef, targetRef, {
-          cableTypeId: check.cableType?.id,
-          ignoredCableId: movedCable?.id,
-          overrideLengthM: movedCable?.overrideLengthM,
-        });
+  const plan = connectSockets(store, originRef, targetRef, getMoveOptions(movedCable));
   store.services.triggerHaptic(plan.cable ? 'success' : 'error');
   // An earlier selection would dim the new cable.
   if (!movedCable) updateWorkspace(store, { selection: undefined, highlightedCableIds: undefined });

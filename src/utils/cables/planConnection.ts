@@ -18,6 +18,11 @@ const getFreeCableNumber = memoizeByPair((cables: SetupGraph['cables'], family: 
   getNextCableNumber(cables.values(), family),
 );
 
+/** Returns the options that move an end of `movedCable`, or none for a new cable. */
+export function getMoveOptions(movedCable: Cable | undefined): ConnectionOptions {
+  return { ignoredCableId: movedCable?.id, overrideLengthM: movedCable?.overrideLengthM };
+}
+
 /** With `ignoredCableId`, that cable moves to the two sockets and keeps its number, label and note. */
 export function planConnection(
   graph: SetupGraph,

@@ -2,9 +2,10 @@ import type { SignalFamily } from '../../types/cabling';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { ConnectionCheck } from '../../types/rules';
 import type { CanvasPalette, RenderFrame } from '../../types/scene';
+import { getMoveOptions } from '../cables/planConnection';
 import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
-import { findMainSignal } from '../graph/socketSignals';
+import { getSocketFamily } from '../graph/socketSignals';
 import { checkConnection } from '../rules/checkConnection';
 import { listSocketsInRegion } from './hitTesting';
 import { layoutCanvas } from './layoutCanvas';
@@ -18,16 +19,12 @@ export type CableDragSubject = Extract<DragSubject, { kind: 'cable' }>;
 
 const getTargetChecker = memoizeByPair(
   ({ origin, movedCable }: CableDragSubject, graph: SetupGraph) =>
-    memoizeByObject((target: SocketNode): ConnectionCheck => {
-      if (!movedCable) return checkConnection(graph, origin.node, target);
-      const { id: ignoredCableId, overrideLengthM, cableTypeId } = movedCable;
-      const options = { ignoredCableId, overrideLengthM };
-      const check = checkConnection(graph, origin.node, target, { ...options, cableTypeId });
-      return check.status === 'ok' ? check : checkConnection(graph, origin.node, target, options);
-    }),
+    memoizeByObject((target: SocketNode): ConnectionCheck =>
+      checkConnection(graph, origin.node, target, getMoveOptions(movedCable)),
+    ),
 );
 
-/** Checks a release on `target`, once for each drag. A moved cable keeps its type where that fits. */
+/** Checks a release on `target`, once for each drag. */
 export function checkDragTarget(
   graph: SetupGraph,
   subject: CableDragSubject,
@@ -37,7 +34,7 @@ export function checkDragTarget(
 }
 
 export function getOriginFamily({ origin }: CableDragSubject): SignalFamily {
-  return findMainSignal(origin.node.socket.signalTypeIds)?.family ?? 'data';
+  return getSocketFamily(origin.node.socket);
 }
 
 /** Returns the drag's origin and the sockets in `frame` that accept the cable. */

@@ -68,12 +68,14 @@ function checkNodes(
   };
 }
 
-const omitCable = memoizeByPair((graph: SetupGraph, cableId: string): SetupGraph => {
-  const cable = graph.cables.get(cableId);
-  return cable ? previewChanges(graph, [deleteRecord('cable', cable)]) : graph;
-});
+const omitCable = memoizeByPair((graph: SetupGraph, cable: Cable): SetupGraph =>
+  previewChanges(graph, [deleteRecord('cable', cable)]),
+);
 
-/** Checks a cable that is not stored yet. The order of the two nodes does not matter. */
+/**
+ * Checks a cable that is not stored yet. The order of the two nodes does not matter. A cable that
+ * replaces `ignoredCableId` keeps its type, unless the best type avoids one of its violations.
+ */
 export function checkConnection(
   graph: SetupGraph,
   firstNode: SocketNode,
@@ -81,8 +83,20 @@ export function checkConnection(
   options: ConnectionOptions = {},
 ): ConnectionCheck {
   const { ignoredCableId } = options;
-  const checkedGraph = ignoredCableId === undefined ? graph : omitCable(graph, ignoredCableId);
-  return checkNodes(checkedGraph, firstNode, secondNode, options);
+  const movedCable = ignoredCableId === undefined ? undefined : graph.cables.get(ignoredCableId);
+  if (!movedCable) return checkNodes(graph, firstNode, secondNode, options);
+
+  const checkedGraph = omitCable(graph, movedCable);
+  const sameTypeCheck = checkNodes(checkedGraph, firstNode, secondNode, {
+    ...options,
+    cableTypeId: options.cableTypeId ?? movedCable.cableTypeId,
+  });
+  if (sameTypeCheck.status === 'ok') return sameTypeCheck;
+  const bestCheck = checkNodes(checkedGraph, firstNode, secondNode, options);
+  const isTypeAtFault = sameTypeCheck.violations.some(({ ruleId }) =>
+    bestCheck.violations.every((violation) => violation.ruleId !== ruleId),
+  );
+  return isTypeAtFault ? bestCheck : sameTypeCheck;
 }
 
 export const getCableCheckCache = memoizeByObject<SetupGraph, Map<Cable, ConnectionCheck>>(
