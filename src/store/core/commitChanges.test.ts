@@ -142,6 +142,35 @@ describe('undo and redo', () => {
     expect(findVideoCable(store)).toMatchObject({ label: undefined, isInstalled: true });
   });
 
+  it('keeps a later change that another device has made to the same field', () => {
+    editVideoCable(store, { label: 'Stage left' });
+    commitExternalEdit({ label: 'Stage right' });
+
+    undoEdit(store);
+
+    expect(findVideoCable(store).label).toBe('Stage right');
+  });
+
+  it('does not restore an instance of a custom device that has since been deleted', () => {
+    const device = createCustomDevice('box');
+    const instance = createInstance('Box', device.id);
+    commitChanges(store, [putRecord('customDevice', device), putRecord('instance', instance)]);
+    commitChanges(store, [deleteRecord('instance', instance)]);
+    commitChanges(store, [deleteRecord('customDevice', device)]);
+
+    undoEdit(store);
+
+    expect(store.getState().tables.instance.has('Box')).toBe(false);
+  });
+
+  it('keeps its steps when a custom device is added', () => {
+    editVideoCable(store, { label: 'Stage left' });
+
+    commitChanges(store, [putRecord('customDevice', createCustomDevice('box'))]);
+
+    expect(store.getState().undoStack).toHaveLength(1);
+  });
+
   it('drops a step whose record was deleted elsewhere', () => {
     editVideoCable(store, { label: 'Stage left' });
     commitExternalEdit({ isDeleted: true });

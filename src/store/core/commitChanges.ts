@@ -53,6 +53,10 @@ export function commitChanges(
   if (isUndoable && isOpenSetupEdit && edits.length > 0) {
     store.setState({ undoStack: [...undoStack, edits].slice(-MAX_UNDO_STEP_COUNT), redoStack: [] });
   }
+  // An earlier step may need a socket, a height or a custom device that no longer exists.
+  if (edits.some(({ type, before }) => type === 'customDevice' && !before.isDeleted)) {
+    store.setState({ undoStack: [], redoStack: [] });
+  }
 }
 
 /** Saves restored records in one transaction. They keep their versions, so newer records win. */

@@ -39,15 +39,19 @@ export function listEdits(tables: RecordTables, changes: readonly RecordChange[]
 
 /**
  * Returns the changes that take `edits` back. Only the edited fields are restored, so later changes
- * to other fields survive, and a record that another device has deleted stays deleted.
+ * to other fields survive. A record that was since deleted, or changed in those fields, is skipped.
  */
 export function invertEdits(tables: RecordTables, edits: readonly RecordEdit[]): RecordChange[] {
   return edits.flatMap(({ type, before, after }) => {
     const currentRecord = tables[type].get(after.id) ?? (after.isDeleted ? after : undefined);
     if (!currentRecord) return [];
+    const editedNames = listChangedFieldNames(before, after);
+    const laterEditedNames = listChangedFieldNames(after, currentRecord);
+    if (editedNames.some((name) => laterEditedNames.includes(name))) return [];
+
     const beforeFields: Fields = before;
     const record: Fields = { ...currentRecord };
-    for (const name of listChangedFieldNames(before, after)) record[name] = beforeFields[name];
+    for (const name of editedNames) record[name] = beforeFields[name];
     return [{ type, record } as RecordChange];
   });
 }
