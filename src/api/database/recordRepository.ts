@@ -1,6 +1,7 @@
 import type { RecordType, StoredRecord } from '../../types/records';
 import type { SqlDriver, SqlStatement } from '../../types/services';
-import type { RecordIdentity, RecordVersion } from '../../utils/records/recordVersions';
+import { PURGED_PAYLOAD } from '../../utils/records/purgedRecords';
+import type { RecordIdentity } from '../../utils/records/recordVersions';
 import { createStaleSummaryStatement } from './setupSummaryRepository';
 
 export interface RecordFilter {
@@ -33,18 +34,18 @@ export async function queryAllRecords(driver: SqlDriver): Promise<StoredRecord[]
   return rows.map(convertRowToRecord);
 }
 
-/** Returns the stored version of each of `records` that has one, tombstones included. */
-export function queryVersions(
+/** Returns the stored record for each of `identities` that has one, tombstones included. */
+export async function queryRecordsByIdentity(
   driver: SqlDriver,
-  records: readonly RecordIdentity[],
-): Promise<(RecordIdentity & RecordVersion)[]> {
+  identities: readonly RecordIdentity[],
+): Promise<StoredRecord[]> {
   // One JSON parameter has no count limit. CROSS JOIN makes `entry` the outer loop.
-  return driver.queryRows(
-    `SELECT record.type, record.id, modifiedAt, writerId
-      FROM json_each(?) AS entry CROSS JOIN record
-      ON record.type = entry.value ->> 0 AND record.id = entry.value ->> 1`,
-    [JSON.stringify(records.map(({ type, id }) => [type, id]))],
+  const rows = await driver.queryRows<RecordRow>(
+    `SELECT record.* FROM json_each(?) AS entry
+      CROSS JOIN record ON record.type = entry.value ->> 0 AND record.id = entry.value ->> 1`,
+    [JSON.stringify(identities.map(({ type, id }) => [type, id]))],
   );
+  return rows.map(convertRowToRecord);
 }
 
 /** Returns the tombstones of setups whose contents were edited after the deletion. */
@@ -67,6 +68,26 @@ export async function queryUsedDeletedDevices(driver: SqlDriver): Promise<Stored
       WHERE type = 'instance' AND isDeleted = 0 AND json_valid(payload)
         AND setupId IN (SELECT id FROM record WHERE type = 'setup' AND isDeleted = 0)
     )`,
+  );
+  return rows.map(convertRowToRecord);
+}
+
+/** Returns the contents of the setups deleted before `deletedBefore`, and the unused pictures. */
+export async function queryPurgeableRecords(
+  driver: SqlDriver,
+  deletedBefore: number,
+): Promise<StoredRecord[]> {
+  // A child that was deleted after its setup stays: reverting its purge would restore the setup.
+  const rows = await driver.queryRows<RecordRow>(
+    `SELECT child.* FROM record AS setup CROSS JOIN record AS child ON child.setupId = setup.id
+      WHERE setup.type = 'setup' AND setup.isDeleted = 1 AND setup.modifiedAt < ?
+        AND child.modifiedAt <= setup.modifiedAt AND child.payload != ?
+    UNION ALL
+    SELECT * FROM record AS image WHERE type = 'panelImage' AND isDeleted = 0 AND NOT EXISTS (
+      SELECT 1 FROM record
+        WHERE type = 'customDevice' AND isDeleted = 0 AND instr(payload, image.id) > 0
+    )`,
+    [deletedBefore, PURGED_PAYLOAD],
   );
   return rows.map(convertRowToRecord);
 }

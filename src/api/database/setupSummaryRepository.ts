@@ -10,6 +10,11 @@ interface SummaryRow {
   payload: string;
 }
 
+export const DELETE_ORPHANED_SUMMARIES_STATEMENT: SqlStatement = {
+  sql: `DELETE FROM setupSummary
+    WHERE setupId IN (SELECT id FROM record WHERE type = 'setup' AND isDeleted = 1)`,
+};
+
 export function querySummaryRows(driver: SqlDriver): Promise<SummaryRow[]> {
   return driver.queryRows<SummaryRow>(
     `SELECT setupId, isStale, payload FROM setupSummary

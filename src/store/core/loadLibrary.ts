@@ -3,8 +3,11 @@ import { applyRecordsToMemory } from './applyToMemory';
 import { createFailedLoad } from './appState';
 import type { AppStore } from './createAppStore';
 import { loadPreferences } from './preferences';
+import { purgeDeletedContent } from './purgeDeletedContent';
 
 const LIBRARY_TYPES = ['setup', 'settings', 'customDevice', 'stockItem'] as const;
+/** Without a sync, it is unknown whether another device still edits a deleted setup. */
+const PURGE_DELAY_MS = 30 * 24 * 60 * 60_000;
 
 /** Migrates the database and loads the library. After a failure, call it again to retry. */
 export async function loadLibrary(store: AppStore): Promise<void> {
@@ -16,5 +19,8 @@ export async function loadLibrary(store: AppStore): Promise<void> {
     store.setState({ libraryLoad: { status: 'ready' } });
   } catch (error) {
     store.setState({ libraryLoad: createFailedLoad(error) });
+    return;
   }
+  // A failed purge is repeated at the next launch.
+  await purgeDeletedContent(store, Date.now() - PURGE_DELAY_MS).catch(() => undefined);
 }

@@ -14,7 +14,8 @@ import { deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import { readRecords, readSetupGraph } from '../core/readRecords';
 import { getOpenGraph } from '../core/selectors';
-import { deleteSetup } from '../setups/setupCommands';
+import { deleteSetup, duplicateSetup } from '../setups/setupCommands';
+import { addToStock, updateStockItem } from '../stock/stockCommands';
 import { prepareBackup, restoreBackup } from './backupCommands';
 
 let syncStore;
@@ -119,6 +120,24 @@ it('does not double a stock row that was deleted and entered again', async () =>
   expect(listStockQuantities()).toEqual([7]);
 });
 
+it('does not double a stock row whose length was corrected', async () => {
+  updateStockItem(store, 'stock', { lengthM: 3 });
+
+  await restoreBackup(store, backup);
+
+  expect(listStockQuantities()).toEqual([5]);
+});
+
+it('does not double a stock row that was merged into another', async () => {
+  addToStock(store, [{ cableTypeId: 'bnc', lengthM: 3, quantity: 1 }]);
+  const twoRowBackup = await readBackup();
+  updateStockItem(store, 'stock', { lengthM: 3 });
+
+  await restoreBackup(store, twoRowBackup);
+
+  expect(listStockQuantities()).toEqual([6]);
+});
+
 it('restores a deleted cable in a copy, and leaves the newer plan as it is', async () => {
   editVideoCable(store, { isDeleted: true });
 
@@ -137,6 +156,18 @@ it('adds no second copy when the same backup is restored again', async () => {
   await restoreBackup(store, backup);
 
   expect(store.getState().tables.setup.size).toBe(2);
+});
+
+it('adds the copy again when only a duplicate of it is left', async () => {
+  editVideoCable(store, { isDeleted: true });
+  await restoreBackup(store, backup);
+  const [, copy] = store.getState().tables.setup.values();
+  await duplicateSetup(store, copy);
+  await deleteSetup(store, copy);
+
+  const { copyNames } = await restoreBackup(store, backup);
+
+  expect(copyNames).toHaveLength(1);
 });
 
 it.each(["payload = '{'", 'schemaVersion = 2'])(

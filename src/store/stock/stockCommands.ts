@@ -34,13 +34,16 @@ export function updateStockItem(
   const item = stockItems.get(stockItemId);
   if (!item) return;
   const editedItem = { ...item, ...fields };
-  const changes =
-    getStockKey(editedItem) === getStockKey(item)
-      ? [putRecord('stockItem', editedItem)]
-      : [
-          deleteRecord('stockItem', item),
-          ...mergeIntoStock(stockItems.values(), [editedItem], 'add'),
-        ];
+  const editedKey = getStockKey(editedItem);
+  const isMerged =
+    editedKey !== getStockKey(item) &&
+    [...stockItems.values()].some((other) => getStockKey(other) === editedKey);
+  const changes = isMerged
+    ? [
+        deleteRecord('stockItem', editedItem),
+        ...mergeIntoStock(stockItems.values(), [editedItem], 'add'),
+      ]
+    : [putRecord('stockItem', editedItem)];
   commitChanges(store, changes);
 }
 

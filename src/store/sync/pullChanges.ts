@@ -1,9 +1,12 @@
-import { createDequeueRecordsStatement } from '../../api/database/outboxRepository';
+import {
+  createDequeueRecordsStatement,
+  createEnqueueStatement,
+} from '../../api/database/outboxRepository';
 import {
   createMergeStatements,
   queryEditedDeletedSetups,
+  queryRecordsByIdentity,
   queryUsedDeletedDevices,
-  queryVersions,
 } from '../../api/database/recordRepository';
 import { querySyncCheckpoint, writeSyncCheckpoint } from '../../api/database/syncCheckpoint';
 import type { ChangePage, SyncStore } from '../../types/sync';
@@ -12,17 +15,23 @@ import { mergePulledRecords } from '../../utils/sync/mergePulledRecords';
 import { applyRecordsToMemory } from '../core/applyToMemory';
 import { commitVersionedRecords } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
+import { purgeDeletedContent } from '../core/purgeDeletedContent';
 
 /** The records and the token share one transaction, so the token never passes an unsaved record. */
 function savePage(store: AppStore, { records, changeToken }: ChangePage): Promise<void> {
   return store.database.runExclusive(async (driver) => {
-    const localVersions = await queryVersions(driver, records);
-    const { newerRecords, acknowledgedRecords } = mergePulledRecords(records, localVersions);
+    const { newerRecords, acknowledgedRecords, retainedRecords } = mergePulledRecords(
+      records,
+      await queryRecordsByIdentity(driver, records),
+      store.getState().writerId,
+    );
+    const changedRecords = [...newerRecords, ...retainedRecords];
     await writeSyncCheckpoint(driver, { changeToken }, [
-      ...createMergeStatements(newerRecords),
+      ...createMergeStatements(changedRecords),
       createDequeueRecordsStatement(acknowledgedRecords),
+      createEnqueueStatement(retainedRecords),
     ]);
-    if (newerRecords.length > 0) applyRecordsToMemory(store, newerRecords);
+    if (changedRecords.length > 0) applyRecordsToMemory(store, changedRecords);
   });
 }
 
@@ -47,4 +56,5 @@ export async function pullChanges(store: AppStore, syncStore: SyncStore): Promis
     ({ changeToken, hasMore } = page);
   }
   await undeleteUsedRecords(store);
+  await purgeDeletedContent(store);
 }

@@ -1,7 +1,8 @@
 import type { BackupFile, RestoreSummary } from '../../types/files';
 import type { Localization } from '../../types/localization';
-import type { StockItem, StoredRecord } from '../../types/records';
+import type { StoredRecord } from '../../types/records';
 import { groupBy } from '../collections/groupBy';
+import { isPurged, revertPurge } from '../records/purgedRecords';
 import { getChangedSetupId, listRecordsOfType, putRecord } from '../records/recordChanges';
 import { decodeRecord, decodeRecordsOfType, encodeRecord } from '../records/recordEncoding';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../records/recordVersions';
 import { copySetupRecords } from '../setups/copySetupRecords';
 import { createCopyName } from '../setups/createCopyName';
+import { getStockKey } from '../stock/stockChanges';
 import { listImageIds } from './listImageIds';
 
 interface RestoreTarget {
@@ -28,7 +30,7 @@ interface RestorePlan {
   summary: RestoreSummary;
 }
 
-/** Returns the backup's records that are missing or older locally, and the deleted library records. */
+/** Returns the backup's records that are missing, purged or older locally, and deleted library records. */
 function mergeBackupRecords(
   backup: BackupFile,
   { localRecords, version }: RestoreTarget,
@@ -37,26 +39,24 @@ function mergeBackupRecords(
   return backup.changes.map(encodeRecord).flatMap((record) => {
     const localRecord = localRecordsByKey.get(getRecordKey(record));
     if (!localRecord || isNewerVersion(record, localRecord)) return [record];
+    if (isPurged(localRecord)) return [revertPurge(record, localRecord, version.writerId)];
     if (!localRecord.isDeleted || record.setupId !== null) return [];
-    // A tombstone holds the last state of its record, except that of a picture.
+    // A tombstone holds the last state of its record.
     const { payload, schemaVersion } = decodeRecord(localRecord) ? localRecord : record;
     return [undeleteRecord({ ...localRecord, payload, schemaVersion }, version.writerId)];
   });
 }
 
-/** Stock rows add up, so a row that the user has entered again since must not return. */
-function listReenteredStockIds(
-  backup: BackupFile,
+/** Stock rows add up, so a row must not return once another holds its type and length. */
+function listSupersededStockIds(
+  restoredRecords: readonly StoredRecord[],
   localRecords: readonly StoredRecord[],
 ): string[] {
-  const getStockKey = ({ cableTypeId, lengthM }: StockItem): string => `${cableTypeId}/${lengthM}`;
-  const backupItems = listRecordsOfType(backup.changes, 'stockItem');
   const localItems = decodeRecordsOfType(localRecords, 'stockItem');
-  const backupIds = new Set(backupItems.map(({ id }) => id));
   const localIds = new Set(localItems.map(({ id }) => id));
-  const newKeys = new Set(localItems.filter(({ id }) => !backupIds.has(id)).map(getStockKey));
-  return backupItems
-    .filter((item) => !localIds.has(item.id) && newKeys.has(getStockKey(item)))
+  const localKeys = new Set(localItems.map(getStockKey));
+  return decodeRecordsOfType(restoredRecords, 'stockItem')
+    .filter((item) => !localIds.has(item.id) && localKeys.has(getStockKey(item)))
     .map(({ id }) => id);
 }
 
@@ -64,10 +64,10 @@ function listRestoredRecords(backup: BackupFile, target: RestoreTarget): StoredR
   const records = mergeBackupRecords(backup, target);
   const finalRecords = [...indexByRecordKey([...target.localRecords, ...records]).values()];
   const usedImageIds = new Set(listImageIds(decodeRecordsOfType(finalRecords, 'customDevice')));
-  const reenteredStockIds = new Set(listReenteredStockIds(backup, target.localRecords));
+  const supersededStockIds = new Set(listSupersededStockIds(records, target.localRecords));
   return records
     .filter(({ type, id }) => type !== 'panelImage' || usedImageIds.has(id))
-    .filter(({ type, id }) => type !== 'stockItem' || !reenteredStockIds.has(id));
+    .filter(({ type, id }) => type !== 'stockItem' || !supersededStockIds.has(id));
 }
 
 /**
@@ -88,15 +88,16 @@ function copyReducedSetups(backup: BackupFile, target: RestoreTarget): StoredRec
 
   return backupSetups.flatMap((setup) => {
     const children = childrenBySetupId.get(setup.id) ?? [];
-    const hasLostRecords = children.some(
-      ({ type, record }) => localRecordsByKey.get(getRecordKey({ type, id: record.id }))?.isDeleted,
-    );
+    const hasLostRecords = children.some(({ type, record }) => {
+      const localRecord = localRecordsByKey.get(getRecordKey({ type, id: record.id }));
+      return localRecord?.isDeleted && !isPurged(localRecord);
+    });
     const backupKey = `${setup.id}/${backup.createdAt}`;
     if (!hasLostRecords || copiedBackupKeys.has(backupKey)) return [];
     const name = createCopyName(setup.name, usedNames, target);
     usedNames.add(name);
-    const copy = copySetupRecords({ setup: { ...setup, name, backupKey }, children });
-    return [putRecord('setup', copy.setup), ...copy.children].map((change) => ({
+    const copy = copySetupRecords({ setup: { ...setup, name }, children });
+    return [putRecord('setup', { ...copy.setup, backupKey }), ...copy.children].map((change) => ({
       ...encodeRecord(change),
       ...version,
     }));

@@ -8,6 +8,7 @@ import {
   type StoredRecord,
 } from '../../types/records';
 import { listRecordsOfType } from './recordChanges';
+import { PURGED_PAYLOAD } from './purgedRecords';
 
 /** The version of the record payloads. Adding an optional field does not raise it. */
 export const RECORD_SCHEMA_VERSION = 1;
@@ -29,7 +30,7 @@ export function assertValidRecord({ type, record }: RecordChange): void {
 export function encodeRecord({ type, record }: RecordChange): StoredRecord {
   const { id, modifiedAt, writerId, isDeleted, setupId, ...fields } = { setupId: null, ...record };
   // Tombstones are permanent, so that of a picture drops its data.
-  const payload = JSON.stringify(isDeleted && type === 'panelImage' ? {} : fields);
+  const payload = isDeleted && type === 'panelImage' ? PURGED_PAYLOAD : JSON.stringify(fields);
   return {
     type,
     id,

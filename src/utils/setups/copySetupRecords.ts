@@ -54,5 +54,8 @@ export function copySetupRecords({ setup, children }: SetupRecords): SetupRecord
     }
   }
 
-  return { setup: { ...setup, ...setupMeta }, children: children.map(copyChild) };
+  return {
+    setup: { ...setup, ...setupMeta, backupKey: undefined },
+    children: children.map(copyChild),
+  };
 }
