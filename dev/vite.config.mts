@@ -21,6 +21,7 @@ const PREBUNDLED_PACKAGES = [
   'idb-keyval',
   'intl-pluralrules',
   'papaparse',
+  'picscrub',
   'rbush',
   'react',
   'react/jsx-dev-runtime',

@@ -39,6 +39,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
         new Uint8Array(await readFile(path.join(FONT_DIRECTORY, fileName))),
     },
     subscribeToOpenedFiles: () => () => undefined,
+    pickImage: async () => ({ status: 'cancelled' }),
     locale: { getLanguage: () => 'en', getCountryCode: () => 'DE' },
     triggerHaptic: () => undefined,
     setKeepAwake: () => undefined,

@@ -10,6 +10,7 @@ import { createSqlJsDriver } from './createSqlJsDriver';
 import { CssLinearGradient } from './CssLinearGradient';
 import { loadDatabaseFile, saveDatabaseFile } from './databaseFileStorage';
 import { FaultySqlDriver } from './FaultySqlDriver';
+import { pickBrowserImage } from './pickBrowserImage';
 import { subscribeToDroppedFiles } from './subscribeToDroppedFiles';
 
 declare global {
@@ -65,6 +66,7 @@ export function createBrowserServices(): Services {
     openSocket: openBridgedSocket,
     files: browserFiles,
     subscribeToOpenedFiles: subscribeToDroppedFiles,
+    pickImage: pickBrowserImage,
     locale: { getLanguage, getCountryCode },
     triggerHaptic: () => undefined,
     setKeepAwake: () => undefined,

@@ -13,6 +13,20 @@ type PageBox = PagePoint & { width: number; height: number };
 
 const SETTLE_INTERVAL_MS = 120;
 
+/** Waits until the viewport has stopped moving. */
+export async function measureSettledBox(panel: Locator): Promise<PageBox> {
+  let box = await panel.boundingBox();
+  await expect(async () => {
+    const previousBox = box;
+    await panel.page().waitForTimeout(SETTLE_INTERVAL_MS);
+    await panel.page().evaluate(() => new Promise(requestAnimationFrame));
+    box = await panel.boundingBox();
+    expect(box).not.toBeNull();
+    expect(box).toEqual(previousBox);
+  }).toPass({ intervals: [0] });
+  return box!;
+}
+
 /** Reads the wiring canvas as a user sees it. Devices are addressed by their names. */
 export class WiringPage {
   private readonly catalogue: Catalogue;
@@ -56,19 +70,8 @@ export class WiringPage {
     return this.page.locator(`svg[preserveAspectRatio=none] path[stroke="${color}"][d*="C"]`);
   }
 
-  /** Waits until the viewport has stopped moving. */
-  async measurePanel(name: string, side = 'rear'): Promise<PageBox> {
-    const panel = this.getPanel(name, side);
-    let box = await panel.boundingBox();
-    await expect(async () => {
-      const previousBox = box;
-      await this.page.waitForTimeout(SETTLE_INTERVAL_MS);
-      await this.page.evaluate(() => new Promise(requestAnimationFrame));
-      box = await panel.boundingBox();
-      expect(box).not.toBeNull();
-      expect(box).toEqual(previousBox);
-    }).toPass({ intervals: [0] });
-    return box!;
+  measurePanel(name: string, side = 'rear'): Promise<PageBox> {
+    return measureSettledBox(this.getPanel(name, side));
   }
 
   /** `socketKey` is `device name/socketId`. */

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { EditorSource } from './deviceEditor';
+
 export type TabParamList = {
   Setups: undefined;
   Catalogue: undefined;
@@ -14,10 +16,11 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Workspace: { setupId: string };
-  /** Adds devices to the open setup. */
-  DevicePicker: undefined;
+  /** Adds devices to the open setup. The editor returns with `createdDeviceId`. */
+  DevicePicker: { createdDeviceId: string } | undefined;
   ReplaceDevice: { instanceId: string };
   DeviceDetail: { deviceId: string };
+  DeviceEditor: EditorSource;
   About: undefined;
   Licenses: undefined;
 };

@@ -71,6 +71,19 @@ export interface FileService {
   readFont(fileName: string): Promise<Uint8Array>;
 }
 
+export type ImageSource = 'camera' | 'library';
+
+export interface PickImageOptions {
+  source: ImageSource;
+  maxSidePx: number;
+  jpegQuality: 0.5 | 0.6 | 0.7 | 0.8 | 0.9;
+}
+
+/** The size is that of the upright picture. `bytes` may still hold metadata. */
+export type PickImageResult =
+  | { status: 'picked'; bytes: Uint8Array; widthPx: number; heightPx: number }
+  | { status: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' | 'unreadable' };
+
 export interface LocaleService {
   /** The best supported match for the system's languages. */
   getLanguage(): Language;
@@ -99,6 +112,7 @@ export interface Services {
   files: FileService;
   /** Reports each file that another app opens in this one, also the file that launched it. */
   subscribeToOpenedFiles(listener: (readFile: ReadFile) => void): Unsubscribe;
+  pickImage(options: PickImageOptions): Promise<PickImageResult>;
   locale: LocaleService;
   triggerHaptic(kind: HapticKind): void;
   setKeepAwake(isEnabled: boolean): void;

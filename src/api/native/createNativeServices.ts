@@ -9,6 +9,7 @@ import { createSqlDriver } from './createSqlDriver';
 import { createSyncStore } from './createSyncStore';
 import { localeService } from './localeService';
 import { pickFile } from './pickFile';
+import { pickImage } from './pickImage';
 import { readFont } from './readFont';
 import { setKeepAwake } from './setKeepAwake';
 import { subscribeToOpenedFiles } from './subscribeToOpenedFiles';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     openSocket: createOpenSocket(),
     files: { shareFile: createShareFile(), pickFile, readFont },
     subscribeToOpenedFiles,
+    pickImage,
     locale: localeService,
     triggerHaptic,
     setKeepAwake,

@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
@@ -16,6 +18,8 @@ import Headset from 'lucide-react-native/icons/headset';
 import Info from 'lucide-react-native/icons/info';
 import Joystick from 'lucide-react-native/icons/joystick';
 import Laptop from 'lucide-react-native/icons/laptop';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Mic from 'lucide-react-native/icons/mic';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Network from 'lucide-react-native/icons/network';
@@ -23,6 +27,7 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
@@ -32,6 +37,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Video from 'lucide-react-native/icons/video';
 
 import type { DeviceCategory } from '../../types/catalogue';
+import type { RouteKind } from '../../utils/deviceText/describeRoutes';
 
 export type IconComponent = LucideIcon;
 
@@ -42,6 +48,16 @@ export const STATUS_ICONS = {
   error: CircleX,
 };
 export type StatusTone = keyof typeof STATUS_ICONS;
+
+export const DIRECTION_ICONS = { in: LogIn, out: LogOut, bidi: ArrowLeftRight };
+
+export const ROUTE_ICONS: Record<RouteKind, IconComponent> = {
+  matrix: Grid3x3,
+  mesh: Network,
+  fixed: ArrowRight,
+  twoWay: ArrowLeftRight,
+  convert: Repeat2,
+};
 
 export const CATEGORY_ICONS: Record<DeviceCategory, IconComponent> = {
   camera: Video,

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Library from 'lucide-react-native/icons/library';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '../../component/controls/Button';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { Icon } from '../../component/controls/Icon';
 import { Screen } from '../../component/controls/Screen';
@@ -14,6 +16,7 @@ import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
 import type { RootNavigation } from '../../types/navigation';
+import { DeviceEditButtons } from '../deviceEditor/DeviceEditButtons';
 import { AddToSetupButton } from './AddToSetupButton';
 import { DeviceBrowser } from './DeviceBrowser';
 import { DeviceCard } from './DeviceCard';
@@ -35,12 +38,25 @@ export function CatalogueScreen(): ReactElement {
     if (!isWide) navigation.navigate('DeviceDetail', { deviceId });
   }
 
+  function createDevice(initialName: string): void {
+    navigation.navigate('DeviceEditor', { mode: 'new', initialName });
+  }
+
   return (
     <Screen>
       <View style={styles.columns}>
         <View style={isWide ? styles.listColumn : styles.fill}>
-          <ScreenHeader title={translate('catalogue.title')} />
+          <ScreenHeader title={translate('catalogue.title')}>
+            <Button
+              size="compact"
+              icon={Plus}
+              label={translate('editor.new')}
+              accessibilityLabel={translate('editor.newDevice')}
+              onPress={() => createDevice('')}
+            />
+          </ScreenHeader>
           <DeviceBrowser
+            onCreateDevice={createDevice}
             renderCard={(device, width) => (
               <DeviceCard
                 device={device}
@@ -63,7 +79,12 @@ export function CatalogueScreen(): ReactElement {
               <DeviceDetail
                 key={selectedDevice.id}
                 device={selectedDevice}
-                actions={<AddToSetupButton device={selectedDevice} size="compact" />}
+                actions={
+                  <>
+                    <AddToSetupButton device={selectedDevice} size="compact" />
+                    <DeviceEditButtons deviceId={selectedDevice.id} />
+                  </>
+                }
               />
             ) : (
               <EmptyState

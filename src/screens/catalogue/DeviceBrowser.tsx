@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +23,8 @@ interface DeviceBrowserProps {
   /** These devices are listed first. */
   recentDeviceIds?: readonly string[];
   initialCategory?: DeviceCategory;
+  /** Offered when nothing is found. */
+  onCreateDevice?: (searchText: string) => void;
   renderCard: (device: CatalogueDevice, cardWidth: number) => ReactElement;
 }
 
@@ -29,6 +32,7 @@ interface DeviceBrowserProps {
 export function DeviceBrowser({
   recentDeviceIds,
   initialCategory,
+  onCreateDevice,
   renderCard,
 }: DeviceBrowserProps): ReactElement {
   const { translate } = useLocalization();
@@ -42,8 +46,17 @@ export function DeviceBrowser({
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => {
     const headers = sortRecentFirst(searchDevices(catalogue, deferredQuery), recentDeviceIds ?? []);
-    if (headers.length === 0)
-      return <NoResultsState onShowAll={() => setQuery(EMPTY_DEVICE_QUERY)} />;
+    if (headers.length === 0) {
+      const creationProps = onCreateDevice && {
+        message: translate('editor.notFoundHint'),
+        action: {
+          icon: Plus,
+          label: translate('editor.newDevice'),
+          onPress: () => onCreateDevice(deferredQuery.text.trim()),
+        },
+      };
+      return <NoResultsState {...creationProps} onShowAll={() => setQuery(EMPTY_DEVICE_QUERY)} />;
+    }
     return (
       <CardGrid
         items={headers}
@@ -55,7 +68,7 @@ export function DeviceBrowser({
         }}
       />
     );
-  }, [catalogue, deferredQuery, recentDeviceIds, renderCard]);
+  }, [catalogue, deferredQuery, recentDeviceIds, renderCard, onCreateDevice, translate]);
 
   return (
     <>

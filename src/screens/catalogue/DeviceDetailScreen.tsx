@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
 import type { RootScreenProps } from '../../types/navigation';
+import { DeviceEditButtons } from '../deviceEditor/DeviceEditButtons';
 import { AddToSetupButton } from './AddToSetupButton';
 import { DeviceDetail } from './DeviceDetail';
 
@@ -22,7 +23,11 @@ export function DeviceDetailScreen({
       <ScreenHeader title={translate('catalogue.title')} onBack={navigation.goBack} />
       {device ? (
         <>
-          <DeviceDetail key={device.id} device={device} />
+          <DeviceDetail
+            key={device.id}
+            device={device}
+            actions={<DeviceEditButtons deviceId={device.id} onDeleted={navigation.goBack} />}
+          />
           <ScreenFooter>
             <AddToSetupButton device={device} size="regular" />
           </ScreenFooter>

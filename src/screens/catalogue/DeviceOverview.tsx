@@ -1,8 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import Network from 'lucide-react-native/icons/network';
-import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,21 +8,13 @@ import { Chip } from '../../component/controls/Chip';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { SectionHeading } from '../../component/controls/SectionHeading';
-import type { IconComponent } from '../../component/theme/icons';
+import { ROUTE_ICONS } from '../../component/theme/icons';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { CatalogueDevice } from '../../types/catalogue';
 import { localizeModel } from '../../utils/catalogue/localizeName';
 import { describeDeviceHeader, listDeviceFigures } from '../../utils/deviceText/describeDevice';
-import { describeRoutes, type RouteKind } from '../../utils/deviceText/describeRoutes';
-
-const ROUTE_ICONS: Record<RouteKind, IconComponent> = {
-  matrix: Grid3x3,
-  mesh: Network,
-  fixed: ArrowRight,
-  twoWay: ArrowLeftRight,
-  convert: Repeat2,
-};
+import { describeRoutes } from '../../utils/deviceText/describeRoutes';
 
 interface DeviceOverviewProps {
   device: CatalogueDevice;

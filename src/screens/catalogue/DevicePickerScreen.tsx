@@ -17,7 +17,10 @@ import { DeviceDetail } from './DeviceDetail';
 import { DeviceQuantityCard } from './DeviceQuantityCard';
 import { PickedDeviceChips } from './PickedDeviceChips';
 
-export function DevicePickerScreen({ navigation }: RootScreenProps<'DevicePicker'>): ReactElement {
+export function DevicePickerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'DevicePicker'>): ReactElement {
   const store = useAppStore();
   const { translate } = useLocalization();
   const graph = useAppState(selectGraph);
@@ -25,6 +28,11 @@ export function DevicePickerScreen({ navigation }: RootScreenProps<'DevicePicker
   const [recentDeviceIds] = useState(store.getState().preferences.recentDeviceIds);
   const [countsByDeviceId, setCountsByDeviceId] = useState<ReadonlyMap<string, number>>(new Map());
   const [detailDevice, setDetailDevice] = useState<CatalogueDevice>();
+
+  const createdDeviceId = route.params?.createdDeviceId;
+  if (createdDeviceId && !countsByDeviceId.has(createdDeviceId)) {
+    setCountsByDeviceId(new Map(countsByDeviceId).set(createdDeviceId, 1));
+  }
 
   // A sync may delete the setup or a custom device while the picker is open.
   const pickedDevices = [...countsByDeviceId].flatMap(([deviceId, count]) => {
@@ -57,6 +65,9 @@ export function DevicePickerScreen({ navigation }: RootScreenProps<'DevicePicker
     <Screen>
       <ScreenHeader title={translate('catalogue.picker.title')} onBack={navigation.goBack} />
       <DeviceBrowser
+        onCreateDevice={(initialName) =>
+          navigation.navigate('DeviceEditor', { mode: 'new', initialName, isForPicker: true })
+        }
         recentDeviceIds={recentDeviceIds}
         renderCard={(device, width) => (
           <DeviceQuantityCard

@@ -1,19 +1,15 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import LogIn from 'lucide-react-native/icons/log-in';
-import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { CardSegment } from '../../component/controls/CardSegment';
 import { Row } from '../../component/controls/Row';
+import { DIRECTION_ICONS } from '../../component/theme/icons';
 import { createThemedStyles } from '../../component/theme/theme';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Socket } from '../../types/socket';
 import { findSignalType } from '../../utils/catalogue/cablingTypes';
 import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
-
-const DIRECTION_ICONS = { in: LogIn, out: LogOut, bidi: ArrowLeftRight };
 
 interface SocketRowProps {
   socket: Socket;

@@ -12,6 +12,7 @@ import type { RootStackParamList } from '../../types/navigation';
 import { memoizeByObject } from '../../utils/collections/memoize';
 import { DeviceDetailScreen } from '../catalogue/DeviceDetailScreen';
 import { DevicePickerScreen } from '../catalogue/DevicePickerScreen';
+import { DeviceEditorScreen } from '../deviceEditor/DeviceEditorScreen';
 import { ReplaceDeviceScreen } from '../inspector/ReplaceDeviceScreen';
 import { AboutScreen } from '../settings/AboutScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
@@ -54,6 +55,11 @@ export function RootNavigator(): ReactElement {
           name="DeviceDetail"
           component={DeviceDetailScreen}
           options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="DeviceEditor"
+          component={DeviceEditorScreen}
+          options={CANVAS_SCREEN_OPTIONS}
         />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

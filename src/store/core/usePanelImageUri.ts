@@ -1,8 +1,13 @@
 import { useEffect, useMemo } from 'react';
 
+import type { PanelImage } from '../../types/records';
 import { applyChangesToMemory } from './applyToMemory';
 import { readRecords } from './readRecords';
 import { useAppState, useAppStore } from './storeContext';
+
+export function createImageUri({ mimeType, base64 }: PanelImage): string {
+  return `data:${mimeType};base64,${base64}`;
+}
 
 /** Returns a custom panel's picture as a data URI. Pictures are large, so each loads on first use. */
 export function usePanelImageUri(imageId: string | undefined): string | undefined {
@@ -18,5 +23,5 @@ export function usePanelImageUri(imageId: string | undefined): string | undefine
     );
   }, [store, imageId, image]);
 
-  return useMemo(() => image && `data:${image.mimeType};base64,${image.base64}`, [image]);
+  return useMemo(() => image && createImageUri(image), [image]);
 }

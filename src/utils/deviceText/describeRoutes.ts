@@ -13,6 +13,7 @@ export interface RouteDescription {
   kind: RouteKind;
   sentence: string;
   remarks: string[];
+  routeIds: string[];
 }
 
 type SocketsById = ReadonlyMap<string, Socket>;
@@ -69,6 +70,6 @@ export function describeRoutes(
         translate('catalogue.routes.outSignal', { signal: localizeName(outSignalType, language) }),
       );
     if (breakLabels) remarks.push(translate('catalogue.routes.breaks', { sockets: breakLabels }));
-    return { kind, sentence, remarks };
+    return { kind, sentence, remarks, routeIds: group.map(({ id }) => id) };
   });
 }

@@ -4,8 +4,10 @@ import { findConnectorType, findSignalType } from '../catalogue/cablingTypes';
 import { localizeName } from '../catalogue/localizeName';
 import { groupBy } from '../collections/groupBy';
 
+type SocketCabling = Pick<Socket, 'connectorTypeId' | 'signalTypeIds' | 'level' | 'socketModes'>;
+
 /** Of the speeds of one interface, only the fastest is named. */
-function listSignalNames({ signalTypeIds }: Socket, { language }: Localization): string[] {
+function listSignalNames({ signalTypeIds }: SocketCabling, { language }: Localization): string[] {
   const signalTypes = signalTypeIds.flatMap((id) => findSignalType(id) ?? []);
   const groups = groupBy(signalTypes, ({ id, standard }) => standard ?? id);
   return Array.from(groups.values(), (group) => {
@@ -16,7 +18,10 @@ function listSignalNames({ signalTypeIds }: Socket, { language }: Localization):
   });
 }
 
-function listLevelNames({ level, socketModes }: Socket, { translate }: Localization): string[] {
+function listLevelNames(
+  { level, socketModes }: SocketCabling,
+  { translate }: Localization,
+): string[] {
   const levels = new Set(socketModes?.map((mode) => mode.level ?? level) ?? [level]);
   return [...levels]
     .filter((modeLevel) => modeLevel !== 'digital' && modeLevel !== 'n/a')
@@ -24,7 +29,7 @@ function listLevelNames({ level, socketModes }: Socket, { translate }: Localizat
 }
 
 /** Returns a line such as "XLR female · Analogue audio · Mic level". */
-export function describeSocketCabling(socket: Socket, localization: Localization): string {
+export function describeSocketCabling(socket: SocketCabling, localization: Localization): string {
   const connectorType = findConnectorType(socket.connectorTypeId);
   return [
     connectorType && localizeName(connectorType, localization.language),

@@ -57,7 +57,7 @@ export function layoutPanels(device: CatalogueDevice, area: ScreenSize): PanelsL
 }
 
 export function findSocketNearPoint(
-  { sockets }: PanelsLayout,
+  { sockets }: Pick<PanelsLayout, 'sockets'>,
   point: PointMm,
   maxDistanceMm: number,
 ): Socket | undefined {

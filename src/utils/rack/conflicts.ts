@@ -75,11 +75,19 @@ function listConflictKeys(conflict: RackConflict): string[] {
   return conflict.obstacles.map((obstacle) => [id, obstacle.id].sort().join());
 }
 
-/** Refuses `changes` if they add a conflict. Existing conflicts do not block other edits. */
-export function checkRackChanges(graph: SetupGraph, changes: RecordChange[]): RackEdit {
+/** Returns a conflict of `nextGraph` that `graph` does not have. */
+export function findAddedConflict(
+  graph: SetupGraph,
+  nextGraph: SetupGraph,
+): RackConflict | undefined {
   const existingKeys = new Set(listConflicts(graph).flatMap(listConflictKeys));
-  const conflict = listConflicts(previewChanges(graph, changes)).find((candidate) =>
+  return listConflicts(nextGraph).find((candidate) =>
     listConflictKeys(candidate).some((key) => !existingKeys.has(key)),
   );
+}
+
+/** Refuses `changes` if they add a conflict. Existing conflicts do not block other edits. */
+export function checkRackChanges(graph: SetupGraph, changes: RecordChange[]): RackEdit {
+  const conflict = findAddedConflict(graph, previewChanges(graph, changes));
   return conflict ? { changes: [], conflict } : { changes };
 }

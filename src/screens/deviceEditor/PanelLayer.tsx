@@ -1,0 +1,62 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { useCanvasPalette } from '../../component/canvas/canvasPalette';
+import { createFrameRectStyle, formatViewBox } from '../../component/canvas/framePosition';
+import { DrawingPaths } from '../../component/panel/DrawingPaths';
+import { DrawingTexts } from '../../component/panel/DrawingTexts';
+import { PanelImage } from '../../component/panel/PanelImage';
+import { useDraftImageUri, useEditorState } from '../../store/deviceEditor/editorContext';
+import { selectPanel, selectPreviewDevice } from '../../store/deviceEditor/editorStore';
+import type { RenderFrame } from '../../types/scene';
+import { drawGrid } from '../../utils/canvas/scene/drawGrid';
+import { getFrameSize } from '../../utils/canvas/scene/renderFrame';
+import { getPanelRect } from '../../utils/deviceEditor/socketPositions';
+import { drawPanel } from '../../utils/drawing/drawPanel';
+
+interface PanelLayerProps {
+  frame: RenderFrame;
+  /** The dragged socket, which has a layer of its own. */
+  hiddenSocketId: string | undefined;
+}
+
+/** Draws the draft's panel with the code that draws it everywhere else. */
+export const PanelLayer = memo(function PanelLayer({
+  frame,
+  hiddenSocketId,
+}: PanelLayerProps): ReactElement {
+  const gridColor = useCanvasPalette().grid;
+  const device = useEditorState(selectPreviewDevice);
+  const panel = useEditorState(selectPanel);
+  const imageUri = useDraftImageUri(panel.imageId);
+  const grid = useMemo(() => ({ paths: [drawGrid(frame, gridColor)] }), [frame, gridColor]);
+  const drawing = useMemo(() => {
+    const sockets = device.sockets.filter(({ id }) => id !== hiddenSocketId);
+    return drawPanel({ ...device, sockets }, panel.side, 'full');
+  }, [device, panel.side, hiddenSocketId]);
+
+  const { pointsPerMm, region } = frame;
+  const svgProps = { ...getFrameSize(frame), viewBox: formatViewBox(region), style: styles.paths };
+  const panelStyle = createFrameRectStyle(getPanelRect(panel), frame);
+  return (
+    <>
+      <Svg {...svgProps}>
+        <DrawingPaths drawing={grid} />
+      </Svg>
+      {imageUri ? (
+        <View style={[panelStyle, { backgroundColor: panel.faceplateColor }]}>
+          <PanelImage panel={panel} imageUri={imageUri} pointsPerMm={pointsPerMm} />
+        </View>
+      ) : null}
+      <Svg {...svgProps}>
+        <DrawingPaths drawing={drawing} />
+      </Svg>
+      <View testID="editor-panel" style={panelStyle}>
+        <DrawingTexts drawing={drawing} pointsPerMm={pointsPerMm} />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ paths: { position: 'absolute' } });
