@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { PanelDetail } from '../../types/drawing';
@@ -9,6 +8,7 @@ import { drawPanel } from '../../utils/drawing/drawPanel';
 import { DrawingPaths } from './DrawingPaths';
 import { DrawingTexts } from './DrawingTexts';
 import { PanelImage } from './PanelImage';
+import { RegionSvg } from './RegionSvg';
 
 /** Below this scale a BNC socket is under three points wide, and its parts cannot be told apart. */
 const MIN_FULL_DETAIL_POINTS_PER_MM = 0.25;
@@ -34,7 +34,8 @@ export const PanelView = memo(function PanelView({
 }: PanelViewProps): ReactElement {
   const drawing = drawPanel(device, side, detail);
   const panel = device.panels.find((candidate) => candidate.side === side);
-  const size = { width: drawing.widthMm * pointsPerMm, height: drawing.heightMm * pointsPerMm };
+  const { widthMm, heightMm } = drawing;
+  const size = { width: widthMm * pointsPerMm, height: heightMm * pointsPerMm };
   // A panel with a picture has no faceplate fill, so this colour shows wherever the picture does not.
   const backgroundColor = panel?.imageId ? panel.faceplateColor : undefined;
 
@@ -43,9 +44,9 @@ export const PanelView = memo(function PanelView({
       {panel && imageUri ? (
         <PanelImage panel={panel} imageUri={imageUri} pointsPerMm={pointsPerMm} />
       ) : null}
-      <Svg {...size} viewBox={`0 0 ${drawing.widthMm} ${drawing.heightMm}`} style={styles.paths}>
+      <RegionSvg region={{ xMm: 0, yMm: 0, widthMm, heightMm }} pointsPerMm={pointsPerMm}>
         <DrawingPaths drawing={drawing} />
-      </Svg>
+      </RegionSvg>
       <DrawingTexts drawing={drawing} pointsPerMm={pointsPerMm} />
     </View>
   );
@@ -53,5 +54,4 @@ export const PanelView = memo(function PanelView({
 
 const styles = StyleSheet.create({
   panel: { pointerEvents: 'none' },
-  paths: { position: 'absolute' },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import type { Drawing, RectMm } from '../../types/drawing';
 import { intersectsRect } from '../../utils/canvas/rects';
 import { DrawingPaths } from '../panel/DrawingPaths';
+import { RegionSvg } from '../panel/RegionSvg';
 
 const TILE_HEIGHT = 128;
 /** Hides the seam that rounding to physical pixels would leave between two tiles. */
@@ -33,16 +33,9 @@ export function TiledDrawing({ drawing, pointsPerMm, region }: TiledDrawingProps
         const tile = { xMm: 0, yMm: top / pointsPerMm, widthMm, heightMm: height / pointsPerMm };
         if (region && !intersectsRect(region, tile)) return null;
         return (
-          <Svg
-            key={index}
-            width={width}
-            height={height}
-            viewBox={`0 ${tile.yMm} ${widthMm} ${tile.heightMm}`}
-            preserveAspectRatio="none"
-            style={[styles.tile, { top }]}
-          >
+          <RegionSvg key={index} region={tile} pointsPerMm={pointsPerMm} style={{ top }}>
             <DrawingPaths drawing={drawing} />
-          </Svg>
+          </RegionSvg>
         );
       })}
     </View>
@@ -51,5 +44,4 @@ export function TiledDrawing({ drawing, pointsPerMm, region }: TiledDrawingProps
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
-  tile: { position: 'absolute' },
 });

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { createFrameRectStyle, formatViewBox } from '../../component/canvas/framePosition';
+import { createFrameRectStyle } from '../../component/canvas/framePosition';
 import { PositionedDrawing } from '../../component/canvas/PositionedDrawing';
 import { AppText } from '../../component/controls/AppText';
 import { DrawingTexts } from '../../component/panel/DrawingTexts';
+import { RegionSvg } from '../../component/panel/RegionSvg';
 import { applyOpacity, CABLE_COLORS } from '../../component/theme/colors';
 import { RADIUS } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { RenderFrame } from '../../types/scene';
 import { expandRect, intersectsRect } from '../../utils/canvas/rects';
-import { getFrameSize } from '../../utils/canvas/scene/renderFrame';
 import { findSignalType } from '../../utils/catalogue/cablingTypes';
 import type { PanelsLayout } from '../../utils/deviceViewer/layoutPanels';
 import { drawPanel } from '../../utils/drawing/drawPanel';
@@ -55,11 +54,11 @@ export function PanelsFrame({
           style={createFrameRectStyle(rect, frame)}
         />
       ))}
-      <Svg {...getFrameSize(frame)} viewBox={formatViewBox(region)} style={styles.paths}>
+      <RegionSvg region={region} pointsPerMm={pointsPerMm}>
         {panels.map(({ rect, side, drawing }) => (
           <PositionedDrawing key={side} drawing={drawing} xMm={rect.xMm} yMm={rect.yMm} />
         ))}
-      </Svg>
+      </RegionSvg>
       {panels.map(({ rect, side, drawing }) => (
         <View key={side} style={createFrameRectStyle(rect, frame)}>
           <DrawingTexts drawing={drawing} pointsPerMm={pointsPerMm} />
@@ -88,7 +87,6 @@ export function PanelsFrame({
 }
 
 const styles = StyleSheet.create({
-  paths: { position: 'absolute' },
   caption: { position: 'absolute', top: -17, width: 80 },
   highlight: { borderWidth: 2.5, borderRadius: RADIUS.small },
 });

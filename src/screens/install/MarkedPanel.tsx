@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { DrawingPaths } from '../../component/panel/DrawingPaths';
 import { DrawingTexts } from '../../component/panel/DrawingTexts';
+import { RegionSvg } from '../../component/panel/RegionSvg';
 import type { Panel } from '../../types/catalogue';
 import type { SocketNode } from '../../types/graph';
 import { containsPoint, expandRect } from '../../utils/canvas/rects';
@@ -57,12 +58,7 @@ export function MarkedPanel({
   return (
     <View aria-hidden style={[styles.clip, { width, height }]}>
       <PanelBackground panel={panel} pointsPerMm={pointsPerMm} style={panelStyle} />
-      <Svg
-        width={width}
-        height={height}
-        viewBox={`${region.xMm} ${region.yMm} ${region.widthMm} ${region.heightMm}`}
-        style={styles.paths}
-      >
+      <RegionSvg region={region} pointsPerMm={pointsPerMm}>
         <DrawingPaths drawing={drawing} />
         <Rect {...markerProps} strokeWidth={MARKER.glowWidth / pointsPerMm} strokeOpacity={0.3} />
         <Rect
@@ -70,7 +66,7 @@ export function MarkedPanel({
           strokeWidth={MARKER.strokeWidth / pointsPerMm}
           testID="socket-marker"
         />
-      </Svg>
+      </RegionSvg>
       <View style={panelStyle}>
         <DrawingTexts drawing={{ texts }} pointsPerMm={pointsPerMm} />
       </View>
@@ -80,5 +76,4 @@ export function MarkedPanel({
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden', pointerEvents: 'none' },
-  paths: { position: 'absolute' },
 });
