@@ -43,7 +43,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     locale: { getLanguage: () => 'en', getCountryCode: () => 'DE' },
     triggerHaptic: () => undefined,
     setKeepAwake: () => undefined,
-    LinearGradient: ({ children }) => children,
+    LinearGradient: () => null,
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Language } from './preferences';
@@ -99,7 +99,6 @@ export interface LinearGradientProps {
   start?: { x: number; y: number };
   end?: { x: number; y: number };
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** Everything that needs native code. The entry point creates it and passes it to `App`. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { applyOpacity, type Tone } from '../theme/colors';
 import { Gradient } from '../theme/Gradient';
@@ -27,12 +27,7 @@ export function TintedView({
         ];
   return (
     <View {...viewProps} style={[styles.base, style]}>
-      <Gradient
-        colors={gradientColors}
-        start={GRADIENT_START}
-        end={GRADIENT_END}
-        style={StyleSheet.absoluteFill}
-      />
+      <Gradient colors={gradientColors} start={GRADIENT_START} end={GRADIENT_END} />
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PanelView } from '../../component/panel/PanelView';
 import { Gradient } from '../../component/theme/Gradient';
@@ -31,9 +31,10 @@ export const PanelPreview = memo(function PanelPreview({
     MAX_POINTS_PER_MM,
   );
   return (
-    <Gradient colors={[colors.canvas, colors.surface]} style={styles.preview}>
+    <View style={styles.preview}>
+      <Gradient colors={[colors.canvas, colors.surface]} />
       <PanelView device={device} side={panel.side} pointsPerMm={pointsPerMm} imageUri={imageUri} />
-    </Gradient>
+    </View>
   );
 });
 
