@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../../component/theme/theme';
 import { useAppState } from '../../store/core/storeContext';
@@ -8,6 +8,12 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const appearance = useAppState((state) => state.preferences.appearance);
   const systemColorScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
+
+  // System views follow this: the share sheet, pickers and, inside the iOS navigator, the status bar.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
+
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
