@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardGrid } from '../../component/controls/CardGrid';
@@ -42,17 +42,17 @@ export function DeviceBrowser({
     categories: initialCategory ? [initialCategory] : [],
   });
 
-  // Drawing the new results must not delay the typed character.
-  const deferredQuery = useDeferredValue(query);
+  // Do not defer `query`: FlashList drops layouts during a render, and throws if a cell of the
+  // previous results reports its size before that render commits.
   const results = useMemo(() => {
-    const headers = sortRecentFirst(searchDevices(catalogue, deferredQuery), recentDeviceIds ?? []);
+    const headers = sortRecentFirst(searchDevices(catalogue, query), recentDeviceIds ?? []);
     if (headers.length === 0) {
       const creationProps = onCreateDevice && {
         message: translate('editor.notFoundHint'),
         action: {
           icon: Plus,
           label: translate('editor.newDevice'),
-          onPress: () => onCreateDevice(deferredQuery.text.trim()),
+          onPress: () => onCreateDevice(query.text.trim()),
         },
       };
       return <NoResultsState {...creationProps} onShowAll={() => setQuery(EMPTY_DEVICE_QUERY)} />;
@@ -60,7 +60,7 @@ export function DeviceBrowser({
     return (
       <CardGrid
         items={headers}
-        scrollResetKey={deferredQuery}
+        scrollResetKey={query}
         renderCard={({ id }, cardWidth) => {
           const device = catalogue.findDevice(id);
           if (!device) throw new Error(`The catalogue lists deviceId ${id} but cannot find it`);
@@ -68,7 +68,7 @@ export function DeviceBrowser({
         }}
       />
     );
-  }, [catalogue, deferredQuery, recentDeviceIds, renderCard, onCreateDevice, translate]);
+  }, [catalogue, query, recentDeviceIds, renderCard, onCreateDevice, translate]);
 
   return (
     <>
