@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { SheetLayout, type SheetLayoutProps } from './SheetLayout';
 import { ToastViewport } from './ToastViewport';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSheetMotion } from './useSheetMotion';
+import { createSheetQueue, SheetQueueContext, useSheetQueue } from './useSheetQueue';
 
 interface SheetProps extends SheetLayoutProps {
   /** Centres the sheet on a phone too. */
@@ -23,7 +24,7 @@ interface SheetProps extends SheetLayoutProps {
 
 /**
  * A modal bottom sheet, or a centred dialog in the wide layout. It is open while it is mounted.
- * To stack sheets, render the upper among the children of the lower: iOS cannot present siblings.
+ * To stack sheets, render the upper among the children of the lower: on iOS a sibling waits.
  */
 export function Sheet({
   isDialog = false,
@@ -37,6 +38,8 @@ export function Sheet({
   const isCentered = useIsWideLayout() || isDialog;
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const { dragGesture, motionStyle } = useSheetMotion({ onSwipeDown: onClose });
+  const isPresentable = useSheetQueue();
+  const [childQueue] = useState(createSheetQueue);
   const safeAreaStyle = {
     marginTop: insets.top + SPACING.md,
     marginLeft: insets.left,
@@ -48,7 +51,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={!isHidden}
+      visible={isPresentable && !isHidden}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
       onDismiss={onHidden}
@@ -77,7 +80,9 @@ export function Sheet({
                 motionStyle,
               ]}
             >
-              <SheetLayout {...layoutProps} />
+              <SheetQueueContext value={childQueue}>
+                <SheetLayout {...layoutProps} />
+              </SheetQueueContext>
               {!isCentered && <SheetHandle gesture={dragGesture} />}
             </Animated.View>
           </View>

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '../../component/controls/ToastProvider';
 import { ToastViewport } from '../../component/controls/ToastViewport';
+import { createSheetQueue, SheetQueueContext } from '../../component/controls/useSheetQueue';
 import { GradientContext } from '../../component/theme/Gradient';
 import type { AppStore } from '../../store/core/createAppStore';
 import { AppStoreContext } from '../../store/core/storeContext';
@@ -16,6 +17,7 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ store, children }: AppProvidersProps): ReactElement {
+  const [sheetQueue] = useState(createSheetQueue);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -24,7 +26,7 @@ export function AppProviders({ store, children }: AppProvidersProps): ReactEleme
             <GradientContext value={store.services.LinearGradient}>
               <AppearanceProvider>
                 <ToastProvider>
-                  {children}
+                  <SheetQueueContext value={sheetQueue}>{children}</SheetQueueContext>
                   <ToastViewport edge="bottom" />
                 </ToastProvider>
               </AppearanceProvider>
