@@ -11,6 +11,7 @@ import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TintedView } from './TintedView';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   tone: StatusTone;
@@ -33,6 +34,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { t: translate } = useTranslation();
+  useAnnouncement(tone === 'error' ? title : undefined);
   return (
     <TintedView
       tone={tone}
