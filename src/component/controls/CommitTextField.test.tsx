@@ -1,19 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createLocalization } from '../../../dev/factories/localization';
 import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
 import { parseName } from '../../utils/format/parseInput';
+import { Button } from './Button';
 import { CommitTextField } from './CommitTextField';
 
 async function typeName(text) {
   const onCommit = jest.fn();
   await renderWithProviders(
-    <CommitTextField
-      label="Name"
-      value="Studio A"
-      parse={(input) => parseName(input, createLocalization())}
-      onCommit={onCommit}
-    />,
+    <>
+      <CommitTextField
+        label="Name"
+        value="Studio A"
+        parse={(input) => parseName(input, createLocalization())}
+        onCommit={onCommit}
+      />
+      <Button label="Duplicate" onPress={jest.fn()} />
+    </>,
   );
   const field = screen.getByLabelText('Name');
   await fireEvent.changeText(field, text);
@@ -35,6 +39,14 @@ it('commits once when a blur follows a submit', async () => {
   await fireEvent(field, 'blur');
 
   expect(onCommit).toHaveBeenCalledTimes(1);
+});
+
+it('commits when a press on another control begins', async () => {
+  const { onCommit } = await typeName('Studio B');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Duplicate' }));
+
+  expect(onCommit.mock.calls).toEqual([['Studio B']]);
 });
 
 it('commits on unmount', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import type { ParseResult } from '../../utils/format/parseInput';
+import { subscribeToPressIn } from './pressEvents';
 import { TextField, type TextFieldProps } from './TextField';
 import { useToast } from './toastContext';
 
@@ -17,7 +18,7 @@ interface CommitTextFieldProps<Value> extends Omit<
 
 /**
  * Edits the stored `value` without a save button. Typed text is committed on blur, on submit, on
- * unmount and when the app leaves the foreground.
+ * unmount, before another control acts, and when the app leaves the foreground.
  */
 export function CommitTextField<Value>({
   value,
@@ -50,7 +51,7 @@ export function CommitTextField<Value>({
     return result;
   }
 
-  const handleAppStateChange = useEffectEvent(commitText);
+  const commitLatestText = useEffectEvent(commitText);
   const handleUnmount = useEffectEvent(() => {
     const result = commitText();
     if (result?.isValid !== false) return;
@@ -63,9 +64,12 @@ export function CommitTextField<Value>({
 
   // A layout effect is cleaned up before the passive effect that closes the setup.
   useLayoutEffect(() => {
-    const subscription = AppState.addEventListener('change', () => handleAppStateChange());
+    const subscription = AppState.addEventListener('change', () => commitLatestText());
+    // On a phone, a press on another control leaves the field focused.
+    const unsubscribeFromPressIn = subscribeToPressIn(() => commitLatestText());
     return () => {
       subscription.remove();
+      unsubscribeFromPressIn();
       handleUnmount();
     };
   }, []);

@@ -9,10 +9,11 @@ import {
 } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../theme/tokens';
+import { emitPressIn } from './pressEvents';
 
 interface TouchableProps extends Omit<
   PressableProps,
-  'children' | 'style' | 'disabled' | 'onPress'
+  'children' | 'style' | 'disabled' | 'onPress' | 'onPressIn'
 > {
   accessibilityLabel: string;
   onPress: () => void;
@@ -42,6 +43,7 @@ export function Touchable({
       role={role}
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      onPressIn={emitPressIn}
       onPress={() => {
         // A pointer press also focuses the control; only keyboard focus stays highlighted.
         setIsFocused(false);
