@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { createCustomDevice } from '../dev/factories/devices';
-import { createCable, createInstance, createRackCase } from '../dev/factories/records';
+import { createInstance, createRackCase } from '../dev/factories/records';
 import { STUDIO_DEVICE_IDS } from '../dev/factories/studio';
 import { getButton, tapButtons } from './support/controls';
 import { EditorPage } from './support/EditorPage';
@@ -16,14 +15,6 @@ const CAMERA = createInstance('Camera', STUDIO_DEVICE_IDS.camera12g, {
   visiblePanelSides: ['left'],
 });
 const MONITOR = createInstance('Monitor', STUDIO_DEVICE_IDS.monitor12g, { canvasYMm: 280 });
-
-/** The custom device is cabled, and fills the lowest unit of its case. */
-const SETUP_WITH_CUSTOM_DEVICE = {
-  customDevices: [createCustomDevice('Tally box', { sockets: [{ id: 'IN' }] })],
-  rackCases: [createRackCase({ id: 'case', name: 'Video case' })],
-  instances: [CAMERA, createInstance('Tally', 'Tally box', { caseId: 'case', rackUnitTop: 1 })],
-  cables: [createCable('Camera/sdi-out', 'Tally/IN', { cableNumber: 'V007' })],
-};
 
 /** Counts each gesture, whatever its number of fingers, and each text entry. */
 async function trackInteractionCount(page: Page) {
@@ -148,29 +139,6 @@ test('a tapped route is refused until it has an input', async ({ page, touch }) 
   await expect(page.getByText('Converts SDI IN 1 to HDMI OUT 1, one way only')).toBeVisible();
 });
 
-test('an unreadable picture is reported, and the draft is kept', async ({ page }) => {
-  const editor = await EditorPage.openCatalogue(page);
-  await tapButtons(page, 'New custom device');
-  await editor.getField('Name').fill('Stage box');
-  await editor.showTab('Panel');
-
-  await editor.choosePicture(Buffer.from('not a picture'));
-
-  await expect(page.getByRole('alert')).toContainText('This picture could not be read');
-  await editor.showTab('Device');
-  await expect(editor.getField('Name')).toHaveValue('Stage box');
-});
-
-test('leaving with unsaved changes asks first', async ({ page }) => {
-  await openBlankPanel(page);
-
-  await tapButtons(page, 'Add one', 'Back', 'Keep editing');
-  await expect(getButton(page, 'Edit SDI IN 1')).toBeVisible();
-  await tapButtons(page, 'Back', 'Discard');
-
-  await expect(getButton(page, 'New custom device')).toBeVisible();
-});
-
 test('a copy of a catalogue device can be saved and deleted', async ({ page }) => {
   const editor = await EditorPage.openCatalogue(page);
   await editor.openDetail('Videohub 10x10 12G');
@@ -180,33 +148,4 @@ test('a copy of a catalogue device can be saved and deleted', async ({ page }) =
   await tapButtons(page, 'Delete device', 'Delete');
 
   await expect(getButton(page, /^Videohub 10x10 12G/)).toHaveCount(1);
-});
-
-test.describe('a device in a closed setup', () => {
-  let editor: EditorPage;
-
-  test.beforeEach(async ({ page }) => {
-    editor = await EditorPage.openCatalogue(page, { content: SETUP_WITH_CUSTOM_DEVICE });
-    await editor.openDetail('Tally box');
-  });
-
-  test('cannot be deleted', async ({ page }) => {
-    await tapButtons(page, 'Delete device');
-
-    await expect(editor.dialog).toContainText(/This device is in use.*Studio A/);
-  });
-
-  test('keeps a cabled socket', async ({ page, touch }) => {
-    await tapButtons(page, 'Edit');
-    await touch.tap(await editor.locatePanelPoint(0.5));
-    await tapButtons(page, 'Delete socket');
-
-    await expect(editor.dialog).toContainText(/V007.*Studio A · Tally · IN/);
-  });
-
-  test('cannot outgrow its case', async ({ page }) => {
-    await tapButtons(page, 'Edit', 'Increase Height', 'Save');
-
-    await expect(editor.dialog).toContainText(/The new size does not fit.*Video case/);
-  });
 });

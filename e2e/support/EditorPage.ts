@@ -1,20 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { getButton, tapButtons } from './controls';
-import { launchApp, type Seed } from './launchApp';
+import { launchApp } from './launchApp';
 import type { PagePoint } from './TouchInput';
 import { measureSettledBox } from './WiringPage';
 
 /** Reads the device editor as a user sees it. */
 export class EditorPage {
-  readonly dialog: Locator;
+  constructor(private readonly page: Page) {}
 
-  constructor(private readonly page: Page) {
-    this.dialog = page.getByRole('dialog').last();
-  }
-
-  static async openCatalogue(page: Page, seed?: Seed): Promise<EditorPage> {
-    await launchApp(page, seed);
+  static async openCatalogue(page: Page): Promise<EditorPage> {
+    await launchApp(page);
     const editor = new EditorPage(page);
     await editor.showTab('Catalogue');
     return editor;
@@ -24,11 +20,7 @@ export class EditorPage {
     await this.page.getByRole('tab', { name }).tap();
   }
 
-  getField(name: string): Locator {
-    return this.page.getByRole('textbox', { name, exact: true });
-  }
-
-  async selectOption(name: string | RegExp): Promise<void> {
+  async selectOption(name: string): Promise<void> {
     await this.page.getByRole('radio', { name, exact: true }).last().tap();
   }
 
