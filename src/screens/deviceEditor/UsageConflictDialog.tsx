@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../component/controls/AppText';
+import { Button } from '../../component/controls/Button';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
+import { Sheet } from '../../component/controls/Sheet';
 import { useLocalization } from '../../store/core/storeContext';
 import { describeUsageConflict } from '../../utils/deviceEditor/usageConflicts';
-import { NoticeDialog } from '../files/NoticeDialog';
 import type { UsageCheck } from './useUsageCheck';
 
 const MAX_ROW_COUNT = 20;
@@ -21,7 +22,12 @@ export function UsageConflictDialog({
   if (!kind) return null;
   const hiddenCount = conflicts.length - MAX_ROW_COUNT;
   return (
-    <NoticeDialog title={translate(`editor.usage.${kind}.title`)} onClose={clearConflicts}>
+    <Sheet
+      isDialog
+      title={translate(`editor.usage.${kind}.title`)}
+      onClose={clearConflicts}
+      footer={<Button label={translate('common.ok')} onPress={clearConflicts} />}
+    >
       <AppText color="textSecondary">{translate(`editor.usage.${kind}.message`)}</AppText>
       <RowGroup
         footnote={hiddenCount > 0 ? translate('editor.usage.more', { hiddenCount }) : undefined}
@@ -30,6 +36,6 @@ export function UsageConflictDialog({
           <Row key={index} {...describeUsageConflict(conflict, localization)} />
         ))}
       </RowGroup>
-    </NoticeDialog>
+    </Sheet>
   );
 }
