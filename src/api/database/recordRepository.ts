@@ -11,6 +11,12 @@ export interface RecordFilter {
 
 export type RecordRow = Omit<StoredRecord, 'isDeleted'> & { isDeleted: number };
 
+/** True when a record of `setup` was edited after the setup's own version. */
+const HAS_LATER_EDIT_CONDITION = `EXISTS (
+  SELECT 1 FROM record AS child
+    WHERE child.setupId = setup.id AND child.isDeleted = 0 AND child.modifiedAt > setup.modifiedAt
+)`;
+
 export function convertRowToRecord(row: RecordRow): StoredRecord {
   return { ...row, isDeleted: row.isDeleted !== 0 };
 }
@@ -51,10 +57,8 @@ export async function queryRecordsByIdentity(
 /** Returns the tombstones of setups whose contents were edited after the deletion. */
 export async function queryEditedDeletedSetups(driver: SqlDriver): Promise<StoredRecord[]> {
   const rows = await driver.queryRows<RecordRow>(
-    `SELECT * FROM record AS setup WHERE type = 'setup' AND isDeleted = 1 AND EXISTS (
-      SELECT 1 FROM record AS child
-      WHERE child.setupId = setup.id AND child.isDeleted = 0 AND child.modifiedAt > setup.modifiedAt
-    )`,
+    `SELECT * FROM record AS setup WHERE type = 'setup' AND isDeleted = 1
+      AND ${HAS_LATER_EDIT_CONDITION}`,
   );
   return rows.map(convertRowToRecord);
 }
@@ -72,22 +76,29 @@ export async function queryUsedDeletedDevices(driver: SqlDriver): Promise<Stored
   return rows.map(convertRowToRecord);
 }
 
-/** Returns the contents of the setups deleted before `deletedBefore`, and the unused pictures. */
-export async function queryPurgeableRecords(
+/** Returns the contents of the setups that were deleted before `deletedBefore` and not edited since. */
+export async function queryDeletedSetupContents(
   driver: SqlDriver,
-  deletedBefore: number,
+  deletedBefore = Number.MAX_SAFE_INTEGER,
 ): Promise<StoredRecord[]> {
   // A child that was deleted after its setup stays: reverting its purge would restore the setup.
   const rows = await driver.queryRows<RecordRow>(
-    `SELECT child.* FROM record AS setup CROSS JOIN record AS child ON child.setupId = setup.id
+    `SELECT content.* FROM record AS setup CROSS JOIN record AS content ON content.setupId = setup.id
       WHERE setup.type = 'setup' AND setup.isDeleted = 1 AND setup.modifiedAt < ?
-        AND child.modifiedAt <= setup.modifiedAt AND child.payload != ?
-    UNION ALL
-    SELECT * FROM record AS image WHERE type = 'panelImage' AND isDeleted = 0 AND NOT EXISTS (
+        AND NOT ${HAS_LATER_EDIT_CONDITION}
+        AND content.modifiedAt <= setup.modifiedAt AND content.payload != ?`,
+    [deletedBefore, PURGED_PAYLOAD],
+  );
+  return rows.map(convertRowToRecord);
+}
+
+/** Searches the payloads as text, so that a device from a newer app version keeps its pictures. */
+export async function queryUnusedImages(driver: SqlDriver): Promise<StoredRecord[]> {
+  const rows = await driver.queryRows<RecordRow>(
+    `SELECT * FROM record AS image WHERE type = 'panelImage' AND isDeleted = 0 AND NOT EXISTS (
       SELECT 1 FROM record
         WHERE type = 'customDevice' AND isDeleted = 0 AND instr(payload, image.id) > 0
     )`,
-    [deletedBefore, PURGED_PAYLOAD],
   );
   return rows.map(convertRowToRecord);
 }

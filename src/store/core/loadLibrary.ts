@@ -3,11 +3,9 @@ import { applyRecordsToMemory } from './applyToMemory';
 import { createFailedLoad } from './appState';
 import type { AppStore } from './createAppStore';
 import { loadPreferences } from './preferences';
-import { purgeDeletedContent } from './purgeDeletedContent';
+import { purgeExpiredSetups } from './purgeDeletedContent';
 
 const LIBRARY_TYPES = ['setup', 'settings', 'customDevice', 'stockItem'] as const;
-/** Without a sync, it is unknown whether another device still edits a deleted setup. */
-const PURGE_DELAY_MS = 30 * 24 * 60 * 60_000;
 
 /** Migrates the database and loads the library. After a failure, call it again to retry. */
 export async function loadLibrary(store: AppStore): Promise<void> {
@@ -22,5 +20,5 @@ export async function loadLibrary(store: AppStore): Promise<void> {
     return;
   }
   // A failed purge is repeated at the next launch.
-  await purgeDeletedContent(store, Date.now() - PURGE_DELAY_MS).catch(() => undefined);
+  await purgeExpiredSetups(store).catch(() => undefined);
 }

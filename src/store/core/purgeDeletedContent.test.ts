@@ -5,6 +5,7 @@ import {
   restartStore,
   syncStores,
 } from '../../../dev/factories/persistence';
+import { createLoadedStore } from '../../../dev/factories/store';
 import { FakeSyncStore } from '../../../dev/sync/FakeSyncStore';
 import { parseFile } from '../../utils/files/parseFile';
 import { deleteRecord, putRecord } from '../../utils/records/recordChanges';
@@ -49,6 +50,16 @@ async function readBackup(store) {
 
 async function readPictureData(store) {
   return (await readRecords(store, ['panelImage'])).map(({ record }) => record.base64);
+}
+
+/** Delivers the cloud's records of one `type`, then fails as a lost connection does. */
+async function pullPartially(store, type) {
+  const records = cloud.listRecords().filter((record) => record.type === type);
+  jest
+    .spyOn(cloud, 'pullChanges')
+    .mockImplementationOnce(async (changeToken) => ({ records, changeToken, hasMore: true }))
+    .mockRejectedValueOnce(new Error('offline'));
+  await expect(syncStores(store)).rejects.toThrow('offline');
 }
 
 beforeEach(async () => {
@@ -123,6 +134,18 @@ describe('the contents of a deleted setup', () => {
     expect([instances.size, cables.size]).toEqual([4, 3]);
   });
 
+  it('survive a launch during an interrupted pull, on a device that has edited them', async () => {
+    await deleteOpenSetup(tablet);
+    await syncStores(tablet);
+    setClock(365);
+    editVideoCable(phone, { label: 'Still in use' });
+    await pullPartially(phone, 'setup');
+
+    await syncStores(await restartStore(phone), tablet);
+
+    expect(getOpenGraph(await restartStore(tablet)).instances.size).toBe(4);
+  });
+
   it('do not return because another device has later deleted a cable', async () => {
     const laptop = await createPeerStore(cloud);
     await deleteOpenSetup(tablet);
@@ -176,4 +199,11 @@ describe('a deleted picture', () => {
 
     expect([await readPictureData(tablet), await readPictureData(phone)]).toEqual([[], []]);
   });
+});
+
+it('keeps a picture whose device an interrupted pull has not delivered yet', async () => {
+  const laptop = await createLoadedStore({ syncStore: cloud });
+  await pullPartially(laptop, 'panelImage');
+
+  expect(await readPictureData(await restartStore(laptop))).toEqual([PANEL_IMAGE.base64]);
 });
