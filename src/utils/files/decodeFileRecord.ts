@@ -8,15 +8,17 @@ import { listDuplicates } from '../catalogue/listDuplicates';
 import { decodeRecord, isFromNewerApp } from '../records/recordEncoding';
 import { fileRecordSchema } from './fileFormat';
 
-// Far beyond any real plan. The time to draw a panel or a grid grows with its size.
+// Far beyond any real plan. The time to draw a panel, a grid or a router grows with its size.
 const MAX_PANEL_SIZE_MM = 10_000;
 const MAX_CANVAS_COORDINATE_MM = 1e9;
+const MAX_ROUTER_PORT_INDEX = 10_000;
 
 function isDrawableDevice({ panels, sockets }: CustomDevice): boolean {
   const panelSides = new Set(panels.map(({ side }) => side));
   return (
     panelSides.size === panels.length &&
     sockets.every((socket) => panelSides.has(socket.panel)) &&
+    sockets.every(({ routerPortIndex = 0 }) => routerPortIndex <= MAX_ROUTER_PORT_INDEX) &&
     listDuplicates(sockets, (socket) => socket.id).length === 0 &&
     panels
       .flatMap((panel) => [panel, ...panel.panelElements])

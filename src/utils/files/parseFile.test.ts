@@ -69,6 +69,10 @@ it.each([
   ['a case of 49 units', (json) => (findRecord(json, 'rackCase').fields.heightRU = 49)],
   ['an extreme position', (json) => (findRecord(json, 'instance').fields.canvasXMm = 1e300)],
   ['an extreme panel', (json) => (findRecord(json, 'customDevice').fields.panels[0].widthMm = 1e9)],
+  [
+    'an extreme router port',
+    (json) => (findRecord(json, 'customDevice').fields.sockets[0].routerPortIndex = 1e9),
+  ],
   ['a socket without its panel', (json) => findRecord(json, 'customDevice').fields.panels.pop()],
 ])('refuses a setup file with %s', (_, editJson) => {
   expect(parseEditedFile(editJson).problem).toBe('damaged');
