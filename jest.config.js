@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_ONLY_PACKAGES = ['ensure-string', 'uuid', 'rbush', 'quickselect'];
 const REACT_NATIVE_PACKAGES = [
   'react-native[^/]*',
@@ -20,6 +22,8 @@ function createIgnorePatterns(packagePatterns) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // With an empty cache, the first render also compiles React Native's lazily loaded modules.
   testTimeout: 60_000,
   projects: [

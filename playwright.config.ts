@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './e2e/support/findChromiumPath';
@@ -5,10 +7,27 @@ import { findChromiumPath } from './e2e/support/findChromiumPath';
 const port = Number(process.env.LOOMPLAN_PORT ?? 5174);
 const baseURL = `http://127.0.0.1:${port}`;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start further renderer processes for every test.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own list. These contact outside hosts or drop early input.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: '.cache/playwright',
   fullyParallel: true,
+  // The default is half of the cores, which on two cores is one worker.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
@@ -21,7 +40,10 @@ export default defineConfig({
     locale: 'en-DE',
     timezoneId: 'Europe/Berlin',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+    },
   },
   webServer: {
     command: `tsx dev/vite/serveBundle.mts development ${port}`,

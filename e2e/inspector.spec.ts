@@ -1,4 +1,3 @@
-import { createLocation } from '../dev/factories/records';
 import { createStudioInstances, createWiredStudio } from '../dev/factories/studio';
 import type { Run } from '../src/types/catalogueFile';
 import { expect, test } from './support/fixtures';
@@ -36,22 +35,6 @@ test('"Connect to…" creates a cable without dragging', async ({ page }) => {
   await expect(inspector.getButton(/^To Router · SDI IN 3/)).toBeVisible();
 });
 
-test('an entered length with a decimal comma replaces the estimate', async ({ page }) => {
-  const inspector = await openCableSheet(page);
-
-  await inspector.enterText('Real length', '7,5');
-
-  await expect(inspector.panel).toContainText('Entered7.5 mPack10 m');
-});
-
-test('a negative length gets a message at the field', async ({ page }) => {
-  const inspector = await openCableSheet(page);
-
-  await inspector.enterText('Real length', '-3');
-
-  await expect(inspector.panel).toContainText('Enter a length of at least 0.05 m.');
-});
-
 test('a cable keeps its number when an end is moved from its sheet', async ({ page }) => {
   const inspector = await openCableSheet(page);
 
@@ -71,41 +54,4 @@ test('a rate refusal is fixed by running the camera at 3G', async ({ page }) => 
 
   await inspector.openDevice('Camera');
   await expect(inspector.panel).toContainText(/1 of \d+ in use.*3G-SDI/);
-});
-
-test('a length refusal is lifted by entering the real length', async ({ page }) => {
-  const inspector = await openRefusal(page, {
-    setup: { maxSdiRateGbps: 2.97 },
-    instances: createStudioInstances(),
-    locations: [createLocation({ localRunM: 200 })],
-  });
-
-  await inspector.enterText('Real length', '40');
-  await inspector.getButton(/^Connect$/).tap();
-
-  await inspector.openDevice('Camera');
-  await expect(inspector.panel).toContainText(/1 of \d+ in use/);
-});
-
-test('a renamed device has its new name on the canvas', async ({ page }) => {
-  const wiring = await WiringPage.openSetup(page, createWiredStudio());
-  const inspector = new InspectorPage(page);
-  await inspector.openDevice('Monitor');
-
-  await inspector.enterText('Name', 'Gallery monitor');
-
-  await expect(wiring.getPanel('Gallery monitor')).toBeVisible();
-});
-
-test('Undo restores a deleted device with its cables', async ({ page }) => {
-  await WiringPage.openSetup(page, createWiredStudio());
-  const inspector = new InspectorPage(page);
-  await inspector.openDevice('Router');
-  await inspector.getButton('Delete device').tap();
-  await page.getByText('Router and 2 cables deleted').waitFor();
-
-  await page.getByRole('button', { name: 'Undo' }).last().tap();
-
-  await inspector.openDevice('Router');
-  await expect(inspector.panel).toContainText(/2 of \d+ in use/);
 });

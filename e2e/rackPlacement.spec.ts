@@ -6,6 +6,7 @@ import {
 } from '../dev/factories/rack';
 import { createInstance, createRackCase } from '../dev/factories/records';
 import { expect, test } from './support/fixtures';
+import { restartApp } from './support/launchApp';
 import { RackPage } from './support/RackPage';
 import { WiringPage } from './support/WiringPage';
 
@@ -73,7 +74,7 @@ test('two half-width recorders keep their columns after a restart and in a dupli
   await expect(setupCards).toHaveCount(2);
 
   for (const cardIndex of [0, 1]) {
-    await page.reload();
+    await restartApp(page);
     await setupCards.nth(cardIndex).tap();
     await page.getByRole('tab', { name: 'Rack' }).tap();
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { launchApp } from './support/launchApp';
+import { launchApp, restartApp } from './support/launchApp';
 
 test('a failed write is shown, retried and kept', async ({ page }) => {
   await launchApp(page, { content: {} });
@@ -14,6 +14,6 @@ test('a failed write is shown, retried and kept', async ({ page }) => {
 
   await page.evaluate(() => window.setStorageFull(false));
   await expect(banner).toBeHidden();
-  await page.reload();
+  await restartApp(page);
   await expect(copyCard).toBeVisible();
 });

@@ -1,8 +1,11 @@
-import { render } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '../../src/screens/root/AppProviders';
 import { type AppStore, createAppStore } from '../../src/store/core/createAppStore';
+import { selectGraph } from '../../src/store/core/selectors';
+import { SetupGraphContext, useAppState } from '../../src/store/core/storeContext';
 import { createTestServices } from './store';
 
 export function renderWithProviders(
@@ -12,4 +15,26 @@ export function renderWithProviders(
   return render(element, {
     wrapper: ({ children }) => <AppProviders store={store}>{children}</AppProviders>,
   });
+}
+
+function OpenSetup({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <NavigationContainer>
+      <SetupGraphContext value={useAppState(selectGraph)}>{children}</SetupGraphContext>
+    </NavigationContainer>
+  );
+}
+
+/** Renders a part of the workspace, which follows the open setup of `store`. */
+export function renderInWorkspace(
+  element: ReactElement,
+  store: AppStore,
+): ReturnType<typeof render> {
+  return renderWithProviders(<OpenSetup>{element}</OpenSetup>, store);
+}
+
+/** Waits for a control with `label`, and presses the last, which is that of the top sheet. */
+export async function pressControl(label: string | RegExp): Promise<void> {
+  const controls = await screen.findAllByLabelText(label);
+  await fireEvent.press(controls.at(-1)!);
 }

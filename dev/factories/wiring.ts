@@ -114,3 +114,22 @@ export function createCrossConnectedRouters(): SetupContent {
   ]);
   return { ...content, cables: [...(content.cables ?? []), ...tieLines.flat()] };
 }
+
+/** A 12G and a 3G camera feed a router, which feeds a 12G and a 3G monitor. */
+export function createGalleryContent(): SetupContent {
+  return createWiredContent(
+    {
+      'Camera 1': DEVICE_IDS.camera12g,
+      'Camera 2': DEVICE_IDS.camera3g,
+      Router: DEVICE_IDS.router,
+      'Gallery monitor': DEVICE_IDS.monitor12g,
+      'Floor monitor': DEVICE_IDS.monitor3g,
+    },
+    [
+      ['Camera 1/sdi-out', 'Router/sdi-in-1'],
+      ['Camera 2/sdi-out', 'Router/sdi-in-2'],
+      ['Router/sdi-out-6', 'Gallery monitor/sdi-in-1'],
+      ['Router/sdi-out-7', 'Floor monitor/sdi-in-1'],
+    ],
+  );
+}

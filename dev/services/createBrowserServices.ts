@@ -17,6 +17,8 @@ declare global {
   interface Window {
     /** While the storage is full, every write fails. */
     setStorageFull(isFull: boolean): void;
+    /** True while a reload would lose the last transaction. */
+    isSavingDatabase?: boolean;
   }
 }
 
@@ -25,11 +27,17 @@ async function openStoredDatabase(): Promise<Database> {
   return new sqlJs.Database(await loadDatabaseFile());
 }
 
+async function saveDatabase(database: Database): Promise<void> {
+  window.isSavingDatabase = true;
+  await saveDatabaseFile(database.export());
+  window.isSavingDatabase = false;
+}
+
 function createPreviewSqlDriver(): FaultySqlDriver {
   const driver = new FaultySqlDriver(
     createSqlJsDriver({
       openDatabase: openStoredDatabase,
-      onCommit: (database) => saveDatabaseFile(database.export()),
+      onCommit: saveDatabase,
     }),
   );
   window.setStorageFull = (isFull) => {

@@ -89,8 +89,6 @@ export class WiringPage {
       await this.locateSocket(fromSocketKey),
       await this.locateSocket(toSocketKey),
     );
-    // Chromium takes a release in motion for a fling, and then swallows the next tap.
-    await this.page.waitForTimeout(SETTLE_INTERVAL_MS);
     await touch.release();
   }
 

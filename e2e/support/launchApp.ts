@@ -41,3 +41,9 @@ export async function launchApp(page: Page, seed?: Seed): Promise<void> {
   }
   await page.goto('/');
 }
+
+/** Reloads the app once the preview has stored its database. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.waitForFunction(() => !window.isSavingDatabase);
+  await page.reload();
+}

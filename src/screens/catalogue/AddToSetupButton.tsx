@@ -4,7 +4,9 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/controls/Button';
 import { OptionPicker } from '../../component/controls/OptionPicker';
+import { selectGraph } from '../../store/core/selectors';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
+import { addDevices } from '../../store/devices/deviceCommands';
 import { createSetup, openSetupWithDevice } from '../../store/setups/setupCommands';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { RootNavigation } from '../../types/navigation';
@@ -28,7 +30,20 @@ export function AddToSetupButton({ device, size }: AddToSetupButtonProps): React
   function addToSetup(setupId: string): void {
     setIsChoosing(false);
     void openSetupWithDevice(store, setupId, device.id);
-    navigation.navigate('Workspace', { setupId });
+    navigation.navigate('Workspace', { setupId }, { pop: true });
+  }
+
+  /** Reached from an open setup, the button adds to that one: a second workspace would close it. */
+  function handlePress(): void {
+    const openSetup = selectGraph(store.getState())?.setup;
+    if (openSetup) {
+      addDevices(store, [{ catalogueDeviceId: device.id, count: 1 }]);
+      navigation.popTo('Workspace', { setupId: openSetup.id });
+    } else if (setups.size > 0) {
+      setIsChoosing(true);
+    } else {
+      setIsNaming(true);
+    }
   }
 
   const nameSheet = isNaming && (
@@ -45,7 +60,7 @@ export function AddToSetupButton({ device, size }: AddToSetupButtonProps): React
         size={size}
         icon={Plus}
         label={translate('catalogue.addToSetup')}
-        onPress={() => (setups.size > 0 ? setIsChoosing(true) : setIsNaming(true))}
+        onPress={handlePress}
       />
       {isChoosing ? (
         <OptionPicker

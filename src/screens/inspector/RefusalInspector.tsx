@@ -26,12 +26,11 @@ export function RefusalInspector({ target }: { target: RefusalTarget }): ReactEl
   const localization = useLocalization();
   const { translate } = localization;
   const { firstSocketRef, secondSocketRef, movedCableId } = target;
-  const [overrideLengthM, setOverrideLengthM] = useState(
-    movedCableId ? graph.cables.get(movedCableId)?.overrideLengthM : undefined,
-  );
+  const movedCable = movedCableId ? graph.cables.get(movedCableId) : undefined;
+  const [overrideLengthM, setOverrideLengthM] = useState(movedCable?.overrideLengthM);
   const firstNode = findSocketNode(graph, firstSocketRef);
   const secondNode = findSocketNode(graph, secondSocketRef);
-  if (!firstNode || !secondNode) return <MissingTarget />;
+  if (!firstNode || !secondNode || (movedCableId && !movedCable)) return <MissingTarget />;
 
   const options = { overrideLengthM, ignoredCableId: movedCableId };
   const check = checkConnection(graph, firstNode, secondNode, options);

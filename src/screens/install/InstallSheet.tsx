@@ -8,14 +8,19 @@ import { Button } from '../../component/controls/Button';
 import { Chip } from '../../component/controls/Chip';
 import { IconButton } from '../../component/controls/IconButton';
 import { Sheet } from '../../component/controls/Sheet';
+import { useIsRecent } from '../../component/controls/useIsRecent';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { setCableInstalled } from '../../store/lists/setCableInstalled';
+import type { Cable } from '../../types/records';
 import { formatPatchCableName } from '../../utils/lists/describeRows';
 import type { InstallSequence } from '../../utils/lists/installation';
 import { createPatchRow } from '../../utils/lists/listPatchRows';
 import { PatchStatusLine } from '../lists/PatchStatusLine';
 import { CableEndCard } from './CableEndCard';
+
+/** A second tap within this time would tick off a cable that the installer has not seen. */
+const DOUBLE_TAP_GUARD_MS = 400;
 
 interface InstallSheetProps {
   /** Fixed while the sheet is open, so that ticking a cable off does not move the others. */
@@ -29,23 +34,33 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
   const graph = useSetupGraph();
   const localization = useLocalization();
   const { translate } = localization;
-  const [requestedIndex, setRequestedIndex] = useState(sequence.startIndex);
+  const [sequenceIndex, setSequenceIndex] = useState(sequence.startIndex);
+  const [confirmedAt, setConfirmedAt] = useState<number>();
+  const hasJustConfirmed = useIsRecent(confirmedAt, DOUBLE_TAP_GUARD_MS);
 
   // A sync may delete cables while the sheet is open.
-  const cables = sequence.cableIds.flatMap((cableId) => graph.cables.get(cableId) ?? []);
-  const index = Math.min(requestedIndex, cables.length - 1);
+  const findCables = (ids: readonly string[]): Cable[] =>
+    ids.flatMap((id) => graph.cables.get(id) ?? []);
+  const cables = findCables(sequence.cableIds);
+  const earlierCables = findCables(sequence.cableIds.slice(0, sequenceIndex));
+  const index = Math.min(earlierCables.length, cables.length - 1);
   const cable = cables[index];
   if (!cable) return null;
   const row = createPatchRow(graph, cable);
   const isLast = index === cables.length - 1;
 
+  function showCableAt(cableIndex: number): void {
+    setSequenceIndex(sequence.cableIds.findIndex((id) => id === cables[cableIndex]?.id));
+  }
+
   function showNextCable(): void {
     if (isLast) onClose();
-    else setRequestedIndex(index + 1);
+    else showCableAt(index + 1);
   }
 
   function confirmCable(): void {
     setCableInstalled(store, row.id, true);
+    setConfirmedAt(Date.now());
     showNextCable();
   }
 
@@ -56,13 +71,14 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
         icon={ChevronLeft}
         accessibilityLabel={translate('install.previous')}
         isDisabled={index === 0}
-        onPress={() => setRequestedIndex(index - 1)}
+        onPress={() => showCableAt(index - 1)}
       />
       {cable.isInstalled ? (
         <Button
           variant="secondary"
           label={translate('install.untick')}
           onPress={() => setCableInstalled(store, row.id, false)}
+          isDisabled={hasJustConfirmed}
           style={styles.mainButton}
         />
       ) : (
@@ -70,6 +86,7 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
           icon={Check}
           label={translate('install.pluggedIn')}
           onPress={confirmCable}
+          isDisabled={hasJustConfirmed}
           style={styles.mainButton}
         />
       )}

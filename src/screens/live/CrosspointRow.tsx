@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../component/controls/AppText';
 import { Icon } from '../../component/controls/Icon';
 import { Touchable } from '../../component/controls/Touchable';
+import { useIsRecent } from '../../component/controls/useIsRecent';
 import { applyOpacity } from '../../component/theme/colors';
 import { STATUS_ICONS } from '../../component/theme/icons';
 import { createThemedStyles } from '../../component/theme/theme';
@@ -12,7 +13,6 @@ import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { CabledPorts, LiveRow } from '../../types/live';
 import { describePort, describeSource, listRowFlags } from '../../utils/live/describeComparison';
-import { useIsRecent } from './useIsRecent';
 
 const HIGHLIGHT_DURATION_MS = 3000;
 

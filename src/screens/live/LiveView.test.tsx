@@ -1,31 +1,28 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createLiveStudio } from '../../../dev/factories/liveStudio';
-import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { renderInWorkspace } from '../../../dev/factories/renderWithProviders';
 import { createTestStore } from '../../../dev/factories/store';
 import { FakeSockets } from '../../../dev/router/FakeSockets';
 import { formatRoutingBlock, formatVideohubDump } from '../../../dev/router/wireFormats';
-import { getOpenGraph } from '../../store/core/selectors';
-import { SetupGraphContext } from '../../store/core/storeContext';
 import { deleteInstance } from '../../store/devices/deviceCommands';
 import { LiveView } from './LiveView';
 import { RouterLinkProvider } from './RouterLinkProvider';
 
-async function renderLiveView(content) {
+async function renderLiveView(content, services) {
   const sockets = new FakeSockets();
   const setKeepAwake = jest.fn();
-  const store = await createTestStore(content, { openSocket: sockets.openSocket, setKeepAwake });
+  const store = await createTestStore(content, {
+    openSocket: sockets.openSocket,
+    setKeepAwake,
+    ...services,
+  });
   jest.useFakeTimers();
-  await renderWithProviders(
-    <NavigationContainer>
-      <SetupGraphContext value={getOpenGraph(store)}>
-        <RouterLinkProvider>
-          <LiveView />
-        </RouterLinkProvider>
-      </SetupGraphContext>
-    </NavigationContainer>,
+  await renderInWorkspace(
+    <RouterLinkProvider>
+      <LiveView />
+    </RouterLinkProvider>,
     store,
   );
   return { store, sockets, setKeepAwake };
@@ -74,6 +71,41 @@ it('flags an output without a cable once those are expanded', async () => {
   expect(
     screen.getByRole('button', { name: /^Output 5:.*No cable in the plan/ }),
   ).toBeOnTheScreen();
+});
+
+it('warns when a switch at the router leaves a camera on no output', async () => {
+  const { socket } = await renderConnectedView();
+
+  await act(() => socket.receiveData(formatRoutingBlock([[2, 0]])));
+
+  expect(screen.getByText('Camera 3 is routed to no output')).toBeOnTheScreen();
+});
+
+it('compares with the routing that was saved as planned', async () => {
+  const { socket } = await renderConnectedView();
+  await fireEvent.press(screen.getByRole('button', { name: 'Save as planned routing' }));
+
+  await act(() => socket.receiveData(formatRoutingBlock([[5, 3]])));
+
+  expect(screen.getByText('Planned: Camera 2')).toBeOnTheScreen();
+  expect(screen.getByText('1 differs from the plan')).toBeOnTheScreen();
+});
+
+it('opens no socket without a network', async () => {
+  const network = {
+    subscribe: (listener) => {
+      listener(false);
+      return () => undefined;
+    },
+  };
+  const { sockets } = await renderLiveView(createLiveStudio({ routerHost: '127.0.0.1' }), {
+    network,
+  });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Connect' }));
+
+  expect(screen.getByText('Not on a network')).toBeOnTheScreen();
+  expect(sockets.sockets).toEqual([]);
 });
 
 it('marks a changed row for three seconds', async () => {

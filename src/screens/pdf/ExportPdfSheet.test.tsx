@@ -1,9 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { renderInWorkspace } from '../../../dev/factories/renderWithProviders';
 import { createTestStore } from '../../../dev/factories/store';
-import { getOpenGraph } from '../../store/core/selectors';
-import { SetupGraphContext } from '../../store/core/storeContext';
 import { generatePdf } from '../../store/pdf/pdfCommands';
 import { ExportPdfSheet } from './ExportPdfSheet';
 
@@ -14,12 +12,7 @@ const FILE = { fileName: 'Studio A.pdf', mimeType: 'application/pdf', bytes: new
 async function startExport() {
   const store = await createTestStore();
   const shareFile = jest.spyOn(store.services.files, 'shareFile');
-  await renderWithProviders(
-    <SetupGraphContext value={getOpenGraph(store)}>
-      <ExportPdfSheet />
-    </SetupGraphContext>,
-    store,
-  );
+  await renderInWorkspace(<ExportPdfSheet />, store);
   const { onDismiss } = screen.getByLabelText('Export PDF').props;
   await fireEvent.press(screen.getByRole('button', { name: 'Create PDF' }));
   return { shareFile, onDismiss };

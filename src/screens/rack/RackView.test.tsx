@@ -1,13 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { SetupContent } from '../../../dev/factories/graph';
 import { createFlypack, createMountedInstance, RACK_DEVICE_IDS } from '../../../dev/factories/rack';
 import { createRackCase } from '../../../dev/factories/records';
-import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { pressControl, renderInWorkspace } from '../../../dev/factories/renderWithProviders';
 import { createTestStore } from '../../../dev/factories/store';
-import { selectGraph } from '../../store/core/selectors';
-import { SetupGraphContext, useAppState } from '../../store/core/storeContext';
 import { updateRackView } from '../../store/rack/rackViewCommands';
 import { MAX_BITMAP_BYTES } from '../../utils/canvas/scene/budgets';
 import { sumBy } from '../../utils/collections/sumBy';
@@ -15,18 +12,6 @@ import { RackView } from './RackView';
 
 const PIXELS_PER_POINT = 3;
 const BYTES_PER_PIXEL = 4;
-
-jest.setTimeout(60_000);
-
-function OpenRackView() {
-  return (
-    <NavigationContainer>
-      <SetupGraphContext value={useAppState(selectGraph)}>
-        <RackView />
-      </SetupGraphContext>
-    </NavigationContainer>
-  );
-}
 
 async function fireLayout(testId: string, height: number) {
   for (const view of screen.queryAllByTestId(testId, { includeHiddenElements: true })) {
@@ -39,7 +24,7 @@ async function fireLayout(testId: string, height: number) {
 async function renderOnPhone(content: SetupContent, pageId?: string) {
   const store = await createTestStore(content);
   updateRackView(store, { pageId });
-  await renderWithProviders(<OpenRackView />, store);
+  await renderInWorkspace(<RackView />, store);
   await fireLayout('rack-pager', 520);
   await fireLayout('case-scroll-view', 450);
   return store;
@@ -49,28 +34,36 @@ function listNativeViews(typePrefix: string) {
   return screen.container.queryAll(({ type }) => type.startsWith(typePrefix));
 }
 
-it('offers to add the first case', async () => {
-  await renderOnPhone({});
+describe('the sheet for a new case', () => {
+  beforeEach(async () => {
+    await renderOnPhone({});
+    await pressControl('Add case');
+    await fireEvent.changeText(screen.getByLabelText('Height'), '49');
+  });
 
-  expect(screen.getByRole('button', { name: 'Add case' })).toBeOnTheScreen();
+  it('refuses 49 RU at the field', async () => {
+    await pressControl('Add case');
+
+    expect(screen.getByText('Enter a value from 1 to 48.')).toBeOnTheScreen();
+  });
 });
 
 it('racks a device with two taps', async () => {
   await renderOnPhone(createFlypack());
 
-  await fireEvent.press(screen.getByLabelText(/^Place Patch panel/));
-  await fireEvent.press(screen.getByLabelText('Place at U 9'));
+  await pressControl(/^Place Patch panel/);
+  await pressControl('Place at U 9');
 
   expect(screen.getByLabelText('Patch panel, U 9')).toBeOnTheScreen();
 });
 
 it('shows a refusal until the setup changes', async () => {
   await renderOnPhone(createFlypack());
-  await fireEvent.press(screen.getByLabelText(/^Place Patch panel/));
-  await fireEvent.press(screen.getByLabelText('U 8 is taken by Switcher'));
+  await pressControl(/^Place Patch panel/);
+  await pressControl('U 8 is taken by Switcher');
   expect(screen.getByText('U 8 is taken by Switcher')).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByLabelText('Flip case'));
+  await pressControl('Flip case');
 
   expect(screen.queryByText('U 8 is taken by Switcher')).toBeNull();
 });
@@ -79,7 +72,7 @@ it('confirms the assumed distances of a location', async () => {
   const content = createFlypack();
   await renderOnPhone(content, content.locations?.[0]?.id);
 
-  await fireEvent.press(screen.getByLabelText('Confirm'));
+  await pressControl('Confirm');
 
   expect(screen.queryByText('Distances are assumed')).toBeNull();
 });

@@ -36,7 +36,8 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
     const fields = form.validateFields();
     if (!fields) return;
     onClose();
-    if (item) {
+    // A row that a sync has deleted during the edit is added again.
+    if (item && store.getState().tables.stockItem.has(item.id)) {
       updateStockItem(store, item.id, fields);
     } else {
       const cable = formatCableName(fields, localization);

@@ -1,25 +1,15 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { SetupContent } from '../../../dev/factories/graph';
-import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { renderInWorkspace } from '../../../dev/factories/renderWithProviders';
 import { createTestStore } from '../../../dev/factories/store';
 import { createWiredStudio } from '../../../dev/factories/studio';
-import { getOpenGraph } from '../../store/core/selectors';
-import { SetupGraphContext } from '../../store/core/storeContext';
 import { updateWorkspace } from '../../store/core/workspaceCommands';
 import { WiringView } from './WiringView';
 
 async function renderWiringView(content: SetupContent) {
   const store = await createTestStore(content);
-  await renderWithProviders(
-    <NavigationContainer>
-      <SetupGraphContext value={getOpenGraph(store)}>
-        <WiringView />
-      </SetupGraphContext>
-    </NavigationContainer>,
-    store,
-  );
+  await renderInWorkspace(<WiringView />, store);
   const [view] = screen.container.queryAll(({ props }) => props.onLayout !== undefined);
   await fireEvent(view!, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   return store;

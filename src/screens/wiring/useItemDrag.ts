@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { ItemDrag } from '../../component/canvas/useCanvasGestures';
@@ -32,6 +32,13 @@ export function useItemDrag(
   const [drag, setDrag] = useState<CanvasDrag>();
   // Gesture events can arrive faster than React renders, so the handlers read this instead of `drag`.
   const latest = useRef<{ drag: CanvasDrag; point: PointMm }>(undefined);
+  // Queued events can also arrive after a sync has deleted the setup.
+  useEffect(
+    () => () => {
+      latest.current = undefined;
+    },
+    [],
+  );
 
   const itemDrag = useMemo<ItemDrag>(
     () => ({

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '../../component/controls/ActionSheet';
 import { IconButton } from '../../component/controls/IconButton';
@@ -16,6 +17,12 @@ export function WorkspaceMenu(): ReactElement {
   const { setup } = useSetupGraph();
   const shareAction = useShareSetupAction(setup);
   const [isOpen, setIsOpen] = useState(false);
+
+  function openMenu(): void {
+    // Android keeps a field focused under a sheet, and an export would omit its typed text.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   const actions: SheetAction[] = [
     {
@@ -36,7 +43,7 @@ export function WorkspaceMenu(): ReactElement {
       <IconButton
         icon={Ellipsis}
         accessibilityLabel={translate('workspace.menu')}
-        onPress={() => setIsOpen(true)}
+        onPress={openMenu}
       />
       {isOpen && (
         <ActionSheet title={setup.name} actions={actions} onClose={() => setIsOpen(false)} />

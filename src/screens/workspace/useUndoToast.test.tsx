@@ -8,16 +8,19 @@ import { getOpenGraph } from '../../store/core/selectors';
 import { updateSetup } from '../../store/setups/setupCommands';
 import { useUndoToast } from './useUndoToast';
 
-function ToastButton() {
+function RenameButton({ store }) {
   const showUndoToast = useUndoToast();
-  return <Button label="Show toast" onPress={() => showUndoToast('Renamed')} />;
+  function renameSetup() {
+    updateSetup(store, TEST_SETUP_ID, { name: 'Studio B' });
+    showUndoToast('Renamed');
+  }
+  return <Button label="Rename" onPress={renameSetup} />;
 }
 
 async function renameWithToast() {
   const store = await createTestStore();
-  await renderWithProviders(<ToastButton />, store);
-  updateSetup(store, TEST_SETUP_ID, { name: 'Studio B' });
-  await fireEvent.press(screen.getByLabelText('Show toast'));
+  await renderWithProviders(<RenameButton store={store} />, store);
+  await fireEvent.press(screen.getByLabelText('Rename'));
   return store;
 }
 
@@ -35,4 +38,12 @@ it('hides the toast after a further edit', async () => {
   await act(() => updateSetup(store, TEST_SETUP_ID, { revision: '2' }));
 
   expect(screen.queryByText('Renamed')).toBeNull();
+});
+
+it('offers no Undo when the edit changed nothing', async () => {
+  await renameWithToast();
+
+  await fireEvent.press(screen.getByLabelText('Rename'));
+
+  expect(screen.queryByLabelText('Undo')).toBeNull();
 });

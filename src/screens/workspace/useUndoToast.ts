@@ -1,26 +1,31 @@
-import { useCallback } from 'react';
-
 import { useToast } from '../../component/controls/toastContext';
 import { undoEdit } from '../../store/core/commitChanges';
-import { useAppStore } from '../../store/core/storeContext';
+import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 
-/** Returns a function to call right after an edit. It shows `message` with an Undo button. */
+/**
+ * Returns a function to call after an edit, in the same handler. It shows `message`, with an Undo
+ * button for as long as that edit is the last undo step.
+ */
 export function useUndoToast(): (message: string) => void {
   const store = useAppStore();
   const showToast = useToast();
-  return useCallback(
-    (message) => {
-      const hideToast = showToast({
-        message,
-        action: { label: store.i18n.t('common.undo'), onPress: () => undoEdit(store) },
-      });
-      // Once the stack changes, the button would undo a different edit.
-      const unsubscribe = store.subscribe((state, previousState) => {
-        if (state.undoStack === previousState.undoStack) return;
-        unsubscribe();
-        hideToast();
-      });
-    },
-    [store, showToast],
-  );
+  const { translate } = useLocalization();
+  const stackBeforeEdit = useAppState((state) => state.undoStack);
+
+  return (message) => {
+    const stackAfterEdit = store.getState().undoStack;
+    if (stackAfterEdit === stackBeforeEdit) {
+      showToast({ message });
+      return;
+    }
+    const hideToast = showToast({
+      message,
+      action: { label: translate('common.undo'), onPress: () => undoEdit(store) },
+    });
+    const unsubscribe = store.subscribe(({ undoStack }) => {
+      if (undoStack === stackAfterEdit) return;
+      unsubscribe();
+      hideToast();
+    });
+  };
 }

@@ -45,7 +45,10 @@ export function selectGraph(state: AppState): SetupGraph | undefined {
   return graph;
 }
 
-/** For commands, which only an open workspace can issue. */
+/**
+ * For commands that only an open workspace can issue. A text field also commits when a deleted
+ * setup unmounts it, so its command uses `selectGraph`.
+ */
 export function getOpenGraph(store: { getState(): AppState }): SetupGraph {
   const state = store.getState();
   const graph = selectGraph(state);

@@ -10,7 +10,7 @@ import { deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
 import { updatePreferences } from '../core/preferences';
-import { getOpenGraph } from '../core/selectors';
+import { getOpenGraph, selectGraph } from '../core/selectors';
 import { updateWorkspace } from '../core/workspaceCommands';
 
 const MAX_RECENT_DEVICE_COUNT = 12;
@@ -58,9 +58,9 @@ export function addDevices(
  * nothing when a sync has deleted the instance.
  */
 export function updateInstance(store: AppStore, instanceId: string, fields: InstanceFields): void {
-  const graph = getOpenGraph(store);
-  const instance = graph.instances.get(instanceId);
-  if (!instance) return;
+  const graph = selectGraph(store.getState());
+  const instance = graph?.instances.get(instanceId);
+  if (!graph || !instance) return;
   const updatedInstance = { ...instance, ...fields };
   const displacedInstances = fields.visiblePanelSides
     ? displaceCoveredInstances(graph, updatedInstance)

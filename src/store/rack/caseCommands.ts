@@ -7,7 +7,7 @@ import { sortCases } from '../../utils/rack/rackIndex';
 import { createRecordMeta, deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
-import { getOpenGraph } from '../core/selectors';
+import { getOpenGraph, selectGraph } from '../core/selectors';
 
 // A command does nothing when a sync has deleted its case.
 
@@ -39,9 +39,9 @@ export function updateCase(
   caseId: string,
   fields: Partial<CaseFields>,
 ): RackConflict | undefined {
-  const graph = getOpenGraph(store);
-  const rackCase = graph.rackCases.get(caseId);
-  if (!rackCase) return undefined;
+  const graph = selectGraph(store.getState());
+  const rackCase = graph?.rackCases.get(caseId);
+  if (!graph || !rackCase) return undefined;
   const edit = checkRackChanges(graph, [putRecord('rackCase', { ...rackCase, ...fields })]);
   commitChanges(store, edit.changes);
   return edit.conflict;
@@ -60,9 +60,10 @@ export function moveCase(store: AppStore, caseId: string, offset: -1 | 1): void 
 
 /** Sets the distance to the case on the left. */
 export function setCaseGap(store: AppStore, caseId: string, gapMm: number): void {
-  const { rackCases } = getOpenGraph(store);
-  const rackCase = rackCases.get(caseId);
-  if (rackCase) saveCases(store, applyCaseGap(sortCases(rackCases), rackCase, gapMm));
+  const rackCases = selectGraph(store.getState())?.rackCases;
+  const rackCase = rackCases?.get(caseId);
+  if (!rackCases || !rackCase) return;
+  saveCases(store, applyCaseGap(sortCases(rackCases), rackCase, gapMm));
 }
 
 /** Deletes the case with its rack items. Its devices move to the default location with their cables. */

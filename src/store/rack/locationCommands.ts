@@ -4,12 +4,12 @@ import { listPlacementResets, replacePlacement } from '../../utils/rack/planPlac
 import { createRecordMeta, deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
-import { getOpenGraph } from '../core/selectors';
+import { getOpenGraph, selectGraph } from '../core/selectors';
 
 type LocationFields = Pick<Location, 'name' | 'distanceM' | 'localRunM'>;
 
 function updateLocation(store: AppStore, locationId: string, fields: Partial<Location>): void {
-  const location = getOpenGraph(store).locations.get(locationId);
+  const location = selectGraph(store.getState())?.locations.get(locationId);
   if (location) commitChanges(store, [putRecord('location', { ...location, ...fields })]);
 }
 
