@@ -7,12 +7,12 @@ import { createInstance, createLocation, createRackCase } from '../factories/rec
 import { createRandom } from './createRandom';
 import { createSampleCables } from './createSampleCables';
 
-const SAMPLE_SIZES = {
+export const SAMPLE_SIZES = {
   small: { deviceCount: 20, cableCount: 60 },
   medium: { deviceCount: 100, cableCount: 600 },
   large: { deviceCount: 500, cableCount: 5000 },
 };
-type SampleSize = keyof typeof SAMPLE_SIZES;
+export type SampleSize = keyof typeof SAMPLE_SIZES;
 
 const MAX_RACK_UNITS = 2;
 const MIN_SOCKET_COUNT = 18;

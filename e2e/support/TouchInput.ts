@@ -88,7 +88,12 @@ export class TouchInput {
   }
 
   /** The web pinch has an activation threshold, so assert a range for the resulting scale. */
-  async pinch(center: TouchTarget, fromDistancePx: number, toDistancePx: number): Promise<void> {
+  async pinch(
+    center: TouchTarget,
+    fromDistancePx: number,
+    toDistancePx: number,
+    stepCount = MOVE_STEP_COUNT,
+  ): Promise<void> {
     const { x, y } = await resolvePoint(center);
     const getPoints = (progress: number): PagePoint[] => {
       const radiusPx = interpolate(fromDistancePx, toDistancePx, progress) / 2;
@@ -98,7 +103,7 @@ export class TouchInput {
       ];
     };
     await this.dispatchTouch('touchStart', getPoints(0));
-    await this.dispatchMoves(getPoints);
+    await this.dispatchMoves(getPoints, stepCount);
     await this.release();
   }
 
@@ -119,9 +124,12 @@ export class TouchInput {
     ]);
   }
 
-  private async dispatchMoves(getPoints: (progress: number) => PagePoint[]): Promise<void> {
-    for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-      await this.dispatchTouch('touchMove', getPoints(step / MOVE_STEP_COUNT));
+  private async dispatchMoves(
+    getPoints: (progress: number) => PagePoint[],
+    stepCount = MOVE_STEP_COUNT,
+  ): Promise<void> {
+    for (let step = 1; step <= stepCount; step += 1) {
+      await this.dispatchTouch('touchMove', getPoints(step / stepCount));
     }
   }
 

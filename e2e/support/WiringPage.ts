@@ -5,6 +5,7 @@ import { createLocalization } from '../../dev/factories/localization';
 import { parseSocketRef } from '../../dev/factories/records';
 import type { Catalogue } from '../../src/types/catalogue';
 import type { Localization } from '../../src/types/localization';
+import type { PanelSide } from '../../src/types/socket';
 import { createCatalogue } from '../../src/utils/catalogue/createCatalogue';
 import { launchApp, type Seed } from './launchApp';
 import type { PagePoint, TouchInput } from './TouchInput';
@@ -32,7 +33,7 @@ export class WiringPage {
   private readonly catalogue: Catalogue;
   private readonly deviceIdsByName: Map<string, string>;
 
-  private constructor(
+  constructor(
     private readonly page: Page,
     { instances = [], customDevices = [] }: SetupContent,
     private readonly localization: Localization,
@@ -60,7 +61,7 @@ export class WiringPage {
     await this.page.getByRole('button', { name: /^Add \d+ device/ }).tap();
   }
 
-  getPanel(name: string, side = 'rear'): Locator {
+  getPanel(name: string, side: PanelSide = 'rear'): Locator {
     const sideName = this.localization.translate(`common.panelSide.${side}`);
     return this.page.getByRole('button', { name: `${name}, ${sideName}`, exact: true });
   }
@@ -70,7 +71,7 @@ export class WiringPage {
     return this.page.locator(`svg[preserveAspectRatio=none] path[stroke="${color}"][d*="C"]`);
   }
 
-  measurePanel(name: string, side = 'rear'): Promise<PageBox> {
+  measurePanel(name: string, side: PanelSide = 'rear'): Promise<PageBox> {
     return measureSettledBox(this.getPanel(name, side));
   }
 

@@ -13,7 +13,7 @@ export function WiringView(): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
 
   return (
-    <View style={styles.view} onLayout={handleLayout}>
+    <View testID="wiring-canvas" style={styles.view} onLayout={handleLayout}>
       {isEmpty ? <WiringEmptyState /> : size && <WiringCanvas size={size} />}
     </View>
   );
