@@ -45,7 +45,14 @@ const editArbitrary = fc.record({
   kind: fc.oneof(
     { arbitrary: fc.constant('connectValid' as const), weight: 3 },
     {
-      arbitrary: fc.constantFrom('connectAny', 'deleteCable', 'setLength', 'capRate', 'relocate'),
+      arbitrary: fc.constantFrom(
+        'connectAny',
+        'deleteCable',
+        'setLength',
+        'capRate',
+        'relocate',
+        'setDistance',
+      ),
       weight: 4,
     },
   ),
@@ -82,6 +89,7 @@ function planEdit(
 ): RecordChange | undefined {
   const cable = selectItem(graph.cables.values(), edit.index);
   const instance = selectItem(graph.instances.values(), edit.index);
+  const location = selectItem(graph.locations.values(), edit.index);
   if (edit.isDeviceDeleted) return instance && deleteRecord('instance', instance);
   switch (edit.kind) {
     case 'deleteCable':
@@ -102,6 +110,15 @@ function planEdit(
         putRecord('instance', {
           ...instance,
           locationId: instance.locationId ? undefined : 'stage',
+        })
+      );
+    case 'setDistance':
+      return (
+        location &&
+        putRecord('location', {
+          ...location,
+          distanceM: edit.index % 100,
+          localRunM: 1 + (edit.index % 70),
         })
       );
     default:

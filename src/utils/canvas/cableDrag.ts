@@ -6,6 +6,7 @@ import { getMoveOptions } from '../cables/planConnection';
 import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
 import { getSocketFamily } from '../graph/socketSignals';
+import { listMatingCableTypes } from '../rules/cableMating';
 import { checkConnection } from '../rules/checkConnection';
 import { listSocketsInRegion } from './hitTesting';
 import { layoutCanvas } from './layoutCanvas';
@@ -33,6 +34,17 @@ export function checkDragTarget(
   return getTargetChecker(subject, graph)(target);
 }
 
+/** Returns undefined when `target` refuses the cable. Most do so because no cable type mates. */
+export function findAcceptingCheck(
+  graph: SetupGraph,
+  subject: CableDragSubject,
+  target: SocketNode,
+): ConnectionCheck | undefined {
+  if (listMatingCableTypes(subject.origin.node, target).length === 0) return undefined;
+  const check = checkDragTarget(graph, subject, target);
+  return check.status === 'error' ? undefined : check;
+}
+
 export function getOriginFamily({ origin }: CableDragSubject): SignalFamily {
   return getSocketFamily(origin.node.socket);
 }
@@ -54,8 +66,9 @@ export function listLitSockets(
     if (socket.node.key === subject.origin.node.key) {
       return [{ socket, ringColor: colors[getOriginFamily(subject)] }];
     }
-    const { status, family } = checkDragTarget(graph, subject, socket.node);
-    if (status === 'warning') return [{ socket, ringColor: colors.warning, isRingOnly: true }];
-    return status === 'ok' ? [{ socket, ringColor: colors[family] }] : [];
+    const check = findAcceptingCheck(graph, subject, socket.node);
+    if (check?.status === 'warning')
+      return [{ socket, ringColor: colors.warning, isRingOnly: true }];
+    return check ? [{ socket, ringColor: colors[check.family] }] : [];
   });
 }

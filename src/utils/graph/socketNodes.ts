@@ -47,6 +47,15 @@ export function findSocketNode(graph: SetupGraph, socketRef: SocketRef): SocketN
   return findInstanceNodes(graph, socketRef.instanceId)?.get(socketRef.socketId);
 }
 
+/** Returns the socket at the other end of `cable`; undefined when it is missing. */
+export function findFarNode(
+  graph: SetupGraph,
+  cable: Cable,
+  nearNode: SocketNode,
+): SocketNode | undefined {
+  return findSocketNode(graph, getFarSocketRef(cable, getSocketRef(nearNode)));
+}
+
 /** Returns the instance's sockets in socket order; none when its catalogue device is unknown. */
 export function listSocketNodes(graph: SetupGraph, instance: DeviceInstance): SocketNode[] {
   const device = graph.catalogue.findDevice(instance.catalogueDeviceId);

@@ -1,7 +1,7 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { FlowDirection, RouteEdge, TraversalStep } from '../../types/trace';
 import { listRouteEdges } from './routeEdges';
-import { findSocketNode, getFarSocketRef, getSocketKey, getSocketRef } from './socketNodes';
+import { findFarNode, getSocketKey } from './socketNodes';
 
 interface TraversalOptions {
   /** When unset, a device is crossed upstream from an output and downstream from any other socket. */
@@ -60,7 +60,7 @@ function followCables(traversal: Traversal, step: TraversalStep): void {
   if (!cables) return;
   const { originNode, signalId } = step;
   for (const cable of cables) {
-    const node = findSocketNode(graph, getFarSocketRef(cable, getSocketRef(step.node)));
+    const node = findFarNode(graph, cable, step.node);
     if (!node) continue;
     markVisited(traversal, node, signalId);
     steps.push({ node, previous: step, cable, edge: undefined, originNode, signalId });

@@ -8,6 +8,7 @@ import { sortNaturally } from '../format/textOrder';
 import { findSocketNode, getSocketRef } from '../graph/socketNodes';
 import { getPackLengthM } from '../length/lengthBuckets';
 import { checkCable } from '../rules/checkConnection';
+import { reuseCableChecks } from '../rules/reuseCableChecks';
 
 function createPatchEnd(node: SocketNode): PatchEnd {
   return { socketRef: getSocketRef(node), instance: node.instance, node };
@@ -42,8 +43,9 @@ export function createPatchRow(graph: SetupGraph, cable: Cable): PatchRow {
 }
 
 /** Returns one row for each cable, in natural order of the cable numbers. */
-export const listPatchRows = memoizeByObject((graph: SetupGraph): readonly PatchRow[] =>
-  sortNaturally(graph.cables.values(), (cable) => cable.cableNumber).map((cable) =>
+export const listPatchRows = memoizeByObject((graph: SetupGraph): readonly PatchRow[] => {
+  reuseCableChecks(graph);
+  return sortNaturally(graph.cables.values(), (cable) => cable.cableNumber).map((cable) =>
     createPatchRow(graph, cable),
-  ),
-);
+  );
+});

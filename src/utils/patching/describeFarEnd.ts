@@ -1,12 +1,7 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Localization } from '../../types/localization';
 import type { Cable } from '../../types/records';
-import {
-  findSocketNode,
-  formatSocketName,
-  getFarSocketRef,
-  getSocketRef,
-} from '../graph/socketNodes';
+import { findFarNode, formatSocketName } from '../graph/socketNodes';
 
 /** Names the socket at the other end of `cable` from `nearNode`. */
 export function describeFarEnd(
@@ -15,6 +10,6 @@ export function describeFarEnd(
   nearNode: SocketNode,
   { translate }: Localization,
 ): string {
-  const farNode = findSocketNode(graph, getFarSocketRef(cable, getSocketRef(nearNode)));
+  const farNode = findFarNode(graph, cable, nearNode);
   return farNode ? formatSocketName(farNode) : translate('inspector.cable.missingSocket');
 }

@@ -6,12 +6,7 @@ import { listDefaultPanelSides } from '../canvas/createInstances';
 import { displaceCoveredInstances } from '../canvas/freeSpace';
 import { sortNaturally } from '../format/textOrder';
 import { previewChanges } from '../graph/createSetupGraph';
-import {
-  findSocketNode,
-  getFarSocketRef,
-  getSocketRef,
-  listSocketNodes,
-} from '../graph/socketNodes';
+import { findFarNode, findSocketNode, getSocketRef, listSocketNodes } from '../graph/socketNodes';
 import { findReplacementPlacement } from '../rack/findReplacementPlacement';
 import { replacePlacement } from '../rack/planPlacement';
 import { deleteRecord, putRecord } from '../records/recordChanges';
@@ -45,7 +40,7 @@ function listCabledSockets(graph: SetupGraph, instance: DeviceInstance): CabledS
   return listSocketNodes(graph, instance).flatMap((node) => {
     const farNodes = graph.cablesBySocketKey
       .get(node.key)
-      ?.flatMap((cable) => findSocketNode(graph, getFarSocketRef(cable, getSocketRef(node))) ?? [])
+      ?.flatMap((cable) => findFarNode(graph, cable, node) ?? [])
       .filter((farNode) => farNode.instance.id !== instance.id);
     return farNodes ? { socket: node.socket, farNodes } : [];
   });

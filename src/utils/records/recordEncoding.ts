@@ -57,14 +57,13 @@ export function parsePayload(payload: string): object | undefined {
 export function decodeRecord(storedRecord: StoredRecord): RecordChange | undefined {
   if (isFromNewerApp(storedRecord)) return undefined;
   const { type, id, modifiedAt, writerId, isDeleted, setupId, payload } = storedRecord;
-  const record = {
-    ...parsePayload(payload),
-    ...(setupId !== null && { setupId }),
+  // A spread would give every record its own hidden class, which slows each later property read.
+  const record = Object.assign(parsePayload(payload) ?? {}, setupId !== null && { setupId }, {
     id,
     modifiedAt,
     writerId,
     isDeleted,
-  };
+  });
   const change = { type, record } as RecordChange;
   // The input is returned, not zod's copy, so that fields from a newer app version survive.
   return RECORD_SCHEMAS[change.type].safeParse(record).success ? change : undefined;

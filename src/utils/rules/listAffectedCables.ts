@@ -1,9 +1,12 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable, DeviceInstance, RecordMeta } from '../../types/records';
 import type { FlowDirection, RouteEdge } from '../../types/trace';
 import { findSocketNode } from '../graph/socketNodes';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { traverseSockets } from '../graph/traverseSockets';
+import { findDevicePosition } from '../length/cableEndpoints';
 
 /** Returns the old and the new version of every record that differs. */
 function listChangedRecords<Item extends RecordMeta>(
@@ -15,6 +18,14 @@ function listChangedRecords<Item extends RecordMeta>(
     ...[...before.values()].filter((record) => after.get(record.id) !== record),
     ...[...after.values()].filter((record) => before.get(record.id) !== record),
   ];
+}
+
+/** Includes the devices in an edited case, shelf or location. */
+function listMovedInstances(previousGraph: SetupGraph, graph: SetupGraph): DeviceInstance[] {
+  return [...graph.instances.values()].filter(
+    (instance) =>
+      !shallow(findDevicePosition(previousGraph, instance), findDevicePosition(graph, instance)),
+  );
 }
 
 function listInstanceCables(graph: SetupGraph, instances: readonly DeviceInstance[]): Cable[] {
@@ -71,7 +82,7 @@ function sendsSameSignals(
   );
 }
 
-/** Returns the cables whose sockets, run or signal differ between the two graphs' devices and cables. */
+/** Returns the cables whose sockets, run, length or signal differ between the two graphs. */
 export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph): Cable[] {
   const editedInstances = listChangedRecords(previousGraph.instances, graph.instances);
   const repatchedNodes = listEndNodes(
@@ -89,7 +100,10 @@ export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph)
     ...listDoublePatchedPorts(graph),
     ...listEndNodes(graph, listInstanceCables(graph, reroutedInstances)),
   ];
-  const editedCables = listInstanceCables(graph, editedInstances);
+  const editedCables = listInstanceCables(graph, [
+    ...editedInstances,
+    ...listMovedInstances(previousGraph, graph),
+  ]);
   const runNodes = [...new Set([...signalNodes, ...listEndNodes(graph, editedCables)])];
   return [
     ...editedCables,

@@ -1,6 +1,7 @@
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { DeviceInstance } from '../../types/records';
+import type { Segment } from '../../types/rules';
 import type { RouteEdge, TraversalStep } from '../../types/trace';
 import { groupBy } from '../collections/groupBy';
 import { memoizeByPair } from '../collections/memoizePair';
@@ -93,18 +94,21 @@ function findSupplyOverload(
   return loadW > capacityW ? { supplyNode: groupNodes[0] ?? node, loadW, capacityW } : undefined;
 }
 
-/** Returns the nearest supply upstream of `fromNode` that the loads behind `toNode` help overload. */
-export function findOverload(
-  graph: SetupGraph,
-  fromNode: SocketNode,
-  toNode: SocketNode,
-): Overload | undefined {
-  const addedLoads = collectLoads(graph, [toNode], 'routes');
-  if (addedLoads.size === 0) return undefined;
-  const upstreamSteps = traverseSockets(graph, fromNode, {
-    direction: 'upstream',
-    startsWith: 'routes',
-    selectExitNodes: selectPowerExits,
-  });
-  return upstreamSteps.map(({ node }) => findSupplyOverload(graph, node, addedLoads)).find(Boolean);
-}
+/**
+ * Returns the nearest supply upstream of `fromNode` that the loads behind `toNode` help overload.
+ * Memoised, because the runs to all outlets of a power strip share the segment of its mains lead.
+ */
+export const findOverload = memoizeByPair(
+  ({ fromNode, toNode }: Segment, graph: SetupGraph): Overload | undefined => {
+    const addedLoads = collectLoads(graph, [toNode], 'routes');
+    if (addedLoads.size === 0) return undefined;
+    const upstreamSteps = traverseSockets(graph, fromNode, {
+      direction: 'upstream',
+      startsWith: 'routes',
+      selectExitNodes: selectPowerExits,
+    });
+    return upstreamSteps
+      .map(({ node }) => findSupplyOverload(graph, node, addedLoads))
+      .find(Boolean);
+  },
+);

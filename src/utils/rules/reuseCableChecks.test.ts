@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { graphHistoryArbitrary } from '../../../dev/factories/randomEdits';
+import { createLocation } from '../../../dev/factories/records';
 import { createGraphFromWires, getCable } from '../../../dev/factories/wiring';
 import type { SetupGraph } from '../../types/graph';
 import { previewChanges } from '../graph/createSetupGraph';
-import { deleteRecord } from '../records/recordChanges';
+import { deleteRecord, putRecord } from '../records/recordChanges';
 import { checkCable } from './checkConnection';
 import { reuseCableChecks } from './reuseCableChecks';
 
@@ -24,6 +25,19 @@ it('keeps the result of a cable that an edit does not affect', () => {
   reuseCableChecks(editedGraph);
 
   expect(checkAllCables(editedGraph)[0]).toBe(videoCheck);
+});
+
+it('checks a cable again when the location of its devices is edited', () => {
+  const graph = createGraphFromWires([['camera12g/sdi-out', 'router/sdi-in-1']]);
+  reuseCableChecks(graph);
+  checkAllCables(graph);
+
+  const editedGraph = previewChanges(graph, [
+    putRecord('location', createLocation({ localRunM: 500 })),
+  ]);
+  reuseCableChecks(editedGraph);
+
+  expect(checkAllCables(editedGraph)[0].violations[0].ruleId).toBe('max-run-exceeded');
 });
 
 it('equals a fresh computation after any series of edits', () => {

@@ -1,20 +1,22 @@
 import type { SetupGraph } from '../../types/graph';
 import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
+import { memoizeByObject } from '../collections/memoize';
 import { getCableCheckCache } from './checkConnection';
 import { listAffectedCables } from './listAffectedCables';
 
-/** Keyed by the locations table, which most edits keep and which is released with its setup. */
-const latestGraphs = new WeakMap<SetupGraph['locations'], SetupGraph>();
+/** Keyed by two tables, of which an edit usually keeps one. They are released with their setup. */
+const latestGraphs = new WeakMap<SetupGraph['locations' | 'instances'], SetupGraph>();
 
 /** A change to any of these can affect every cable. */
-const GLOBAL_FIELD_NAMES = [
-  'setup',
-  'catalogue',
-  'slackPercent',
-  'rackCases',
-  'rackItems',
-] as const;
+function hasSameParameters(first: SetupGraph, second: SetupGraph): boolean {
+  return (
+    first.catalogue === second.catalogue &&
+    first.slackPercent === second.slackPercent &&
+    first.setup.maxSdiRateGbps === second.setup.maxSdiRateGbps &&
+    first.setup.mainsRegion === second.setup.mainsRegion
+  );
+}
 
 function hasPowerRating({ capacityW, poeDemandClass }: Socket): boolean {
   return capacityW !== undefined || poeDemandClass !== undefined;
@@ -35,11 +37,10 @@ function isReusable(check: ConnectionCheck): boolean {
  * Copies the results that an edit cannot have changed from the setup's previous graph into the cache
  * of `checkCable`. This only saves time: every result equals a fresh check.
  */
-export function reuseCableChecks(graph: SetupGraph): void {
-  const previousGraph = latestGraphs.get(graph.locations);
-  latestGraphs.set(graph.locations, graph);
-  if (!previousGraph || GLOBAL_FIELD_NAMES.some((name) => previousGraph[name] !== graph[name]))
-    return;
+export const reuseCableChecks = memoizeByObject((graph: SetupGraph): void => {
+  const previousGraph = latestGraphs.get(graph.locations) ?? latestGraphs.get(graph.instances);
+  latestGraphs.set(graph.locations, graph).set(graph.instances, graph);
+  if (!previousGraph || !hasSameParameters(previousGraph, graph)) return;
 
   const affectedCables = new Set(listAffectedCables(previousGraph, graph));
   const previousChecks = getCableCheckCache(previousGraph);
@@ -48,4 +49,4 @@ export function reuseCableChecks(graph: SetupGraph): void {
     const check = previousChecks.get(cable);
     if (check && !affectedCables.has(cable) && isReusable(check)) checks.set(cable, check);
   }
-}
+});

@@ -70,6 +70,8 @@ export const RULES: readonly Rule[] = [
   { id: 'balance-mismatch', severity: 'warning', check: checkBalance },
 ];
 
+const RULE_IDS = RULES.map(({ id }) => id);
+
 /** These connections cannot work or would cause damage. */
 const MANDATORY_RULE_IDS: readonly RuleId[] = [
   'direction-mismatch',
@@ -112,7 +114,9 @@ export function listViolations(link: Link): Violation[] {
 
 /** Returns the first violation of each rule, in display order. */
 export function mergeViolations(violations: readonly Violation[]): Violation[] {
-  return RULES.map(({ id }) => violations.find(({ ruleId }) => ruleId === id)).filter(
-    (violation) => violation !== undefined,
-  );
+  return violations
+    .filter(
+      (violation) => violation === violations.find(({ ruleId }) => ruleId === violation.ruleId),
+    )
+    .sort((first, second) => RULE_IDS.indexOf(first.ruleId) - RULE_IDS.indexOf(second.ruleId));
 }

@@ -3,6 +3,7 @@ import type { Segment } from '../../types/rules';
 import type { RouteEdge, TraversalStep } from '../../types/trace';
 import { findCableType } from '../catalogue/cablingTypes';
 import { memoizeByPair } from '../collections/memoizePair';
+import { findFarNode } from '../graph/socketNodes';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { traverseSockets } from '../graph/traverseSockets';
 import { estimateCableLength } from '../length/estimateCableLength';
@@ -26,8 +27,12 @@ function selectPassiveExits(edge: RouteEdge, step: TraversalStep): readonly Sock
   return isPassiveSocket(step.node.socket) ? edge.exitNodes : [];
 }
 
+function isActiveNode(node: SocketNode | undefined): node is SocketNode {
+  return node !== undefined && !isPassiveSocket(node.socket);
+}
+
 function isRunEnd({ cable, node }: TraversalStep): boolean {
-  return cable !== undefined && !isPassiveSocket(node.socket);
+  return cable !== undefined && isActiveNode(node);
 }
 
 function listSegments(graph: SetupGraph, lastStep: TraversalStep): Segment[] {
@@ -68,7 +73,11 @@ export function resolveCableSide(
 /** Returns the sockets that the cables in `node` lead to, beyond any passive points. */
 export const listPeerNodes = memoizeByPair(
   (graph: SetupGraph, node: SocketNode): readonly SocketNode[] => {
-    if (!graph.cablesBySocketKey.has(node.key)) return [];
+    const cables = graph.cablesBySocketKey.get(node.key);
+    if (!cables) return [];
+    const farNodes = cables.map((cable) => findFarNode(graph, cable, node));
+    // Most cables lead straight to a device, which needs no traversal.
+    if (farNodes.every(isActiveNode)) return farNodes;
     const steps = traverseSockets(graph, node, {
       startsWith: 'cables',
       selectExitNodes: selectPassiveExits,

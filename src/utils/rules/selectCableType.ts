@@ -35,7 +35,10 @@ function isUnbalancedMono(sourceSocket: Socket, destinationSocket: Socket): bool
 }
 
 /** No rule forbids an AES3 cable on a microphone or a TRS lead on a guitar, but nobody packs one. */
-function listCandidateCableTypes({ sourceSide, destinationSide }: OrientedSides): CableType[] {
+function listCandidateCableTypes({
+  sourceSide,
+  destinationSide,
+}: OrientedSides): readonly CableType[] {
   const sourceSocket = getRunEndSocket(sourceSide);
   const destinationSocket = getRunEndSocket(destinationSide);
   const signal = findExpectedSignal(sourceSocket, destinationSocket);

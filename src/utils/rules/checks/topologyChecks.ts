@@ -1,6 +1,7 @@
-import type { SocketNode } from '../../../types/graph';
-import type { Finding, Link } from '../../../types/rules';
+import type { SetupGraph, SocketNode } from '../../../types/graph';
+import type { Finding, Link, Segment } from '../../../types/rules';
 import type { RouteEdge } from '../../../types/trace';
+import { memoizeByPair } from '../../collections/memoizePair';
 import { listRouteEdges } from '../../graph/routeEdges';
 import { getFarSocketRef, getSocketRef } from '../../graph/socketNodes';
 import { isPassiveSocket } from '../../graph/socketSignals';
@@ -18,9 +19,8 @@ function isFixed({ route }: RouteEdge): boolean {
   return route.mode === 'fixed';
 }
 
-function isRingClosed({ graph, segment: { fromNode, toNode } }: Link): boolean {
-  if (!listRouteEdges(toNode, 'downstream').some(isFixed)) return false;
-  if (!listRouteEdges(fromNode, 'upstream').some(isFixed)) return false;
+/** Memoised, because every run through one cable shares its `segment`. */
+const isFedByOwnDestination = memoizeByPair(({ fromNode, toNode }: Segment, graph: SetupGraph) => {
   const upstreamSteps = traverseSockets(graph, fromNode, {
     direction: 'upstream',
     startsWith: 'routes',
@@ -28,6 +28,14 @@ function isRingClosed({ graph, segment: { fromNode, toNode } }: Link): boolean {
     pendingNodes: [fromNode, toNode],
   });
   return upstreamSteps.some(({ node, edge }) => edge && node.key === toNode.key);
+});
+
+function isRingClosed({ graph, segment }: Link): boolean {
+  return (
+    listRouteEdges(segment.toNode, 'downstream').some(isFixed) &&
+    listRouteEdges(segment.fromNode, 'upstream').some(isFixed) &&
+    isFedByOwnDestination(segment, graph)
+  );
 }
 
 export function checkSelfLoop(link: Link): Finding | undefined {
