@@ -6,6 +6,7 @@ import { STUDIO_DEVICE_IDS } from '../dev/factories/studio';
 import { getButton, tapButtons } from './support/controls';
 import { EditorPage } from './support/EditorPage';
 import { expect, test } from './support/fixtures';
+import { restartApp } from './support/launchApp';
 import { RackPage } from './support/RackPage';
 import { WiringPage } from './support/WiringPage';
 
@@ -71,7 +72,6 @@ test('a 16 × 16 router is built in 25 interactions, wired, racked, traced and k
       const { x, y, width, height } = await wiring.measurePanel('Router 1');
       const routerPoint = { x: x + (xMm / 482.6) * width, y: y + 0.28 * height };
       await touch.longPressAndDrag(await wiring.locateSocket(socketKey), routerPoint);
-      await wiring.measurePanel('Router 1');
       await touch.release();
     }
   });
@@ -90,7 +90,7 @@ test('a 16 × 16 router is built in 25 interactions, wired, racked, traced and k
   });
 
   await test.step('restart', async () => {
-    await page.reload();
+    await restartApp(page);
     await editor.showTab('Catalogue');
     await editor.openDetail('Quartzline 16');
     await expect(page.getByText('SDI IN 1–16 can reach any of SDI OUT 1–16')).toBeVisible();

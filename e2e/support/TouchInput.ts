@@ -6,7 +6,7 @@ export interface PagePoint {
 }
 
 /** A locator stands for the centre of its element. */
-export type TouchTarget = PagePoint | Locator;
+type TouchTarget = PagePoint | Locator;
 
 /** Exceeds every long-press delay of the app. */
 const LONG_PRESS_MS = 350;

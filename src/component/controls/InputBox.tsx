@@ -1,12 +1,11 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { FONTS } from '../theme/typography';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
-  ref?: Ref<TextInputInstance>;
   accessibilityLabel: string;
   isInvalid?: boolean;
   leading?: ReactNode;

@@ -1,13 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PanelView } from '../../component/panel/PanelView';
 import { Gradient } from '../../component/theme/Gradient';
 import { useTheme } from '../../component/theme/theme';
 import { SPACING } from '../../component/theme/tokens';
-import { usePanelImageUri } from '../../store/core/usePanelImageUri';
 import type { CatalogueDevice } from '../../types/catalogue';
 import { findMainPanel } from '../../utils/catalogue/findMainPanel';
+import { DevicePanel } from './DevicePanel';
 
 const MAX_PANEL_HEIGHT = 92;
 const MAX_POINTS_PER_MM = 1.4;
@@ -24,7 +23,6 @@ export const PanelPreview = memo(function PanelPreview({
 }: PanelPreviewProps): ReactElement {
   const { colors } = useTheme();
   const panel = findMainPanel(device);
-  const imageUri = usePanelImageUri(panel.imageId);
   const pointsPerMm = Math.min(
     (width - 2 * HORIZONTAL_PADDING) / panel.widthMm,
     MAX_PANEL_HEIGHT / panel.heightMm,
@@ -33,7 +31,7 @@ export const PanelPreview = memo(function PanelPreview({
   return (
     <View style={styles.preview}>
       <Gradient colors={[colors.canvas, colors.surface]} />
-      <PanelView device={device} side={panel.side} pointsPerMm={pointsPerMm} imageUri={imageUri} />
+      <DevicePanel device={device} panel={panel} pointsPerMm={pointsPerMm} />
     </View>
   );
 });

@@ -12,9 +12,9 @@ import { useLocalization } from '../../store/core/storeContext';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { RenderFrame } from '../../types/scene';
 import { expandRect, intersectsRect } from '../../utils/canvas/rects';
-import { findSignalType } from '../../utils/catalogue/cablingTypes';
 import type { PanelsLayout } from '../../utils/deviceViewer/layoutPanels';
 import { drawPanel } from '../../utils/drawing/drawPanel';
+import { getSocketFamily } from '../../utils/graph/socketSignals';
 import { PanelBackground } from './PanelBackground';
 
 const HIGHLIGHT_MARGIN = 4;
@@ -42,8 +42,7 @@ export function PanelsFrame({
       side: rect.panel.side,
       drawing: drawPanel(device, rect.panel.side, 'full'),
     }));
-  const family = findSignalType(selectedRect?.socket.signalTypeIds[0] ?? '')?.family;
-  const highlightColor = CABLE_COLORS[family ?? 'data'];
+  const highlightColor = CABLE_COLORS[selectedRect ? getSocketFamily(selectedRect.socket) : 'data'];
   return (
     <>
       {panels.map(({ rect, side }) => (

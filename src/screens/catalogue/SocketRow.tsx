@@ -8,8 +8,8 @@ import { DIRECTION_ICONS } from '../../component/theme/icons';
 import { createThemedStyles } from '../../component/theme/theme';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Socket } from '../../types/socket';
-import { findSignalType } from '../../utils/catalogue/cablingTypes';
 import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
+import { getSocketFamily } from '../../utils/graph/socketSignals';
 
 interface SocketRowProps {
   socket: Socket;
@@ -38,7 +38,7 @@ export function SocketRow({
         accessibilityLabel={[socket.label, direction, cabling, side].join(', ')}
         isChecked={isSelected}
         icon={DIRECTION_ICONS[socket.direction]}
-        iconColor={findSignalType(socket.signalTypeIds[0] ?? '')?.family}
+        iconColor={getSocketFamily(socket)}
         title={socket.label}
         subtitle={cabling}
         onPress={onPress}

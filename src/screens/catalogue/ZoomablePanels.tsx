@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { createFloatingSurfaceStyle } from '../../component/canvas/floatingSurface';
 import { FrameView } from '../../component/canvas/FrameView';
+import { StageButtons } from '../../component/canvas/StageButtons';
 import { type ItemDrag, useCanvasGestures } from '../../component/canvas/useCanvasGestures';
 import { useViewport } from '../../component/canvas/useViewport';
-import { IconButton } from '../../component/controls/IconButton';
-import { createThemedStyles } from '../../component/theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { ScreenSize } from '../../types/canvas';
 import type { CatalogueDevice } from '../../types/catalogue';
@@ -59,7 +57,6 @@ export function ZoomablePanels({
   selectedSocket,
   onSelectSocket,
 }: ZoomablePanelsProps): ReactElement {
-  const styles = useStyles();
   const { translate, language } = useLocalization();
   const { width, height } = size;
   const area = useMemo(
@@ -96,6 +93,10 @@ export function ZoomablePanels({
     );
   }, [selectedRect, width, height, liveViewport, animateTo]);
 
+  function zoomIn(): void {
+    animateTo(zoomViewport(liveViewport.get(), { x: width / 2, y: height / 2 }, ZOOM_FACTOR));
+  }
+
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -118,35 +119,16 @@ export function ZoomablePanels({
           </FrameView>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
-        <IconButton
-          icon={ZoomIn}
-
-          accessibilityLabel={translate('catalogue.viewer.zoomIn')}
-          onPress={() =>
-            animateTo(
-              zoomViewport(liveViewport.get(), { x: width / 2, y: height / 2 }, ZOOM_FACTOR),
-            )
-          }
-        />
-        <IconButton
-          icon={Maximize}
-
-          accessibilityLabel={translate('catalogue.viewer.fit')}
-          onPress={() => animateTo(fittedViewport)}
-        />
-      </View>
+      <StageButtons
+        actions={[
+          { icon: ZoomIn, label: translate('catalogue.viewer.zoomIn'), onPress: zoomIn },
+          {
+            icon: Maximize,
+            label: translate('catalogue.viewer.fit'),
+            onPress: () => animateTo(fittedViewport),
+          },
+        ]}
+      />
     </>
   );
 }
-
-const useStyles = createThemedStyles((theme) => ({
-  buttons: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    flexDirection: 'row',
-    borderRadius: RADIUS.pill,
-    ...createFloatingSurfaceStyle(theme),
-  },
-}));

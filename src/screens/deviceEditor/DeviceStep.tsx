@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { Section } from '../../component/controls/Section';
 import { SegmentedRow } from '../../component/controls/SegmentedRow';
+import { StepperRow } from '../../component/controls/StepperRow';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { editDraft } from '../../store/deviceEditor/draftCommands';
@@ -12,7 +13,6 @@ import { MAX_DEVICE_RACK_UNITS, WIDTH_FRACTIONS } from '../../types/catalogue';
 import { changeRackSize } from '../../utils/deviceEditor/panelEdits';
 import { CategoryRow } from './CategoryRow';
 import { DeviceField } from './DeviceField';
-import { StepperRow } from './StepperRow';
 
 export function DeviceStep(): ReactElement {
   const editor = useEditor();

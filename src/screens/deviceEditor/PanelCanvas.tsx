@@ -4,6 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 
 import { FrameView } from '../../component/canvas/FrameView';
 import { GestureSurface } from '../../component/canvas/GestureSurface';
+import { StageButtons } from '../../component/canvas/StageButtons';
 import type { PointHandler } from '../../component/canvas/useCanvasGestures';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
@@ -14,7 +15,6 @@ import { convertToCanvas, zoomViewport } from '../../utils/canvas/viewport';
 import { DraggedSocket } from './DraggedSocket';
 import { PanelLayer } from './PanelLayer';
 import { SocketMarks } from './SocketMarks';
-import { StageButtons } from './StageButtons';
 import { usePanelViewport } from './usePanelViewport';
 import { useSocketDrag } from './useSocketDrag';
 

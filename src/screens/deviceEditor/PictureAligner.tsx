@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { StageButtons } from '../../component/canvas/StageButtons';
 import { useMeasuredSize } from '../../component/controls/useMeasuredSize';
 import { DARK_COLORS } from '../../component/theme/colors';
 import { useLocalization } from '../../store/core/storeContext';
@@ -20,7 +21,6 @@ import { getRectCentre } from '../../utils/canvas/rects';
 import { createImageFrame, zoomImageFrame } from '../../utils/deviceEditor/imageFrame';
 import { getPanelRect } from '../../utils/deviceEditor/socketPositions';
 import { PictureCanvas } from './PictureCanvas';
-import { StageButtons } from './StageButtons';
 import { StageHint } from './StageHint';
 import { ToolFooter } from './ToolFooter';
 

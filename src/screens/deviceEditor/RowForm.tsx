@@ -5,6 +5,7 @@ import { PickerRow } from '../../component/controls/PickerRow';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
+import { StepperRow } from '../../component/controls/StepperRow';
 import { SwitchRow } from '../../component/controls/SwitchRow';
 import { TextField } from '../../component/controls/TextField';
 import { SPACING } from '../../component/theme/tokens';
@@ -18,7 +19,6 @@ import { resolveRow } from '../../utils/deviceEditor/socketRow';
 import { formatDecimal } from '../../utils/format/formatNumber';
 import { NudgePad } from './NudgePad';
 import { listPresetOptions } from './pickerOptions';
-import { StepperRow } from './StepperRow';
 
 const COMMON_COUNTS = [2, 4, 8, 12, 16, 24, 32];
 const MAX_SOCKET_COUNT = 96;

@@ -6,15 +6,15 @@ import { CABLE_COLORS, DARK_COLORS } from '../../component/theme/colors';
 import { DIRECTION_ICONS } from '../../component/theme/icons';
 import { RADIUS, SPACING } from '../../component/theme/tokens';
 import type { SocketProperties } from '../../types/socket';
-import { findMainSignal } from '../../utils/graph/socketSignals';
+import { getSocketFamily } from '../../utils/graph/socketSignals';
 
 const CONNECTOR_SIZE = 28;
 
 /** The connector on a piece of faceplate, beside its direction in the colour of its signal family. */
 export function SocketBadge({ socket }: { socket: SocketProperties }): ReactElement {
-  const { connectorTypeId, direction, signalTypeIds } = socket;
+  const { connectorTypeId, direction } = socket;
   const DirectionIcon = DIRECTION_ICONS[direction];
-  const color = CABLE_COLORS[findMainSignal(signalTypeIds)?.family ?? 'data'];
+  const color = CABLE_COLORS[getSocketFamily(socket)];
   return (
     <View aria-hidden style={styles.badge}>
       <ConnectorView connectorTypeId={connectorTypeId} size={CONNECTOR_SIZE} />

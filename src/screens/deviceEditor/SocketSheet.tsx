@@ -6,6 +6,7 @@ import { PickerRow } from '../../component/controls/PickerRow';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { Sheet } from '../../component/controls/Sheet';
+import { StepperRow } from '../../component/controls/StepperRow';
 import { useLocalization } from '../../store/core/storeContext';
 import { editDraft } from '../../store/deviceEditor/draftCommands';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
@@ -18,7 +19,6 @@ import { getPreset, getPresetProperties } from '../../utils/deviceEditor/socketP
 import { overrideProperties, replaceProperties } from '../../utils/deviceEditor/socketProperties';
 import { listPresetOptions } from './pickerOptions';
 import { SocketCablingRows } from './SocketCablingRows';
-import { StepperRow } from './StepperRow';
 
 interface SocketSheetProps {
   socket: Socket;

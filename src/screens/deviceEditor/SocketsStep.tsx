@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
+import { FieldPair } from '../../component/controls/FieldPair';
 import { OptionPicker } from '../../component/controls/OptionPicker';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
-import { FieldPair } from '../../component/rack/FieldPair';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { showSocket } from '../../store/deviceEditor/draftCommands';

@@ -12,7 +12,7 @@ import { RowGroup } from '../../component/controls/RowGroup';
 import { SPACING } from '../../component/theme/tokens';
 import { deleteCable, updateCable } from '../../store/cables/cableCommands';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
-import { openInspector, updateWorkspace } from '../../store/core/workspaceCommands';
+import { clearSelection, openInspector } from '../../store/core/workspaceCommands';
 import { localizeName } from '../../utils/catalogue/localizeName';
 import { parseName, parseOptional } from '../../utils/format/parseInput';
 import { listRangePairs } from '../../utils/patching/planCableRange';
@@ -43,7 +43,7 @@ export function CableInspector({ cableId }: { cableId: string }): ReactElement {
   const selection = { kind: 'cable', cableId } as const;
 
   function removeCable(): void {
-    updateWorkspace(store, { selection: undefined, inspectorTarget: undefined });
+    clearSelection(store);
     deleteCable(store, cableId);
     showUndoToast(translate('inspector.deleted', { name: cableNumber }));
   }

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { Card } from '../../component/controls/Card';
 import { FilterChip } from '../../component/controls/FilterChip';
-import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
-import { Stepper } from '../../component/controls/Stepper';
+import { StepperRow } from '../../component/controls/StepperRow';
 import { SPACING } from '../../component/theme/tokens';
 import { addCables } from '../../store/cables/cableCommands';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
-import { updateWorkspace } from '../../store/core/workspaceCommands';
+import { clearSelection } from '../../store/core/workspaceCommands';
 import type { SocketNode } from '../../types/graph';
 import type { SocketRef } from '../../types/records';
 import { formatSocketName } from '../../utils/graph/socketNodes';
@@ -60,7 +59,7 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
 
   function addRange(): void {
     addCables(store, newCables);
-    updateWorkspace(store, { selection: undefined, inspectorTarget: undefined });
+    clearSelection(store);
     showUndoToast(translate('inspector.repeat.added', { count: newCables.length }));
   }
 
@@ -77,17 +76,12 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
       }
     >
       <Card>
-        <Row
+        <StepperRow
           title={translate('inspector.repeat.total')}
-          trailing={
-            <Stepper
-              accessibilityLabel={translate('inspector.repeat.total')}
-              value={totalCount}
-              minimum={2}
-              maximum={maxTotalCount}
-              onChange={setTotalCount}
-            />
-          }
+          value={totalCount}
+          minimum={2}
+          maximum={maxTotalCount}
+          onChange={setTotalCount}
         />
         <View style={styles.counts}>
           {countOptions.map((count) => (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
+import { FieldPair } from '../../component/controls/FieldPair';
 import { Sheet } from '../../component/controls/Sheet';
 import { TextField } from '../../component/controls/TextField';
-import { FieldPair } from '../../component/rack/FieldPair';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { addCase } from '../../store/rack/caseCommands';
 import { showRackPage } from '../../store/rack/rackViewCommands';

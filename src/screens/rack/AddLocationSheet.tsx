@@ -8,10 +8,9 @@ import { addLocation } from '../../store/rack/locationCommands';
 import { showRackPage } from '../../store/rack/rackViewCommands';
 import { formatLengthValue } from '../../utils/format/formatNumber';
 import { parseLengthM, parseName } from '../../utils/format/parseInput';
+import { DEFAULT_LOCAL_RUN_M } from '../../utils/records/defaultRecords';
 import { getFigureFieldProps } from './locationFigures';
 import { useFormField } from './useFormField';
-
-const DEFAULT_LOCAL_RUN_M = 2.5;
 
 export function AddLocationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useAppStore();

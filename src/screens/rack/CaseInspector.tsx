@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
 import { CommitTextField } from '../../component/controls/CommitTextField';
-import { FieldPair } from '../../component/rack/FieldPair';
+import { FieldPair } from '../../component/controls/FieldPair';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';
 import { deleteCase, updateCase } from '../../store/rack/caseCommands';

@@ -12,7 +12,7 @@ import type { RackSide } from '../../types/records';
 import { drawRackItem } from '../../utils/drawing/drawRackItem';
 import { describeUnits, getContentName } from '../../utils/rack/describePosition';
 import { getContentRef } from '../../utils/rack/occupants';
-import { DevicePanel } from './DevicePanel';
+import { DevicePanel } from '../catalogue/DevicePanel';
 
 /** A panel within this margin of its slot's width hides the mounting plate. */
 const PLATE_TOLERANCE_MM = 2;

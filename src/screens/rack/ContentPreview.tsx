@@ -8,7 +8,7 @@ import { drawRackItem } from '../../utils/drawing/drawRackItem';
 import { RACK_UNIT_MM } from '../../utils/length/listRouteLegs';
 import { RACK_WIDTH_MM } from '../../utils/rack/caseGeometry';
 import { selectShelfPanel } from '../../utils/rack/layoutShelf';
-import { DevicePanel } from './DevicePanel';
+import { DevicePanel } from '../catalogue/DevicePanel';
 
 interface ContentPreviewProps {
   content: RackContent;

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
-import { Stepper } from '../../component/controls/Stepper';
+import { StepperRow } from '../../component/controls/StepperRow';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';
 import { deleteRackItem, resizeRackItem } from '../../store/rack/placementCommands';
@@ -49,18 +49,13 @@ export function RackItemInspector({ rackItemId }: { rackItemId: string }): React
     >
       {issue && <RackIssueBanner issue={issue} />}
       <RowGroup>
-        <Row
+        <StepperRow
           title={translate('rack.height')}
-          trailing={
-            <Stepper
-              accessibilityLabel={translate('rack.height')}
-              value={rackItem.heightRU}
-              valueText={translate('common.rackUnits', { count: rackItem.heightRU })}
-              minimum={1}
-              maximum={rackCase.heightRU}
-              onChange={(heightRU) => showRefusal(resizeRackItem(store, rackItemId, heightRU))}
-            />
-          }
+          value={rackItem.heightRU}
+          valueText={translate('common.rackUnits', { count: rackItem.heightRU })}
+          minimum={1}
+          maximum={rackCase.heightRU}
+          onChange={(heightRU) => showRefusal(resizeRackItem(store, rackItemId, heightRU))}
         />
         <Row
           icon={Move}

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import release from '../../../assets/about/release.json';
+import { PatchedPanelsIllustration } from '../../component/canvas/PatchedPanelsIllustration';
 import { AppText } from '../../component/controls/AppText';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
@@ -16,7 +17,6 @@ import { ScrollColumn } from '../../component/controls/ScrollColumn';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { RootScreenProps } from '../../types/navigation';
-import { WiringIllustration } from '../setups/WiringIllustration';
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElement {
   const { translate } = useLocalization();
@@ -25,7 +25,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
       <ScreenHeader title={translate('about.title')} onBack={navigation.goBack} />
       <ScrollColumn>
         <View style={styles.identity}>
-          <WiringIllustration />
+          <PatchedPanelsIllustration />
           <AppText variant="title" style={styles.name}>
             {translate('about.appName')}
           </AppText>

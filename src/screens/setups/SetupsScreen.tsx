@@ -3,6 +3,7 @@ import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
+import { PatchedPanelsIllustration } from '../../component/canvas/PatchedPanelsIllustration';
 import { Button } from '../../component/controls/Button';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { IconButton } from '../../component/controls/IconButton';
@@ -19,7 +20,6 @@ import { SyncChip } from '../sync/SyncChip';
 import { NewSetupSheet } from './NewSetupSheet';
 import { SetupList } from './SetupList';
 import { useSetupList } from './useSetupList';
-import { WiringIllustration } from './WiringIllustration';
 
 export function SetupsScreen(): ReactElement {
   const store = useAppStore();
@@ -65,7 +65,7 @@ export function SetupsScreen(): ReactElement {
       {!items && <LoadingState label={translate('common.app.loading')} />}
       {items?.length === 0 && (
         <EmptyState
-          illustration={<WiringIllustration />}
+          illustration={<PatchedPanelsIllustration />}
           title={translate('setups.empty')}
           message={translate('setups.emptyHint')}
           action={{

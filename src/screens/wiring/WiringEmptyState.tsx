@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { WiringIllustration } from '../../component/canvas/WiringIllustration';
+import { PatchedPanelsIllustration } from '../../component/canvas/PatchedPanelsIllustration';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { useLocalization } from '../../store/core/storeContext';
 import type { RootNavigation } from '../../types/navigation';
@@ -12,7 +12,7 @@ export function WiringEmptyState(): ReactElement {
   const { translate } = useLocalization();
   return (
     <EmptyState
-      illustration={<WiringIllustration />}
+      illustration={<PatchedPanelsIllustration />}
       title={translate('wiring.empty.title')}
       message={translate('wiring.empty.message')}
       action={{

@@ -10,7 +10,6 @@ import { ProblemsInspector } from '../problems/ProblemsInspector';
 import { CaseInspector } from '../rack/CaseInspector';
 import { LocationInspector } from '../rack/LocationInspector';
 import { RackItemInspector } from '../rack/RackItemInspector';
-import { MissingTarget } from './MissingTarget';
 import { SetupInspector } from './SetupInspector';
 
 /** Each content component renders an `InspectorPage`, or `MissingTarget` once its record is gone. */
@@ -36,7 +35,5 @@ export function InspectorContent({ target }: { target: InspectorTarget }): React
       return <SetupInspector />;
     case 'problems':
       return <ProblemsInspector />;
-    default:
-      return <MissingTarget />;
   }
 }

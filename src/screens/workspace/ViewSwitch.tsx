@@ -5,18 +5,19 @@ import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { showView } from '../../store/core/workspaceCommands';
 import { WORKSPACE_VIEWS } from '../../types/workspace';
-import { VIEW_COMPONENTS } from './viewComponents';
 
 export function ViewSwitch({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const store = useAppStore();
   const { translate } = useLocalization();
   const activeView = useAppState((state) => state.workspace.view);
-  const views = WORKSPACE_VIEWS.filter((view) => view in VIEW_COMPONENTS);
   return (
     <SegmentedControl
       segmentRole="tab"
       accessibilityLabel={translate('workspace.viewSwitch')}
-      options={views.map((value) => ({ value, label: translate(`workspace.views.${value}`) }))}
+      options={WORKSPACE_VIEWS.map((value) => ({
+        value,
+        label: translate(`workspace.views.${value}`),
+      }))}
       value={activeView}
       onChange={(view) => showView(store, view)}
       style={style}

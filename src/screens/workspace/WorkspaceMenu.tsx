@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '../../component/controls/ActionSheet';
 import { IconButton } from '../../component/controls/IconButton';
@@ -17,12 +16,6 @@ export function WorkspaceMenu(): ReactElement {
   const { setup } = useSetupGraph();
   const shareAction = useShareSetupAction(setup);
   const [isOpen, setIsOpen] = useState(false);
-
-  function openMenu(): void {
-    // Android keeps a field focused under a sheet, and an export would omit its typed text.
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   const actions: SheetAction[] = [
     {
@@ -43,7 +36,7 @@ export function WorkspaceMenu(): ReactElement {
       <IconButton
         icon={Ellipsis}
         accessibilityLabel={translate('workspace.menu')}
-        onPress={openMenu}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <ActionSheet title={setup.name} actions={actions} onClose={() => setIsOpen(false)} />

@@ -27,6 +27,11 @@ export function closeInspector(store: AppStore): void {
   updateWorkspace(store, { inspectorTarget: undefined });
 }
 
+/** Also closes the inspector. */
+export function clearSelection(store: AppStore): void {
+  updateWorkspace(store, { selection: undefined, inspectorTarget: undefined });
+}
+
 export function revealOnCanvas(store: AppStore, selection: Selection): void {
   showView(store, 'wiring');
   updateWorkspace(store, { selection, revealRequest: [selection], highlightedCableIds: undefined });

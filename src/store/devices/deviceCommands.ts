@@ -11,7 +11,7 @@ import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
 import { updatePreferences } from '../core/preferences';
 import { getOpenGraph, selectGraph } from '../core/selectors';
-import { updateWorkspace } from '../core/workspaceCommands';
+import { clearSelection, updateWorkspace } from '../core/workspaceCommands';
 
 const MAX_RECENT_DEVICE_COUNT = 12;
 
@@ -84,7 +84,7 @@ export function deleteInstance(store: AppStore, instanceId: string): void {
   const instance = graph.instances.get(instanceId);
   if (!instance) return;
   const cables = graph.cablesByInstanceId.get(instanceId) ?? [];
-  updateWorkspace(store, { selection: undefined, inspectorTarget: undefined });
+  clearSelection(store);
   commitChanges(store, [
     deleteRecord('instance', instance),
     ...cables.map((cable) => deleteRecord('cable', cable)),

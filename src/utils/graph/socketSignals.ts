@@ -42,7 +42,7 @@ export function isEthernetSocket({ signalTypeIds }: Socket): boolean {
 }
 
 /** A socket whose signals this version does not know counts as data. */
-export function getSocketFamily({ signalTypeIds }: Socket): SignalFamily {
+export function getSocketFamily({ signalTypeIds }: Pick<Socket, 'signalTypeIds'>): SignalFamily {
   return findMainSignal(signalTypeIds)?.family ?? 'data';
 }
 

@@ -11,6 +11,8 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultPaper: 'A4',
 };
 
+export const DEFAULT_LOCAL_RUN_M = 2.5;
+
 /** Every setup starts with this location, so that its first cable has an estimate. */
 export function createDefaultLocation(setupId: string, name: string): Location {
   return {
@@ -18,7 +20,7 @@ export function createDefaultLocation(setupId: string, name: string): Location {
     setupId,
     name,
     distanceM: 3,
-    localRunM: 2.5,
+    localRunM: DEFAULT_LOCAL_RUN_M,
     isConfirmed: false,
     order: 0,
   };

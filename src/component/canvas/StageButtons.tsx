@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createFloatingSurfaceStyle } from '../../component/canvas/floatingSurface';
-import type { ButtonAction } from '../../component/controls/Button';
-import { IconButton } from '../../component/controls/IconButton';
-import { createThemedStyles } from '../../component/theme/theme';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { createFloatingSurfaceStyle } from './floatingSurface';
+import type { ButtonAction } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { createThemedStyles } from '../theme/theme';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 /** Icon buttons that float in the bottom right corner of their parent. */
 export function StageButtons({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { CABLE_COLORS, DARK_COLORS } from '../../component/theme/colors';
+import { CABLE_COLORS, DARK_COLORS } from '../theme/colors';
 
 const WIDTH = 264;
 const PANEL_HEIGHT = 40;
@@ -17,7 +17,7 @@ const CABLES = [
 ];
 
 /** Two rack panels with cables between them. */
-export function WiringIllustration(): ReactElement {
+export function PatchedPanelsIllustration(): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={UPPER_Y + LOWER_Y}>

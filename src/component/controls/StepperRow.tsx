@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Row, type RowProps } from '../../component/controls/Row';
-import { Stepper } from '../../component/controls/Stepper';
+import { Row, type RowProps } from './Row';
+import { Stepper } from './Stepper';
 
 type StepperRowProps = Omit<ComponentProps<typeof Stepper>, 'accessibilityLabel'> &
   Pick<RowProps, 'title' | 'subtitle'>;
