@@ -1,5 +1,5 @@
 import { createCatalogue } from '../../src/utils/catalogue/createCatalogue';
-import { listDuplicates } from '../../src/utils/catalogue/listDuplicates';
+import { listDuplicates } from '../../src/utils/collections/listDuplicates';
 import { readDeviceEntries } from './deviceDirectory';
 import { listEntryProblems } from './listEntryProblems';
 

@@ -1,6 +1,6 @@
 // Usage: npm run catalogue:check -- [device file…]
 import type { DeviceEntry } from '../../src/types/catalogueFile';
-import { listDuplicates } from '../../src/utils/catalogue/listDuplicates';
+import { listDuplicates } from '../../src/utils/collections/listDuplicates';
 import { readDeviceEntries } from './deviceDirectory';
 import { isMeasured } from './isMeasured';
 import { listEntryProblems } from './listEntryProblems';

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { DeviceEntry } from '../../src/types/catalogueFile';
 import { PANEL_SIDES } from '../../src/types/socket';
 import { expandDevice } from '../../src/utils/catalogue/expandDevice';
-import { indexById } from '../../src/utils/catalogue/indexById';
+import { indexById } from '../../src/utils/collections/indexById';
 import { drawPanel } from '../../src/utils/drawing/drawPanel';
 import { drawPanelOutline } from '../../src/utils/drawing/drawPanelOutline';
 import { readDeviceEntries } from './deviceDirectory';

@@ -70,7 +70,7 @@ export type ConnectorFamily =
   | 'xlr'
   | 'xlrCombo';
 
-export interface ConnectorFace {
+interface ConnectorFace {
   family: ConnectorFamily;
   /** The number of contacts that are visible from the front. */
   pinCount?: number;
@@ -99,7 +99,7 @@ export interface CableTypeEnd {
 }
 
 /** Replaces the signal's own limits. An unset `signalTypeIds` or `level` matches any. */
-export interface CableRunLimit extends RunLimit {
+interface CableRunLimit extends RunLimit {
   signalTypeIds?: readonly string[];
   level?: SignalLevel;
 }

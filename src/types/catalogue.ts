@@ -85,7 +85,7 @@ export const panelSchema = z.object({
 });
 export type Panel = z.infer<typeof panelSchema>;
 
-export const internalRouteSchema = z.object({
+const internalRouteSchema = z.object({
   id: z.string(),
   deviceId: z.string(),
   fromSocketIds: z.array(z.string()),

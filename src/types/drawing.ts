@@ -3,11 +3,13 @@ export interface PointMm {
   yMm: number;
 }
 
-/** `xMm` and `yMm` are the top left corner; y grows downward. */
-export interface RectMm extends PointMm {
+export interface SizeMm {
   widthMm: number;
   heightMm: number;
 }
+
+/** `xMm` and `yMm` are the top left corner; y grows downward. */
+export interface RectMm extends PointMm, SizeMm {}
 
 /** Every shape of one style, merged into one path so that it mounts as one native view. */
 export interface PathShape {

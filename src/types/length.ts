@@ -1,12 +1,12 @@
 import type { Location, RackCase, RackSide } from './records';
 
-export interface RackPosition {
+interface RackPosition {
   kind: 'rack';
   rackCase: RackCase;
   rackUnitTop: number;
 }
 
-export interface LocationPosition {
+interface LocationPosition {
   kind: 'location';
   location: Location;
 }

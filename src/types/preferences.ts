@@ -7,7 +7,6 @@ export const LENGTH_UNITS = ['m', 'ft'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
 
 /** The settings that stay on this device. */
 export const preferencesSchema = z.object({

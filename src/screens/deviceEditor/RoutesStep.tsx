@@ -16,7 +16,7 @@ import { useLocalization } from '../../store/core/storeContext';
 import { editDraft } from '../../store/deviceEditor/draftCommands';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
 import { startRoute } from '../../store/deviceEditor/toolCommands';
-import { listPanelSockets } from '../../utils/deviceEditor/panelEdits';
+import { listPanelSockets } from '../../utils/catalogue/listPanelSockets';
 import { createRouteDraft, loadRouteDraft } from '../../utils/deviceEditor/routeDraft';
 import { routeAnyToAny, routeFrontToRear } from '../../utils/deviceEditor/routeShortcuts';
 import { describeRoutes } from '../../utils/deviceText/describeRoutes';

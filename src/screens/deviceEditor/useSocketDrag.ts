@@ -13,7 +13,7 @@ import type { PointMm } from '../../types/drawing';
 import type { Socket } from '../../types/socket';
 import { expandRect } from '../../utils/canvas/rects';
 import { convertToCanvas } from '../../utils/canvas/viewport';
-import { listPanelSockets } from '../../utils/deviceEditor/panelEdits';
+import { listPanelSockets } from '../../utils/catalogue/listPanelSockets';
 import {
   clampToPanel,
   findSocketAt,

@@ -16,7 +16,7 @@ import {
 import { openInspector } from '../../store/core/workspaceCommands';
 import { selectListOptions, updateListOptions } from '../../store/lists/listOptions';
 import type { ListSection, PatchRow } from '../../types/lists';
-import { indexById } from '../../utils/catalogue/indexById';
+import { indexById } from '../../utils/collections/indexById';
 import { createInstallSequence, type InstallSequence } from '../../utils/lists/installation';
 import { listPatchSections } from '../../utils/lists/listPatchSections';
 import { filterSections, listPatchSearchTexts } from '../../utils/lists/searchSections';

@@ -12,7 +12,7 @@ import { Icon } from '../../component/controls/Icon';
 import { Touchable } from '../../component/controls/Touchable';
 import { STATUS_ICONS } from '../../component/theme/icons';
 import { SPACING } from '../../component/theme/tokens';
-import { showProblemTarget } from '../../store/problems/showProblemTarget';
+import { showProblemTarget } from '../../store/core/showProblemTarget';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { Problem } from '../../types/problems';
 import { describeProblem } from '../../utils/problems/describeProblem';

@@ -1,6 +1,6 @@
 import type { PointMm } from '../../types/drawing';
 import { containsPoint, expandRect } from '../../utils/canvas/rects';
-import { listPanelSockets } from '../../utils/deviceEditor/panelEdits';
+import { listPanelSockets } from '../../utils/catalogue/listPanelSockets';
 import { createRouteDraft, toggleRouteSocket } from '../../utils/deviceEditor/routeDraft';
 import { findSocketAt, getPanelRect, snapPoint } from '../../utils/deviceEditor/socketPositions';
 import { deselectSocket, showSocket } from './draftCommands';

@@ -1,13 +1,9 @@
 import { type LimitProblem, MAX_FILE_SIZE_BYTES, type SetupFile } from '../../types/files';
-import {
-  type CustomDevice,
-  MAX_NAME_LENGTH,
-  type RecordChange,
-  type Setup,
-} from '../../types/records';
+import { type CustomDevice, type RecordChange, type Setup } from '../../types/records';
 import { encodeFile, findCountProblem, formatRecords } from '../../utils/files/fileFormat';
 import { listImageIds } from '../../utils/files/listImageIds';
 import { planImport } from '../../utils/files/planImport';
+import { truncateName } from '../../utils/format/truncateName';
 import { listRecordsOfType, putRecord } from '../../utils/records/recordChanges';
 import { encodeRecord } from '../../utils/records/recordEncoding';
 import { createCopyName } from '../../utils/setups/createCopyName';
@@ -67,7 +63,7 @@ export async function importSetup(store: AppStore, file: SetupFile): Promise<Set
   const panelImages = listRecordsOfType(await readPanelImages(store, customDevices), 'panelImage');
 
   const usedNames = new Set(Array.from(store.getState().tables.setup.values(), ({ name }) => name));
-  const originalName = [...file.setup.name.trim()].slice(0, MAX_NAME_LENGTH).join('');
+  const originalName = truncateName(file.setup.name.trim());
   const name = usedNames.has(originalName)
     ? createCopyName(originalName, usedNames, { translate: store.i18n.t })
     : originalName;

@@ -3,7 +3,7 @@ import { createLoadedStore, createTestStore } from '../../../dev/factories/store
 import { closeSetup } from '../core/openSetup';
 import { readSetupChildren, readSetupGraph } from '../core/readRecords';
 import { getOpenGraph } from '../core/selectors';
-import { updateSettings } from '../settings/settingsCommands';
+import { updateSettings } from '../core/settingsCommands';
 import {
   createSetup,
   deleteSetup,

@@ -4,6 +4,7 @@ import type { DeviceInstance, Location, RackCase } from '../../types/records';
 import { groupBy } from '../collections/groupBy';
 import { sortNaturally } from '../format/textOrder';
 import { findDevicePosition, sortLocations } from '../length/cableEndpoints';
+import { sortCases } from '../rack/rackIndex';
 import { getFootprint, getSquareWidthMm } from './freeSpace';
 import { layoutDevice } from './layoutDevice';
 import { packRows } from './packRows';
@@ -61,9 +62,7 @@ export function arrangeInstances(graph: SetupGraph): DeviceInstance[] {
     slotsByContainer.get(container) ?? [];
 
   const locations = [undefined, ...sortLocations(graph.locations)];
-  const rackCases = [...graph.rackCases.values()].sort(
-    (first, second) => first.order - second.order,
-  );
+  const rackCases = sortCases(graph.rackCases);
   const bands = [
     locations.map((location) => arrangeLocation(listSlots(location))),
     rackCases.map((rackCase) => arrangeCase(graph, listSlots(rackCase))),

@@ -1,11 +1,13 @@
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph } from '../../types/graph';
 import type { Localization } from '../../types/localization';
-import { type DeviceInstance, MAX_NAME_LENGTH } from '../../types/records';
+import { type DeviceInstance } from '../../types/records';
 import type { PanelSide, Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { findMainPanel } from '../catalogue/findMainPanel';
+import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { localizeModel } from '../catalogue/localizeName';
+import { truncateName } from '../format/truncateName';
 import { createRecordMeta } from '../records/recordChanges';
 import { positionInFreeSpace } from './freeSpace';
 
@@ -23,11 +25,12 @@ function isAuxiliarySocket({ signalTypeIds, direction, channelCount }: Socket): 
 }
 
 /** Returns the panel with the most sockets, and every other one with a socket that a plan needs. */
-export function listDefaultPanelSides({ panels, sockets }: CatalogueDevice): PanelSide[] {
-  const listSockets = (side: PanelSide): Socket[] => sockets.filter(({ panel }) => panel === side);
-  const sides = panels.map(({ side }) => side);
-  const mainSide = findMainPanel({ panels, sockets }).side;
-  return sides.filter((side) => side === mainSide || !listSockets(side).every(isAuxiliarySocket));
+export function listDefaultPanelSides(device: CatalogueDevice): PanelSide[] {
+  const sides = device.panels.map(({ side }) => side);
+  const mainSide = findMainPanel(device).side;
+  return sides.filter(
+    (side) => side === mainSide || !listPanelSockets(device, side).every(isAuxiliarySocket),
+  );
 }
 
 /** Returns `baseName` with the lowest unused number from `firstNumber`, within the length limit. */
@@ -38,7 +41,7 @@ function createNumberedName(
 ): string {
   for (let number = firstNumber; ; number += 1) {
     const suffix = ` ${number}`;
-    const name = [...baseName].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+    const name = truncateName(baseName, suffix);
     if (!usedNames.has(name)) return name;
   }
 }

@@ -1,7 +1,8 @@
 import type { DeviceLayout } from '../../types/canvas';
-import type { PointMm, RectMm } from '../../types/drawing';
+import type { PointMm, RectMm, SizeMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
 import type { DeviceInstance } from '../../types/records';
+import { sumBy } from '../collections/sumBy';
 import { layoutDevice, MIN_SLOT_WIDTH_MM, PANEL_GAP_MM } from './layoutDevice';
 import { expandRect, getBounds, intersectsRect } from './rects';
 import { SpatialIndex } from './SpatialIndex';
@@ -24,8 +25,8 @@ export function getFootprint({ bounds }: DeviceLayout): RectMm {
 }
 
 /** Returns the width at which `sizes` form a roughly square drawing. */
-export function getSquareWidthMm(sizes: readonly Pick<RectMm, 'widthMm' | 'heightMm'>[]): number {
-  const areaMm2 = sizes.reduce((sum, { widthMm, heightMm }) => sum + widthMm * heightMm, 0);
+export function getSquareWidthMm(sizes: readonly SizeMm[]): number {
+  const areaMm2 = sumBy(sizes, ({ widthMm, heightMm }) => widthMm * heightMm);
   return Math.max(MIN_DRAWING_WIDTH_MM, Math.sqrt(areaMm2));
 }
 

@@ -1,7 +1,7 @@
-import type { PointMm, RectMm } from '../../types/drawing';
+import type { PointMm, SizeMm } from '../../types/drawing';
 
 /** Positions `items` from left to right, starting a new row where one would exceed `maxWidthMm`. */
-export function packRows<Item extends Pick<RectMm, 'widthMm' | 'heightMm'>>(
+export function packRows<Item extends SizeMm>(
   items: readonly Item[],
   { maxWidthMm, gapMm }: { maxWidthMm: number; gapMm: number },
 ): (Item & PointMm)[] {

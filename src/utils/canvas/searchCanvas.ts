@@ -3,6 +3,7 @@ import type { CatalogueDevice } from '../../types/catalogue';
 import type { Cable } from '../../types/records';
 import type { Socket } from '../../types/socket';
 import { memoizeByObject } from '../collections/memoize';
+import { sumBy } from '../collections/sumBy';
 import { sortNaturally } from '../format/textOrder';
 import {
   createSearchText,
@@ -34,7 +35,7 @@ const getCableText = memoizeByObject(({ cableNumber, label = '' }: Cable) =>
 );
 
 function sumScores(text: SearchText, terms: readonly string[]): number {
-  return terms.reduce((sum, term) => sum + scoreSearchTerm(text, term), 0);
+  return sumBy(terms, (term) => scoreSearchTerm(text, term));
 }
 
 function listMissingTerms(text: SearchText, terms: readonly string[]): string[] {

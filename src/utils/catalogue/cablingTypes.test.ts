@@ -1,5 +1,6 @@
 import { SIGNAL_FAMILIES } from '../../types/cabling';
 import { socketPropertiesSchema } from '../../types/socket';
+import { listDuplicates } from '../collections/listDuplicates';
 import {
   findCableType,
   findConnectorType,
@@ -9,7 +10,6 @@ import {
   listConnectorTypes,
   listSignalTypes,
 } from './cablingTypes';
-import { listDuplicates } from './listDuplicates';
 import { localizeName } from './localizeName';
 import { listSocketProfiles } from './socketProfiles';
 

@@ -2,7 +2,7 @@ import cableTypesJson from '../../../assets/catalogue/cableTypes.json';
 import connectorTypesJson from '../../../assets/catalogue/connectorTypes.json';
 import signalTypesJson from '../../../assets/catalogue/signalTypes.json';
 import type { CableType, ConnectorType, SignalType } from '../../types/cabling';
-import { indexById } from './indexById';
+import { indexById } from '../collections/indexById';
 
 type ConnectorTypeEntry = Omit<ConnectorType, 'cableTypeIds'>;
 

@@ -1,8 +1,8 @@
 import { DEVICE_FILES } from '../../../assets/catalogue/deviceFiles';
 import type { Catalogue, CatalogueDevice, DeviceHeader } from '../../types/catalogue';
 import type { DeviceEntry } from '../../types/catalogueFile';
+import { indexById } from '../collections/indexById';
 import { expandDevice, getDeviceHeader } from './expandDevice';
-import { indexById } from './indexById';
 
 // The catalogue tests validate the device files, so the app does not parse them at start.
 const bundledEntries = DEVICE_FILES.flat() as DeviceEntry[];

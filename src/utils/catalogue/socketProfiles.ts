@@ -1,7 +1,7 @@
 import socketProfilesJson from '../../../assets/catalogue/socketProfiles.json';
 import type { SocketProfile } from '../../types/catalogueFile';
+import { indexById } from '../collections/indexById';
 import { findMaxRateGbps } from './cablingTypes';
-import { indexById } from './indexById';
 
 const socketProfiles = (socketProfilesJson as readonly SocketProfile[]).map(addMaxRate);
 const socketProfilesById = indexById(socketProfiles);

@@ -1,5 +1,7 @@
 import type { CatalogueDevice, InternalRoute, Panel } from '../../types/catalogue';
 import type { PanelSide, Socket, SocketDirection } from '../../types/socket';
+import { indexById } from '../collections/indexById';
+import { listDuplicates } from '../collections/listDuplicates';
 import {
   createFootprintIndex,
   measureEdgeMarginMm,
@@ -8,8 +10,7 @@ import {
 } from '../drawing/footprint';
 import { getSocketFootprint } from '../drawing/socketGeometry';
 import { findConnectorType, findSignalType } from './cablingTypes';
-import { indexById } from './indexById';
-import { listDuplicates } from './listDuplicates';
+import { listPanelSockets } from './listPanelSockets';
 import { getRackPanelHeightMm, isRackPanel, RACK_PANEL_WIDTHS_MM } from './panelSize';
 
 /** Connector sizes are nominal, and real panels pack some connectors more tightly. */
@@ -67,7 +68,7 @@ function validatePanelSize(device: CatalogueDevice, panel: Panel): DeviceProblem
 function validateSocketPositions(device: CatalogueDevice, panel: Panel): DeviceProblem[] {
   const problems: DeviceProblem[] = [];
   const earlierSockets = createFootprintIndex<Footprint & { socketId: string }>();
-  for (const socket of device.sockets.filter((candidate) => candidate.panel === panel.side)) {
+  for (const socket of listPanelSockets(device, panel.side)) {
     const footprint = getSocketFootprint(panel, socket);
     if (measureEdgeMarginMm(footprint, panel) < -SOCKET_TOLERANCE_MM) {
       problems.push({ code: 'socket-outside-panel', socketId: socket.id });

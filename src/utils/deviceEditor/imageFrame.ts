@@ -1,21 +1,18 @@
-import type { Panel } from '../../types/catalogue';
-import type { PointMm, RectMm } from '../../types/drawing';
+import type { PointMm, RectMm, SizeMm } from '../../types/drawing';
 import { clampValue } from '../canvas/viewport';
-
-type PanelSize = Pick<Panel, 'widthMm' | 'heightMm'>;
 
 /** The limits of the picture's width, in panel widths. */
 const MIN_WIDTH_RATIO = 0.1;
 const MAX_WIDTH_RATIO = 20;
 
 /** Centres a picture at the width of `panel`. `aspectRatio` is its width divided by its height. */
-export function createImageFrame(panel: PanelSize, aspectRatio: number): RectMm {
+export function createImageFrame(panel: SizeMm, aspectRatio: number): RectMm {
   const heightMm = panel.widthMm / aspectRatio;
   return { xMm: 0, yMm: (panel.heightMm - heightMm) / 2, widthMm: panel.widthMm, heightMm };
 }
 
 /** The picture always covers the centre of `panel`, so it cannot be lost off screen. */
-export function panImageFrame(frame: RectMm, panel: PanelSize, offset: PointMm): RectMm {
+export function panImageFrame(frame: RectMm, panel: SizeMm, offset: PointMm): RectMm {
   'worklet';
   const centreXMm = panel.widthMm / 2;
   const centreYMm = panel.heightMm / 2;
@@ -30,7 +27,7 @@ export function panImageFrame(frame: RectMm, panel: PanelSize, offset: PointMm):
 /** Scales by `factor` and keeps the part of the picture at `focalPoint` where it is. */
 export function zoomImageFrame(
   frame: RectMm,
-  panel: PanelSize,
+  panel: SizeMm,
   focalPoint: PointMm,
   factor: number,
 ): RectMm {

@@ -1,10 +1,11 @@
 import type { CatalogueDevice, DeviceHeader, Panel } from '../../types/catalogue';
+import type { SizeMm } from '../../types/drawing';
 import type { CustomDevice } from '../../types/records';
-import { PANEL_SIDES, type PanelSide, type Socket } from '../../types/socket';
+import { PANEL_SIDES, type PanelSide } from '../../types/socket';
+import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { getRackPanelHeightMm, isRackPanel, RACK_PANEL_WIDTHS_MM } from '../catalogue/panelSize';
 
 type RackSize = Pick<DeviceHeader, 'rackUnits' | 'widthFraction'>;
-type PanelSize = Pick<Panel, 'widthMm' | 'heightMm'>;
 
 export const FACEPLATE_COLORS = [
   { name: 'black', color: '#26292E' },
@@ -18,7 +19,7 @@ export const FACEPLATE_COLORS = [
 export const PANEL_SIZE_RANGE_MM = { minimum: 10, maximum: 2500 };
 const UNRACKED_PANEL_SIZE = { widthMm: 160, heightMm: 60 };
 
-function getDefaultPanelSize(rackSize: RackSize, side: PanelSide): PanelSize {
+function getDefaultPanelSize(rackSize: RackSize, side: PanelSide): SizeMm {
   if (!isRackPanel(rackSize, side)) return UNRACKED_PANEL_SIZE;
   return {
     widthMm: RACK_PANEL_WIDTHS_MM[rackSize.widthFraction],
@@ -40,10 +41,6 @@ export function getPanel(device: CatalogueDevice, side: PanelSide): Panel {
   const panel = device.panels.find((candidate) => candidate.side === side);
   if (!panel) throw new Error(`Device ${device.id} has no panel with side ${side}`);
   return panel;
-}
-
-export function listPanelSockets(device: CatalogueDevice, side: PanelSide): Socket[] {
-  return device.sockets.filter((socket) => socket.panel === side);
 }
 
 /** Sockets keep their position in millimetres, and so stay on the picture, even outside a smaller panel. */

@@ -3,7 +3,7 @@ import type { CatalogueDevice, DeviceCategory } from '../../types/catalogue';
 import type { RouteDraft, RouteEnd } from '../../types/deviceEditor';
 import type { Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
-import { indexById } from '../catalogue/indexById';
+import { indexById } from '../collections/indexById';
 
 /** Devices that mix, record or process, and whose outputs therefore originate their signal. */
 const PROCESSING_CATEGORIES: readonly DeviceCategory[] = [

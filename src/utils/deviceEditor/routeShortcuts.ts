@@ -2,8 +2,8 @@ import type { SignalFamily } from '../../types/cabling';
 import type { RouteMode } from '../../types/catalogue';
 import type { RouteDraft, RouteEnd } from '../../types/deviceEditor';
 import type { CustomDevice } from '../../types/records';
+import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { getSocketFamily } from '../graph/socketSignals';
-import { listPanelSockets } from './panelEdits';
 import { canJoinRouteEnd, createRouteDraft, findRouteDraftProblem } from './routeDraft';
 import { applyRouteDraft, mapSockets } from './routeEdits';
 

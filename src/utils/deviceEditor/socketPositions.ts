@@ -1,15 +1,13 @@
 import type { CatalogueDevice, Panel } from '../../types/catalogue';
-import type { PointMm, RectMm } from '../../types/drawing';
+import type { PointMm, RectMm, SizeMm } from '../../types/drawing';
 import type { PanelSide, Socket } from '../../types/socket';
 import { getRectCentre } from '../canvas/rects';
 import { clampValue } from '../canvas/viewport';
+import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { findSocketNearPoint } from '../deviceViewer/layoutPanels';
 import { createFootprintIndex } from '../drawing/footprint';
 import { createPanelLayout } from '../drawing/panelLayout';
 import { getSocketCenterMm, getSocketFootprint, getSocketRectMm } from '../drawing/socketGeometry';
-import { listPanelSockets } from './panelEdits';
-
-type SizeMm = Pick<RectMm, 'widthMm' | 'heightMm'>;
 
 export interface SnappedPoint extends PointMm {
   isSnappedX: boolean;

@@ -2,9 +2,9 @@ import type { SocketProfile } from '../../types/catalogueFile';
 import type { SocketPreset } from '../../types/deviceEditor';
 import type { Localization } from '../../types/localization';
 import type { PanelSide, SocketDirection } from '../../types/socket';
-import { indexById } from '../catalogue/indexById';
 import { localizeName } from '../catalogue/localizeName';
 import { listSocketProfiles } from '../catalogue/socketProfiles';
+import { indexById } from '../collections/indexById';
 import { findMainSignal } from '../graph/socketSignals';
 
 /** The connector of a profile that is used against its own direction. */

@@ -2,9 +2,9 @@ import type { CatalogueDevice, InternalRoute } from '../../types/catalogue';
 import type { Localization } from '../../types/localization';
 import type { Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
-import { indexById } from '../catalogue/indexById';
 import { localizeName } from '../catalogue/localizeName';
 import { groupBy } from '../collections/groupBy';
+import { indexById } from '../collections/indexById';
 import { formatLabelRanges } from './formatLabelRanges';
 
 export type RouteKind = 'matrix' | 'mesh' | 'fixed' | 'twoWay' | 'convert';

@@ -5,6 +5,7 @@ import { PANEL_SIDES, type Socket } from '../../types/socket';
 import { packRows } from '../canvas/packRows';
 import { getBounds, getRectCentre, measureDistanceMm } from '../canvas/rects';
 import { TOUCH_POINTS_PER_MM } from '../canvas/viewport';
+import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { getSocketRectMm } from '../drawing/socketGeometry';
 
 /** The gap between panels in points, which holds a caption, before the gaps reduce the scale. */
@@ -46,12 +47,10 @@ export function layoutPanels(device: CatalogueDevice, area: ScreenSize): PanelsL
     .map((_panel, index) => arrangePanels(orderedPanels, index + 1, area))
     .reduce((best, next) => (getFitScale(next, area) > getFitScale(best, area) ? next : best));
   const sockets = panels.flatMap(({ panel, xMm, yMm }) =>
-    device.sockets
-      .filter((socket) => socket.panel === panel.side)
-      .map((socket) => {
-        const rect = getSocketRectMm(panel, socket);
-        return { ...rect, socket, xMm: xMm + rect.xMm, yMm: yMm + rect.yMm };
-      }),
+    listPanelSockets(device, panel.side).map((socket) => {
+      const rect = getSocketRectMm(panel, socket);
+      return { ...rect, socket, xMm: xMm + rect.xMm, yMm: yMm + rect.yMm };
+    }),
   );
   return { panels, sockets, bounds: getBounds(panels) };
 }

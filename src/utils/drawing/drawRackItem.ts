@@ -1,12 +1,10 @@
-import type { Drawing, RectMm } from '../../types/drawing';
+import type { Drawing, SizeMm } from '../../types/drawing';
 import type { RackContent } from '../../types/rack';
 import type { RackSide } from '../../types/records';
 import { RAIL_WIDTH_MM } from '../rack/caseGeometry';
 import { SHELF_FLOOR_MM } from '../rack/layoutShelf';
 import { type Contour, createCircle, createRect } from './contour';
 import { paintLayers, RACK_COLORS, type RackDrawingStyle, type RackLayer } from './rackStyle';
-
-type Size = Pick<RectMm, 'widthMm' | 'heightMm'>;
 
 const PLATE_CLEARANCE_MM = 1.6;
 const SCREW_DIAMETER_MM = 6.5;
@@ -17,7 +15,7 @@ function createMetalLayer(contours: readonly Contour[]): RackLayer {
   return { contours, fillColor: RACK_COLORS.plate, edgeColor: RACK_COLORS.edge, lineWidthMm: 0.7 };
 }
 
-function createPlate({ widthMm, heightMm }: Size): RackLayer {
+function createPlate({ widthMm, heightMm }: SizeMm): RackLayer {
   const plateWidthMm = widthMm - PLATE_CLEARANCE_MM;
   const plateHeightMm = heightMm - PLATE_CLEARANCE_MM;
   return createMetalLayer([
@@ -25,7 +23,7 @@ function createPlate({ widthMm, heightMm }: Size): RackLayer {
   ]);
 }
 
-function createScrews({ widthMm, heightMm }: Size): RackLayer {
+function createScrews({ widthMm, heightMm }: SizeMm): RackLayer {
   const contours = [SCREW_INSET_X_MM, widthMm - SCREW_INSET_X_MM].flatMap((xMm) =>
     [SCREW_INSET_Y_MM, heightMm - SCREW_INSET_Y_MM].map((yMm) =>
       createCircle(SCREW_DIAMETER_MM, xMm, yMm),
@@ -34,7 +32,7 @@ function createScrews({ widthMm, heightMm }: Size): RackLayer {
   return { contours, fillColor: RACK_COLORS.hardware, lineWidthMm: 0.3 };
 }
 
-function listShelfLayers(size: Size): RackLayer[] {
+function listShelfLayers(size: SizeMm): RackLayer[] {
   const { widthMm, heightMm } = size;
   const ears = [RAIL_WIDTH_MM / 2, widthMm - RAIL_WIDTH_MM / 2].map((xMm) =>
     createRect(RAIL_WIDTH_MM, heightMm - PLATE_CLEARANCE_MM, 1.5, xMm, heightMm / 2),
@@ -51,7 +49,7 @@ function listShelfLayers(size: Size): RackLayer[] {
   ];
 }
 
-function listDrawerFrontLayers({ widthMm, heightMm }: Size): RackLayer[] {
+function listDrawerFrontLayers({ widthMm, heightMm }: SizeMm): RackLayer[] {
   const xMm = widthMm / 2;
   const yMm = heightMm / 2;
   const lockXMm = widthMm - 60;
@@ -70,7 +68,7 @@ function listDrawerFrontLayers({ widthMm, heightMm }: Size): RackLayer[] {
 }
 
 /** The pressed rib of a blanking panel, or the body of a drawer from behind. */
-function createInset({ widthMm, heightMm }: Size, marginMm: number): RackLayer {
+function createInset({ widthMm, heightMm }: SizeMm, marginMm: number): RackLayer {
   const insetWidthMm = widthMm - 2 * (RAIL_WIDTH_MM + marginMm);
   return {
     contours: [createRect(insetWidthMm, heightMm - 2 * marginMm, 3, widthMm / 2, heightMm / 2)],
@@ -80,7 +78,7 @@ function createInset({ widthMm, heightMm }: Size, marginMm: number): RackLayer {
   };
 }
 
-function listLayers(content: RackContent, size: Size, caseSide: RackSide): RackLayer[] {
+function listLayers(content: RackContent, size: SizeMm, caseSide: RackSide): RackLayer[] {
   if (content.kind === 'device') return content.instance.shelfId ? [] : [createPlate(size)];
   switch (content.rackItem.kind) {
     case 'shelf':
@@ -99,7 +97,7 @@ function listLayers(content: RackContent, size: Size, caseSide: RackSide): RackL
  * device it draws the plain mounting plate, over which the renderer draws the visible panel.
  */
 export function drawRackItem(
-  item: RackContent & { rect: Size },
+  item: RackContent & { rect: SizeMm },
   caseSide: RackSide,
   style: RackDrawingStyle,
 ): Drawing {

@@ -1,5 +1,6 @@
 import type { CatalogueDevice, Panel } from '../../types/catalogue';
 import type { PanelSide, Socket } from '../../types/socket';
+import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { isRackPanel } from '../catalogue/panelSize';
 import { createRect, type Contour } from './contour';
 import type { Footprint } from './footprint';
@@ -50,7 +51,7 @@ export function createPanelLayout(device: CatalogueDevice, side: PanelSide): Pan
   const { widthMm, heightMm } = panel;
   return {
     panel,
-    sockets: device.sockets.filter((socket) => socket.panel === side),
+    sockets: listPanelSockets(device, side),
     faceplate: createRect(widthMm, heightMm, cornerRadiusMm, widthMm / 2, heightMm / 2),
     cornerRadiusMm,
     ears: hasEars ? createEars(panel) : [],

@@ -4,7 +4,7 @@ import {
   SETUP_CHILD_TYPES,
   type StoredRecord,
 } from '../../types/records';
-import { listDuplicates } from '../catalogue/listDuplicates';
+import { listDuplicates } from '../collections/listDuplicates';
 import { decodeRecord, isFromNewerApp } from '../records/recordEncoding';
 import { fileRecordSchema } from './fileFormat';
 

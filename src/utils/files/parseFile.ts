@@ -1,6 +1,6 @@
 import type { FileProblem, ParsedFile } from '../../types/files';
 import type { RecordChange } from '../../types/records';
-import { listDuplicates } from '../catalogue/listDuplicates';
+import { listDuplicates } from '../collections/listDuplicates';
 import { listRecordsOfType } from '../records/recordChanges';
 import { getRecordKey } from '../records/recordVersions';
 import { decodeFileRecord } from './decodeFileRecord';

@@ -1,7 +1,7 @@
 import { catalogueDeviceSchema } from '../../types/catalogue';
 import type { SetupFile } from '../../types/files';
 import type { CustomDevice, PanelImage, RecordChange, Setup } from '../../types/records';
-import { indexById } from '../catalogue/indexById';
+import { indexById } from '../collections/indexById';
 import { createRecordMeta, putRecord } from '../records/recordChanges';
 import { copySetupRecords } from '../setups/copySetupRecords';
 import { listImageIds } from './listImageIds';

@@ -3,14 +3,10 @@ import type { CableEndpoint, DevicePosition } from '../../types/length';
 import type { DeviceInstance, Location, RackCase, RackSide } from '../../types/records';
 import type { PanelSide } from '../../types/socket';
 import { memoizeByObject } from '../collections/memoize';
+import { sortByOrder } from '../records/sortByOrder';
 
-/** The first location is the default one. The id breaks a tie in the same way on every device. */
-export const sortLocations = memoizeByObject(
-  (locations: SetupGraph['locations']): readonly Location[] =>
-    [...locations.values()].sort(
-      (first, second) => first.order - second.order || (first.id < second.id ? -1 : 1),
-    ),
-);
+/** The first location is the default one. */
+export const sortLocations = memoizeByObject(sortByOrder<Location>);
 
 /**
  * A device whose case, shelf or location no longer exists is in the default location. The result is

@@ -1,6 +1,7 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { LengthEstimate } from '../../types/length';
 import type { Location } from '../../types/records';
+import { sumBy } from '../collections/sumBy';
 import { findCableEndpoint } from './cableEndpoints';
 import { listRouteLegs, MM_PER_M } from './listRouteLegs';
 
@@ -15,7 +16,7 @@ export function estimateCableLength(
   if (!from || !to) return undefined;
 
   const legs = listRouteLegs(from, to);
-  const routeMm = legs.reduce((sumMm, leg) => sumMm + leg.lengthMm, 0);
+  const routeMm = sumBy(legs, (leg) => leg.lengthMm);
   const lengthM = (routeMm * (100 + graph.slackPercent)) / 100 / MM_PER_M;
 
   const locations: Location[] = from.kind === 'location' ? [from.location] : [];

@@ -2,7 +2,7 @@ import { createFlypackContent } from '../../../dev/factories/flypack';
 import { createGraph } from '../../../dev/factories/graph';
 import { createLocalization } from '../../../dev/factories/localization';
 import { createCable, createStockItem } from '../../../dev/factories/records';
-import { indexById } from '../catalogue/indexById';
+import { indexById } from '../collections/indexById';
 import { createListTable } from './createListTable';
 
 function createTable(kind, { content, localization = createLocalization() } = {}) {

@@ -4,7 +4,7 @@ import { createCustomDevice } from '../../../dev/factories/devices';
 import { createGraph } from '../../../dev/factories/graph';
 import { createLocalization } from '../../../dev/factories/localization';
 import { createCable, createInstance, createStockItem } from '../../../dev/factories/records';
-import { indexById } from '../catalogue/indexById';
+import { indexById } from '../collections/indexById';
 import { createPackingList } from './createPackingList';
 import { describeShortfall } from './describeRows';
 

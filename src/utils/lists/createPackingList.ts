@@ -11,6 +11,7 @@ import { groupBy } from '../collections/groupBy';
 import { memoizeByPair } from '../collections/memoizePair';
 import { sumBy } from '../collections/sumBy';
 import { findCoveredBucketM, getPackLengthM } from '../length/lengthBuckets';
+import { sumQuantities } from '../stock/stockChanges';
 import { listRequirementRows } from './listRequirementRows';
 
 function isBucket({ lengthM }: RequirementRow): boolean {
@@ -21,7 +22,7 @@ function isBucket({ lengthM }: RequirementRow): boolean {
 function createStockPool(stockItems: readonly StockItem[]): LengthQuantity[] {
   return Array.from(
     groupBy(stockItems, (item) => item.lengthM),
-    ([lengthM, items]) => ({ lengthM, quantity: sumBy(items, (item) => item.quantity) }),
+    ([lengthM, items]) => ({ lengthM, quantity: sumQuantities(items) }),
   ).sort((first, second) => first.lengthM - second.lengthM);
 }
 
@@ -40,7 +41,7 @@ function consumeStock(entries: readonly LengthQuantity[], requiredCount: number)
 function assignStock(row: RequirementRow, pool: readonly LengthQuantity[]): number {
   if (isBucket(row)) {
     const entries = pool.filter(({ lengthM }) => findCoveredBucketM(lengthM) === row.lengthM);
-    const ownedCount = sumBy(entries, ({ quantity }) => quantity);
+    const ownedCount = sumQuantities(entries);
     consumeStock(entries, row.patchRows.length);
     return ownedCount;
   }

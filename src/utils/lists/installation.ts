@@ -1,5 +1,4 @@
-import type { Panel } from '../../types/catalogue';
-import type { RectMm } from '../../types/drawing';
+import type { RectMm, SizeMm } from '../../types/drawing';
 import type { ListSection, PatchRow } from '../../types/lists';
 import type { Socket } from '../../types/socket';
 import { clampValue } from '../canvas/viewport';
@@ -46,7 +45,7 @@ function getRegionStartMm(socketMm: number, regionSizeMm: number, panelSizeMm: n
 
 /** Returns a region around `socket` that stays on the panel, or is centred on a smaller panel. */
 export function getSocketRegion(
-  panel: Pick<Panel, 'widthMm' | 'heightMm'>,
+  panel: SizeMm,
   socket: Pick<Socket, 'x' | 'y'>,
   widthMm: number,
   heightMm: number,

@@ -7,7 +7,7 @@ import { groupBy } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
 import { sortNaturally } from '../format/textOrder';
 import { listSocketNodes } from '../graph/socketNodes';
-import { getSocketFamily } from '../graph/socketSignals';
+import { getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
 import { checkConnection } from '../rules/checkConnection';
 import { getSocketDirection } from '../rules/socketModes';
 
@@ -50,7 +50,7 @@ export function listTargetInstances(graph: SetupGraph, originNode: SocketNode): 
     sortNaturally(graph.instances.values(), ({ name }) => name),
     (instance) => {
       if (instance.id === originNode.instance.id)
-        return originNode.socket.passThrough === 'passive' ? 'related' : undefined;
+        return isPassiveSocket(originNode.socket) ? 'related' : undefined;
       const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
       return device && classifyDevice(device);
     },

@@ -15,7 +15,7 @@ import { checkCable, checkConnection } from '../rules/checkConnection';
 import { type CabledSocket, matchSockets } from './matchSockets';
 import { transferRouterFields } from './transferRouterFields';
 
-export interface CableTransfer {
+interface CableTransfer {
   cable: Cable;
   /** The cable's sockets on the replaced device: two for a patch cord, otherwise one. */
   oldSocketLabels: string[];

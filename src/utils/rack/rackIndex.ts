@@ -5,6 +5,7 @@ import { appendToGroup } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
 import { sortNaturally } from '../format/textOrder';
 import { findDevicePosition } from '../length/cableEndpoints';
+import { sortByOrder } from '../records/sortByOrder';
 import { createDeviceOccupant, createItemOccupant } from './occupants';
 
 interface RackIndex {
@@ -69,10 +70,5 @@ export function listContainedDevices(graph: SetupGraph, containerId: string): De
   );
 }
 
-/** Returns the row of cases from left to right. The id breaks a tie after a merge. */
-export const sortCases = memoizeByObject(
-  (rackCases: SetupGraph['rackCases']): readonly RackCase[] =>
-    [...rackCases.values()].sort(
-      (first, second) => first.order - second.order || (first.id < second.id ? -1 : 1),
-    ),
-);
+/** Returns the row of cases from left to right. */
+export const sortCases = memoizeByObject(sortByOrder<RackCase>);

@@ -11,7 +11,7 @@ import { listRecordsOfType } from './recordChanges';
 import { PURGED_PAYLOAD } from './purgedRecords';
 
 /** The version of the record payloads. Adding an optional field does not raise it. */
-export const RECORD_SCHEMA_VERSION = 1;
+const RECORD_SCHEMA_VERSION = 1;
 
 export function isRecordType(type: string): type is RecordType {
   return Object.hasOwn(RECORD_SCHEMAS, type);

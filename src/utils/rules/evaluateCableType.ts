@@ -3,6 +3,7 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable } from '../../types/records';
 import type { Link, Segment, Violation } from '../../types/rules';
 import type { Socket } from '../../types/socket';
+import { sumBy } from '../collections/sumBy';
 import { createSegment, getRunLimit } from './cableMating';
 import type { OrientedSides } from './orientSides';
 import { resolveLinkSignals } from './resolveLinkSignals';
@@ -58,7 +59,7 @@ function evaluateRun(
 ): Evaluation {
   const sourceNode = source.node;
   const runSegments = [segment].concat(source.segments, destination.segments);
-  const runLengthM = runSegments.reduce((sumM, { lengthM = 0 }) => sumM + lengthM, 0);
+  const runLengthM = sumBy(runSegments, ({ lengthM = 0 }) => lengthM);
   const evaluations: Evaluation[] = [];
   for (const sourceSocket of listRunEndModes(source, segment.plugs?.[0])) {
     for (const destinationSocket of listRunEndModes(destination, segment.plugs?.[1])) {

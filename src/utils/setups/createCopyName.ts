@@ -1,5 +1,5 @@
 import type { Localization } from '../../types/localization';
-import { MAX_NAME_LENGTH } from '../../types/records';
+import { truncateName } from '../format/truncateName';
 
 /** Returns "Name copy", "Name copy 2" and so on, shortening `name` to keep the length limit. */
 export function createCopyName(
@@ -10,7 +10,7 @@ export function createCopyName(
   const copyWord = translate('setups.copySuffix');
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? ` ${copyWord}` : ` ${copyWord} ${copyNumber}`;
-    const copyName = [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+    const copyName = truncateName(name, suffix);
     if (!usedNames.has(copyName)) return copyName;
   }
 }

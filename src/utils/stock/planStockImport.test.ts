@@ -1,6 +1,6 @@
 import { createLocalization } from '../../../dev/factories/localization';
 import { createStockItem } from '../../../dev/factories/records';
-import { indexById } from '../catalogue/indexById';
+import { indexById } from '../collections/indexById';
 import { createCsvFile } from '../csv/createCsvFile';
 import { listStockCableTypes } from './listStockCableTypes';
 import { createStockTable } from './listStockSections';

@@ -1,6 +1,6 @@
 import { getBounds } from '../../canvas/rects';
 import { findConnectorType, listConnectorTypes } from '../../catalogue/cablingTypes';
-import { listDuplicates } from '../../catalogue/listDuplicates';
+import { listDuplicates } from '../../collections/listDuplicates';
 import { drawConnector } from './drawConnector';
 
 const SIZE_TOLERANCE_MM = 0.1;

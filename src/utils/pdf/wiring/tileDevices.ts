@@ -1,7 +1,5 @@
-import type { RectMm } from '../../../types/drawing';
+import type { RectMm, SizeMm } from '../../../types/drawing';
 import { groupBy } from '../../collections/groupBy';
-
-type Size = Pick<RectMm, 'widthMm' | 'heightMm'>;
 
 /**
  * Groups items along one axis into bands of at most `maxSize`. Aligned items stay together, and an
@@ -10,8 +8,8 @@ type Size = Pick<RectMm, 'widthMm' | 'heightMm'>;
 function splitIntoBands<Item extends { bounds: RectMm }>(
   items: readonly Item[],
   startKey: 'xMm' | 'yMm',
-  sizeKey: keyof Size,
-  maxSize: Size,
+  sizeKey: keyof SizeMm,
+  maxSize: SizeMm,
 ): Item[][] {
   const sortedItems = [...items].sort(
     (first, second) => first.bounds[startKey] - second.bounds[startKey],
@@ -33,7 +31,7 @@ function splitIntoBands<Item extends { bounds: RectMm }>(
  */
 export function tileDevices<Device extends { bounds: RectMm }>(
   devices: readonly Device[],
-  maxSize: Size,
+  maxSize: SizeMm,
 ): Device[][] {
   const splitIntoColumns = (items: readonly Device[]): Device[][] =>
     splitIntoBands(items, 'xMm', 'widthMm', maxSize);

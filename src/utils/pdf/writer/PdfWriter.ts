@@ -9,12 +9,10 @@ import {
 } from '@cantoo/pdf-lib';
 import { zlibSync } from 'fflate';
 
-import type { RectMm } from '../../../types/drawing';
+import type { SizeMm } from '../../../types/drawing';
 import type { FileService } from '../../../types/services';
 import { ContentStream } from './ContentStream';
 import { FontSet } from './FontSet';
-
-type Size = Pick<RectMm, 'widthMm' | 'heightMm'>;
 
 interface Metadata {
   title: string;
@@ -64,7 +62,7 @@ export class PdfWriter {
    * Returns the name of a form XObject, a drawing that is stored once however many pages show it.
    * `drawForm` runs once for each `key` and returns the size of what it drew.
    */
-  defineForm(key: string, drawForm: (content: ContentStream) => Size): string {
+  defineForm(key: string, drawForm: (content: ContentStream) => SizeMm): string {
     const existingName = this.formNamesByKey.get(key);
     if (existingName) return existingName;
 
@@ -82,7 +80,7 @@ export class PdfWriter {
     return name;
   }
 
-  addPage({ widthMm, heightMm }: Size): PDFPage {
+  addPage({ widthMm, heightMm }: SizeMm): PDFPage {
     const page = this.document.addPage([widthMm * POINTS_PER_MM, heightMm * POINTS_PER_MM]);
     page.node.set(PDFName.Resources, this.document.context.obj({ Font: this.fontResourcesRef }));
     return page;

@@ -1,8 +1,8 @@
 import type { RecordMeta, Settings } from '../../types/records';
 import { putRecord } from '../../utils/records/recordChanges';
-import { commitChanges } from '../core/commitChanges';
-import type { AppStore } from '../core/createAppStore';
-import { selectSettings } from '../core/selectors';
+import { commitChanges } from './commitChanges';
+import type { AppStore } from './createAppStore';
+import { selectSettings } from './selectors';
 
 export function updateSettings(
   store: AppStore,

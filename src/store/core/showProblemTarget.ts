@@ -1,6 +1,6 @@
 import type { InspectorTarget } from '../../types/workspace';
-import type { AppStore } from '../core/createAppStore';
-import { openInspector, revealOnCanvas, showView } from '../core/workspaceCommands';
+import type { AppStore } from './createAppStore';
+import { openInspector, revealOnCanvas, showView } from './workspaceCommands';
 
 /** Shows the view that draws `target`, and opens its details. */
 export function showProblemTarget(store: AppStore, target: InspectorTarget): void {
