@@ -30,6 +30,8 @@ export const templateSchema = z.object({
       /** A location, a shelf, or with `rackUnitTop` a case. */
       containerKey: z.string(),
       rackUnitTop: z.int().optional(),
+      /** [x, y] on the wiring canvas. The signal flows downward, and each name fits on a phone. */
+      canvasMm: z.tuple([z.number(), z.number()]),
     }),
   ),
   /** Each end is `<device key>/<socket id>`. The rules choose the cable type and number. */

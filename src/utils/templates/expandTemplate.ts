@@ -1,7 +1,7 @@
 import conferenceRoom from '../../../assets/templates/conferenceRoom.json';
 import flypack from '../../../assets/templates/flypack.json';
 import podcastStudio from '../../../assets/templates/podcastStudio.json';
-import type { Catalogue } from '../../types/catalogue';
+import type { Catalogue, CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph } from '../../types/graph';
 import type { Language } from '../../types/preferences';
 import {
@@ -11,10 +11,9 @@ import {
   type Setup,
   SETUP_CHILD_TYPES,
 } from '../../types/records';
+import type { PanelSide } from '../../types/socket';
 import { type Template, type TemplateId, templateSchema } from '../../types/template';
 import { planConnection } from '../cables/planConnection';
-import { arrangeInstances } from '../canvas/arrangeInstances';
-import { listDefaultPanelSides } from '../canvas/createInstances';
 import { createCatalogue } from '../catalogue/createCatalogue';
 import { localizeName } from '../catalogue/localizeName';
 import { createSetupGraph } from '../graph/createSetupGraph';
@@ -32,6 +31,16 @@ const MAINS_OUTLET_IDS: Record<MainsRegion, string> = {
   japan: 'generic-mains-outlet-nema',
   australia: 'generic-mains-outlet-au',
 };
+
+function listCabledPanelSides(
+  template: Template,
+  deviceKey: string,
+  device: CatalogueDevice,
+): PanelSide[] {
+  const cabledKeys = new Set(template.cables.flatMap(({ from, to }) => [from, to]));
+  const cabledSockets = device.sockets.filter(({ id }) => cabledKeys.has(`${deviceKey}/${id}`));
+  return [...new Set(cabledSockets.map(({ panel }) => panel))];
+}
 
 /** Returns everything but the cables, with the template's keys as record ids. */
 function createPlacedRecords(
@@ -70,7 +79,7 @@ function createPlacedRecords(
     putRecord('rackItem', { ...createMeta(key), ...fields, caseId: caseKey }),
   );
   const instances = template.devices.map((entry) => {
-    const { deviceId, containerKey, rackUnitTop } = entry;
+    const { deviceId, containerKey, rackUnitTop, canvasMm } = entry;
     const device = catalogue.findDevice(
       deviceId === 'mains-outlet' ? MAINS_OUTLET_IDS[setup.mainsRegion] : deviceId,
     );
@@ -81,9 +90,9 @@ function createPlacedRecords(
       ...createMeta(entry.key),
       catalogueDeviceId: device.id,
       name: localizeName(entry, language),
-      canvasXMm: 0,
-      canvasYMm: 0,
-      visiblePanelSides: listDefaultPanelSides(device),
+      canvasXMm: canvasMm[0],
+      canvasYMm: canvasMm[1],
+      visiblePanelSides: listCabledPanelSides(template, entry.key, device),
       side: 'front',
       caseId: findContainerKey(template.cases),
       rackUnitTop,
@@ -125,10 +134,6 @@ export function expandTemplate(
 
   for (const entry of template.cables)
     tables = applyChanges(tables, [planTemplateCable(createCurrentGraph(), entry)]);
-  tables = applyChanges(
-    tables,
-    arrangeInstances(createCurrentGraph()).map((instance) => putRecord('instance', instance)),
-  );
 
   const children = SETUP_CHILD_TYPES.flatMap((type) =>
     [...tables[type].values()].map((record) => putRecord(type, record)),
