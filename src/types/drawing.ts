@@ -16,6 +16,8 @@ export interface PathShape {
   /** SVG path data in millimetres, with absolute commands only. */
   pathData: string;
   fillColor?: string;
+  /** The colours at the top and the bottom edge. A renderer without gradients uses `fillColor`. */
+  fillGradient?: readonly [topColor: string, bottomColor: string];
   fillOpacity?: number;
   strokeColor?: string;
   strokeOpacity?: number;

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { Drawing } from '../../types/drawing';
+import { GradientPath } from './GradientPath';
 
 interface DrawingPathsProps {
   drawing: Pick<Drawing, 'paths'>;
@@ -13,17 +14,20 @@ export const DrawingPaths = memo(function DrawingPaths({
 }: DrawingPathsProps): ReactElement {
   return (
     <>
-      {drawing.paths.map((path, index) => (
-        <Path
-          key={index}
-          d={path.pathData}
-          fill={path.fillColor ?? 'none'}
-          fillOpacity={path.fillOpacity}
-          stroke={path.strokeColor}
-          strokeOpacity={path.strokeOpacity}
-          strokeWidth={path.strokeWidthMm}
-        />
-      ))}
+      {drawing.paths.map((path, index) => {
+        const pathProps = {
+          d: path.pathData,
+          fillOpacity: path.fillOpacity,
+          stroke: path.strokeColor,
+          strokeOpacity: path.strokeOpacity,
+          strokeWidth: path.strokeWidthMm,
+        };
+        return path.fillGradient ? (
+          <GradientPath key={index} {...pathProps} colors={path.fillGradient} />
+        ) : (
+          <Path key={index} {...pathProps} fill={path.fillColor ?? 'none'} />
+        );
+      })}
     </>
   );
 });

@@ -8,7 +8,7 @@ import { drawSockets } from './drawSockets';
 import { createSilhouette } from './footprint';
 import { memoizeDrawing } from './memoizeDrawing';
 import { mergeFills } from './mergeFills';
-import { MATERIAL_COLORS, selectInkColor } from './panelColors';
+import { adjustLightness, MATERIAL_COLORS, selectInkColor } from './panelColors';
 import { createPanelLayout, type PanelLayout } from './panelLayout';
 import { getSocketFootprint } from './socketGeometry';
 
@@ -16,6 +16,8 @@ const EDGE_WIDTH_MM = 0.5;
 const BEVEL_HEIGHT_MM = 1;
 const SHADOW_SPREAD_MM = 0.35;
 const SHADOW_OFFSET_MM = 0.25;
+const TOP_LIGHTNESS = 0.07;
+const BOTTOM_LIGHTNESS = -0.12;
 
 function createTint(
   contours: readonly Contour[],
@@ -26,10 +28,15 @@ function createTint(
 }
 
 /** The grey edge separates a black faceplate from a dark canvas and a white one from a light one. */
-function drawFaceplate({ panel, faceplate }: PanelLayout): PathShape {
+function drawFaceplate({ panel, faceplate }: PanelLayout, detail: PanelDetail): PathShape {
+  const fillColor = panel.imageId ? undefined : panel.faceplateColor;
   return {
     pathData: formatPathData([faceplate]),
-    fillColor: panel.imageId ? undefined : panel.faceplateColor,
+    fillColor,
+    fillGradient:
+      fillColor && detail === 'full'
+        ? [adjustLightness(fillColor, TOP_LIGHTNESS), adjustLightness(fillColor, BOTTOM_LIGHTNESS)]
+        : undefined,
     strokeColor: MATERIAL_COLORS.darkMetal,
     strokeOpacity: 0.55,
     strokeWidthMm: EDGE_WIDTH_MM,
@@ -94,7 +101,7 @@ export function drawPanel(device: CatalogueDevice, side: PanelSide, detail: Pane
   return memoizeDrawing(device, `${side} ${detail}`, () => {
     const layout = createPanelLayout(device, side);
     const paths = [
-      drawFaceplate(layout),
+      drawFaceplate(layout, detail),
       ...(detail === 'full' ? drawFullDetail(layout) : drawDots(layout)),
       { pathData: formatPathData(layout.earHoles), fillColor: MATERIAL_COLORS.recess },
     ];

@@ -1,5 +1,5 @@
 import type { DeviceLayout } from '../../../types/canvas';
-import type { PanelDetail } from '../../../types/drawing';
+import type { Drawing, PanelDetail } from '../../../types/drawing';
 import type { RenderFrame, ScenePanel } from '../../../types/scene';
 import { sumBy } from '../../collections/sumBy';
 import { drawPanel } from '../../drawing/drawPanel';
@@ -18,9 +18,13 @@ export function getMinPointsPerMm(detail: PanelDetail, layout: CanvasLayout): nu
   return MIN_POINTS_PER_MM[detail] * (isSmallSetup ? SMALL_SETUP_THRESHOLD_FACTOR : 1);
 }
 
-/** A panel mounts one group, and one element for each of its paths. */
+/** A drawing mounts one group, one element for each path, and two more for each gradient. */
+function countDrawingElements({ paths }: Drawing): number {
+  return 1 + sumBy(paths, ({ fillGradient }) => (fillGradient ? 3 : 1));
+}
+
 export function countPanelElements(panels: readonly ScenePanel[]): number {
-  return sumBy(panels, ({ drawing }) => 1 + drawing.paths.length);
+  return sumBy(panels, ({ drawing }) => countDrawingElements(drawing));
 }
 
 function listDotPanels(deviceLayout: DeviceLayout, { region }: RenderFrame): ScenePanel[] {
@@ -58,7 +62,7 @@ export function listScenePanels(
   );
   for (const scenePanel of panelsFromCentre) {
     const drawing = drawPanel(scenePanel.deviceLayout.device, scenePanel.panel.side, 'full');
-    spareElementCount -= drawing.paths.length - scenePanel.drawing.paths.length;
+    spareElementCount -= countDrawingElements(drawing) - countDrawingElements(scenePanel.drawing);
     if (spareElementCount < 0) break;
     scenePanel.drawing = drawing;
   }
