@@ -1,14 +1,15 @@
 import type { CableLayout, SetupThumbnailData } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
+import { getSocketFamily } from '../graph/socketSignals';
 import { checkCable } from '../rules/checkConnection';
 import { type CanvasLayout, layoutCanvas } from './layoutCanvas';
-import { containsPoint, expandRect, getRectCentre, intersectsRect } from './rects';
+import { containsPoint, expandRect, getBounds, getRectCentre, intersectsRect } from './rects';
 import { clampValue } from './viewport';
 
 const ASPECT_RATIO = 2.8;
 const MIN_WIDTH_MM = 540;
-const MAX_WIDTH_MM = 820;
+const MAX_WIDTH_MM = 640;
 const MARGIN_MM = 24;
 const MAX_PANEL_COUNT = 8;
 const MAX_CABLE_COUNT = 40;
@@ -27,12 +28,17 @@ function countPlugs({ from, to }: CableLayout, region: RectMm): number {
   return Number(containsPoint(region, from)) + Number(containsPoint(region, to));
 }
 
-/** Returns the region, around one of the first devices or cables, that shows the most plugs. */
+/** Returns the region, around one of the first devices or cabled pairs, that shows the most plugs. */
 function findBusiestRegion(layout: CanvasLayout, cables: readonly CableLayout[]): RectMm {
   const devices = [...layout.devicesById.values()].slice(0, MAX_CANDIDATE_COUNT);
   const sampleCables = cables.slice(0, MAX_CANDIDATE_COUNT * MAX_PANEL_COUNT);
-  const [busiest] = [...devices, ...cables.slice(0, MAX_CANDIDATE_COUNT)]
-    .map(({ bounds }) => createRegionAround(bounds))
+  const cabledPairs = cables
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ from, to }) =>
+      [from, to].flatMap(({ node }) => layout.devicesById.get(node.instance.id) ?? []),
+    );
+  const [busiest] = [...cabledPairs, ...devices.map((device) => [device])]
+    .map((group) => createRegionAround(getBounds(group.map(({ bounds }) => bounds))))
     .map((region) => ({
       region,
       plugCount: sampleCables.reduce((count, cable) => count + countPlugs(cable, region), 0),
@@ -41,10 +47,12 @@ function findBusiestRegion(layout: CanvasLayout, cables: readonly CableLayout[])
   return busiest?.region ?? createRegionAround(layout.bounds);
 }
 
-/** The result has at most 8 panels and 40 cables, and no panel for an empty setup. */
+/** The result has at most 8 panels and 40 signal cables, and no panel for an empty setup. */
 export function createSetupThumbnail(graph: SetupGraph): SetupThumbnailData {
   const layout = layoutCanvas(graph);
-  const cables = [...layout.cablesById.values()];
+  const cables = [...layout.cablesById.values()].filter(
+    ({ from }) => getSocketFamily(from.node.socket) !== 'power',
+  );
   const region = findBusiestRegion(layout, cables);
   return {
     region,
