@@ -46,6 +46,11 @@ textarea {
   outline: none;
 }
 
+/* As on a phone, a multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* As on a phone, a layer of the wiring canvas is a bitmap that a pan moves without redrawing it. */
 svg[preserveAspectRatio='none'] {
   will-change: transform;

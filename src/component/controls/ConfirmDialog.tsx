@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { useSheetDismissal } from './useSheetDismissal';
 
 interface ConfirmDialogProps {
   title: string;
@@ -27,8 +28,10 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps): ReactElement {
   const { t: translate } = useTranslation();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   return (
     <Sheet
+      {...dismissalProps}
       isDialog
       title={title}
       onClose={onClose}
@@ -37,10 +40,7 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructivePrimary' : 'primary'}
-            onPress={() => {
-              onClose();
-              onConfirm();
-            }}
+            onPress={() => dismissSheet(onConfirm)}
           />
           <Button
             label={cancelLabel ?? translate('common.cancel')}

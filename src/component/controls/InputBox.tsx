@@ -85,5 +85,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  multiline: { maxHeight: 160, textAlignVertical: 'top' },
 }));

@@ -6,6 +6,7 @@ import { SPACING } from '../theme/tokens';
 import { Button } from './Button';
 import { CheckboxRow } from './CheckboxRow';
 import { type OptionListProps, OptionSheet } from './OptionSheet';
+import { useSheetDismissal } from './useSheetDismissal';
 
 interface MultiOptionPickerProps<Value> extends Omit<OptionListProps<Value>, 'footer'> {
   values: readonly Value[];
@@ -19,9 +20,11 @@ export function MultiOptionPicker<Value extends string | number>({
   ...listProps
 }: MultiOptionPickerProps<Value>): ReactElement {
   const { t: translate } = useTranslation();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(listProps.onClose);
   return (
     <OptionSheet
       {...listProps}
+      {...dismissalProps}
       renderOption={(option) => (
         <CheckboxRow
           title={option.label}
@@ -49,7 +52,7 @@ export function MultiOptionPicker<Value extends string | number>({
           />
           <Button
             label={translate('common.done')}
-            onPress={listProps.onClose}
+            onPress={() => dismissSheet()}
             style={styles.button}
           />
         </View>

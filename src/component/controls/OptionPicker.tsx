@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Icon } from './Icon';
 import { type OptionListProps, OptionSheet } from './OptionSheet';
 import { Row } from './Row';
+import { useSheetDismissal } from './useSheetDismissal';
 
 interface OptionPickerProps<Value> extends OptionListProps<Value> {
   value?: Value;
@@ -16,9 +17,11 @@ export function OptionPicker<Value extends string | number | undefined>({
   onSelect,
   ...listProps
 }: OptionPickerProps<Value>): ReactElement {
+  const { dismissalProps, dismissSheet } = useSheetDismissal(listProps.onClose);
   return (
     <OptionSheet
       {...listProps}
+      {...dismissalProps}
       renderOption={(option) => (
         <Row
           role="radio"
@@ -28,10 +31,7 @@ export function OptionPicker<Value extends string | number | undefined>({
           iconColor={option.iconColor}
           isChecked={option.value === value}
           trailing={option.value === value && <Icon icon={Check} />}
-          onPress={() => {
-            listProps.onClose();
-            onSelect(option.value);
-          }}
+          onPress={() => dismissSheet(() => onSelect(option.value))}
         />
       )}
     />

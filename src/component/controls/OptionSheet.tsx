@@ -11,7 +11,7 @@ import { Divider } from './Divider';
 import { NoResultsState } from './NoResultsState';
 import { RowGroup } from './RowGroup';
 import { SearchField } from './SearchField';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 9;
 
@@ -32,7 +32,8 @@ export interface OptionListProps<Value> {
   onClose: () => void;
 }
 
-interface OptionSheetProps<Value> extends OptionListProps<Value> {
+interface OptionSheetProps<Value>
+  extends OptionListProps<Value>, Pick<SheetProps, 'isHidden' | 'onHidden'> {
   renderOption: (option: PickerOption<Value>) => ReactElement;
 }
 

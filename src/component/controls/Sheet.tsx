@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,13 +11,16 @@ import { SheetHandle } from './SheetHandle';
 import { SheetLayout, type SheetLayoutProps } from './SheetLayout';
 import { ToastViewport } from './ToastViewport';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useSheetFade } from './useSheetFade';
 import { useSheetMotion } from './useSheetMotion';
 import { createSheetQueue, SheetQueueContext, useSheetQueue } from './useSheetQueue';
 
-interface SheetProps extends SheetLayoutProps {
+export interface SheetProps extends SheetLayoutProps {
   /** Centres the sheet on a phone too. */
   isDialog?: boolean;
-  /** Hides the sheet while it stays mounted; iOS then calls `onHidden`. */
+  /** `onClose` asks a question instead of unmounting the sheet, which therefore stays in view. */
+  isCloseGuarded?: boolean;
+  /** Hides the sheet while it stays mounted, and then calls `onHidden`. */
   isHidden?: boolean;
   onHidden?: () => void;
 }
@@ -28,16 +31,31 @@ interface SheetProps extends SheetLayoutProps {
  */
 export function Sheet({
   isDialog = false,
+  isCloseGuarded = false,
   isHidden = false,
   onHidden,
+  onClose,
   ...layoutProps
 }: SheetProps): ReactElement {
-  const { title, onClose } = layoutProps;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCentered = useIsWideLayout() || isDialog;
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
-  const { dragGesture, motionStyle } = useSheetMotion({ onSwipeDown: onClose });
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const [isModalVisible, setIsModalVisible] = useState(true);
+  const isClosing = isCloseRequested || isHidden;
+  const requestClose = isCloseGuarded ? onClose : () => setIsCloseRequested(true);
+
+  function finishClosing(): void {
+    setIsCloseRequested(false);
+    if (isCloseRequested) onClose();
+    // iOS reports the end of its own dismissal through `onDismiss`.
+    else if (Platform.OS === 'ios') setIsModalVisible(false);
+    else onHidden?.();
+  }
+
+  const fadeStyle = useSheetFade(isClosing, finishClosing);
+  const { dragGesture, motionStyle } = useSheetMotion({ isClosing, onSwipeDown: requestClose });
   const isPresentable = useSheetQueue();
   const [childQueue] = useState(createSheetQueue);
   const safeAreaStyle = {
@@ -50,43 +68,47 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      visible={isPresentable && !isHidden}
+      aria-label={layoutProps.title}
+      visible={isPresentable && isModalVisible}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       onDismiss={onHidden}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-          <View
-            style={[
-              styles.overlay,
-              safeAreaStyle,
-              isCentered ? styles.centered : styles.bottomAligned,
-            ]}
-          >
-            <Animated.View
-              onAccessibilityEscape={onClose}
+        <Animated.View aria-hidden={isClosing} style={[styles.fill, fadeStyle]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+            <View
               style={[
-                styles.surface,
-                isCentered ? styles.dialog : [styles.bottomSheet, { paddingBottom: bottomInset }],
-                motionStyle,
+                styles.overlay,
+                safeAreaStyle,
+                isCentered ? styles.centered : styles.bottomAligned,
               ]}
             >
-              <SheetQueueContext value={childQueue}>
-                <SheetLayout {...layoutProps} />
-              </SheetQueueContext>
-              {!isCentered && <SheetHandle gesture={dragGesture} />}
-            </Animated.View>
-          </View>
-        </KeyboardAvoidingView>
+              <Animated.View
+                onAccessibilityEscape={requestClose}
+                style={[
+                  styles.surface,
+                  isCentered ? styles.dialog : [styles.bottomSheet, { paddingBottom: bottomInset }],
+                  motionStyle,
+                ]}
+              >
+                <SheetQueueContext value={childQueue}>
+                  <SheetLayout {...layoutProps} onClose={requestClose} />
+                </SheetQueueContext>
+                {!isCentered && <SheetHandle gesture={dragGesture} />}
+              </Animated.View>
+            </View>
+          </KeyboardAvoidingView>
+          {/* Takes the touches, so that a closing sheet runs no second action. */}
+          {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        </Animated.View>
         <ToastViewport edge="top" />
       </GestureHandlerRootView>
     </Modal>

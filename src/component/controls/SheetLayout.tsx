@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { createThemedStyles } from '../theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
@@ -33,11 +34,16 @@ export function SheetLayout({
   onClose,
   children,
 }: SheetLayoutProps): ReactElement {
+  const styles = useStyles();
   const { t: translate } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = hasList || contentHeight - bodyHeight > 1;
   return (
     <>
-      <View style={styles.header}>
+      <View style={[styles.header, isScrolled && styles.divided]}>
         <View style={styles.titles}>
           <AppText
             role="heading"
@@ -71,17 +77,23 @@ export function SheetLayout({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+          onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, isOverflowing && styles.divided]}>{footer}</View>
+      ) : null}
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,9 +102,18 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
   },
   titles: { flex: 1, paddingVertical: SPACING.xs },
   list: { flexShrink: 1 },
   content: { gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
-});
+  footer: {
+    gap: SPACING.sm,
+    padding: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  divided: { borderColor: colors.border },
+}));

@@ -4,6 +4,7 @@ import type { ParseResult } from '../../utils/format/parseInput';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
+import { useSheetDismissal } from './useSheetDismissal';
 
 interface TextPromptSheetProps<Value> extends Pick<
   TextFieldProps,
@@ -33,17 +34,17 @@ export function TextPromptSheet<Value>({
 }: TextPromptSheetProps<Value>): ReactElement {
   const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const result = parse(text);
 
   function submitText(): void {
     setHasSubmitted(true);
-    if (!result.isValid) return;
-    onClose();
-    onSubmit(result.value);
+    if (result.isValid) dismissSheet(() => onSubmit(result.value));
   }
 
   return (
     <Sheet
+      {...dismissalProps}
       title={title}
       onClose={onClose}
       footer={<Button label={confirmLabel} onPress={submitText} />}

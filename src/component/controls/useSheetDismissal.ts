@@ -1,33 +1,26 @@
-import { useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { useState } from 'react';
 
 interface SheetDismissal {
   /** To be spread onto the `Sheet`. */
   dismissalProps: { isHidden: boolean; onHidden: () => void };
   /** Calls `onClose` and then `action`, once the sheet is off the screen. */
-  dismissSheet: (action: () => void) => void;
+  dismissSheet: (action?: () => void) => void;
 }
 
-/** iOS cannot present another sheet, a picker or the share sheet while a sheet is being dismissed. */
+/**
+ * Closes a sheet from its content, with its animation. The action waits because iOS cannot present
+ * another sheet, a picker or the share sheet while a sheet is being dismissed.
+ */
 export function useSheetDismissal(onClose: () => void): SheetDismissal {
-  const [isHidden, setIsHidden] = useState(false);
-  const pendingAction = useRef<() => void>(undefined);
+  const [dismissal, setDismissal] = useState<{ action?: () => void }>();
 
-  function runAction(action: () => void): void {
+  function finishDismissal(): void {
     onClose();
-    action();
-  }
-
-  function deferAction(action: () => void): void {
-    pendingAction.current = action;
-    setIsHidden(true);
+    dismissal?.action?.();
   }
 
   return {
-    dismissalProps: {
-      isHidden,
-      onHidden: () => pendingAction.current && runAction(pendingAction.current),
-    },
-    dismissSheet: Platform.OS === 'ios' ? deferAction : runAction,
+    dismissalProps: { isHidden: dismissal !== undefined, onHidden: finishDismissal },
+    dismissSheet: (action) => setDismissal({ action }),
   };
 }

@@ -16,6 +16,7 @@ const TIMING = { duration: TRANSITION_DURATION_MS };
 
 interface SheetMotionOptions {
   hasEntryAnimation?: boolean;
+  isClosing?: boolean;
   onSwipeDown: () => void;
   onSwipeUp?: () => void;
 }
@@ -25,15 +26,18 @@ interface SheetMotion {
   motionStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 }
 
-/** Slides a sheet in on mount, and moves it with a downward drag. */
+/** Slides a sheet in on mount and out while `isClosing`, and moves it with a downward drag. */
 export function useSheetMotion({
   hasEntryAnimation = true,
+  isClosing = false,
   onSwipeDown,
   onSwipeUp,
 }: SheetMotionOptions): SheetMotion {
   const offsetY = useSharedValue(hasEntryAnimation ? ENTRY_OFFSET : 0);
 
-  useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);
+  useEffect(() => {
+    offsetY.set(withTiming(isClosing ? offsetY.get() + ENTRY_OFFSET : 0, TIMING));
+  }, [isClosing, offsetY]);
 
   const dragGesture = usePanGesture({
     activeOffsetY: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],

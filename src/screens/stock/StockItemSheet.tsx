@@ -70,6 +70,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           <Button label={translate('common.save')} onPress={saveItem} style={styles.column} />
         </View>
       }
+      isCloseGuarded={form.isDirty}
       onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <Card>

@@ -1,17 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetHandle } from '../../component/controls/SheetHandle';
 import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisible';
 import { useSheetMotion } from '../../component/controls/useSheetMotion';
 import { createThemedStyles } from '../../component/theme/theme';
-import { FLOATING_SHADOW, RADIUS } from '../../component/theme/tokens';
+import { EXIT_DURATION_MS, FLOATING_SHADOW, RADIUS } from '../../component/theme/tokens';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';
+
+const EXIT_ANIMATION = FadeOut.duration(EXIT_DURATION_MS);
 
 /** A side panel in the wide layout, otherwise a bottom sheet that leaves the view above it usable. */
 export function InspectorPanel({ children }: { children: ReactNode }): ReactElement {
@@ -42,6 +44,7 @@ export function InspectorPanel({ children }: { children: ReactNode }): ReactElem
   const sheetStyle = [styles.bottomSheet, (isExpanded || isKeyboardVisible) && styles.expanded];
   return (
     <Animated.View
+      exiting={isWide ? undefined : EXIT_ANIMATION}
       role="complementary"
       aria-label={translate('workspace.inspector')}
       style={[
