@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type LayoutChangeEvent,
@@ -8,9 +8,13 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RackPage } from '../../types/rack';
 import { FilterChip } from '../controls/FilterChip';
+import { applyOpacity } from '../theme/colors';
+import { Gradient } from '../theme/Gradient';
+import { useTheme } from '../theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 /** Leaves a part of the previous chip in view. */
@@ -25,17 +29,25 @@ interface PageChipsProps {
 /** One chip for each case and location. The row scrolls to the first of `visiblePages`. */
 export function PageChips({ pages, visiblePages, onSelect }: PageChipsProps): ReactElement {
   const { t: translate } = useTranslation();
+  const { colors } = useTheme();
   const scrollView = useRef<ScrollViewInstance>(null);
   const offsetsByPageId = useRef(new Map<string, number>());
+  const isMotionReduced = useReducedMotion();
   const firstPageId = visiblePages[0]?.id;
 
-  function scrollToOffset(offset = 0): void {
-    scrollView.current?.scrollTo({ x: Math.max(0, offset - LEADING_SPACE) });
-  }
+  const scrollToOffset = useCallback(
+    (offset = 0) => {
+      scrollView.current?.scrollTo({
+        x: Math.max(0, offset - LEADING_SPACE),
+        animated: !isMotionReduced,
+      });
+    },
+    [isMotionReduced],
+  );
 
   useEffect(() => {
     if (firstPageId) scrollToOffset(offsetsByPageId.current.get(firstPageId));
-  }, [firstPageId]);
+  }, [firstPageId, scrollToOffset]);
 
   function handleChipLayout(pageId: string, { nativeEvent }: LayoutChangeEvent): void {
     offsetsByPageId.current.set(pageId, nativeEvent.layout.x);
@@ -48,32 +60,51 @@ export function PageChips({ pages, visiblePages, onSelect }: PageChipsProps): Re
   }
 
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {pages.map((page) => (
-        <View
-          key={page.id}
-          onLayout={(event) => handleChipLayout(page.id, event)}
-          style={styles.chip}
-        >
-          <FilterChip
-            label={getLabel(page)}
-            icon={page.kind === 'location' ? MapPin : undefined}
-            isSelected={visiblePages.includes(page)}
-            onPress={() => onSelect(page.id)}
-          />
-        </View>
-      ))}
-    </ScrollView>
+    <View style={styles.bar}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {pages.map((page) => (
+          <View
+            key={page.id}
+            onLayout={(event) => handleChipLayout(page.id, event)}
+            style={styles.chip}
+          >
+            <FilterChip
+              label={getLabel(page)}
+              icon={page.kind === 'location' ? MapPin : undefined}
+              isSelected={visiblePages.includes(page)}
+              onPress={() => onSelect(page.id)}
+            />
+          </View>
+        ))}
+      </ScrollView>
+      <View style={styles.fade}>
+        <Gradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACING.sm, paddingLeft: SCREEN_MARGIN },
+  bar: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: SPACING.xl,
+    pointerEvents: 'none',
+  },
+  chips: { gap: SPACING.sm, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.xl },
   chip: { maxWidth: 200 },
 });

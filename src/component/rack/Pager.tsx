@@ -7,6 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 interface PagerProps<Page> {
   pages: readonly Page[];
@@ -33,6 +34,7 @@ export function Pager<Page extends { id: string }>({
   onFirstIndexChange,
   renderPage,
 }: PagerProps<Page>): ReactElement {
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollViewInstance>(null);
   const scrolledIndex = useRef(firstIndex);
   const contentWidth = pages.length * pageWidth;
@@ -42,8 +44,9 @@ export function Pager<Page extends { id: string }>({
     const distance = Math.abs(firstIndex - scrolledIndex.current);
     if (distance === 0) return;
     // An animation across several pages would report each of them as the new first page.
-    scrollView.current?.scrollTo({ x: firstIndex * pageWidth, animated: distance === 1 });
-  }, [firstIndex, pageWidth]);
+    const animated = distance === 1 && !isMotionReduced;
+    scrollView.current?.scrollTo({ x: firstIndex * pageWidth, animated });
+  }, [firstIndex, pageWidth, isMotionReduced]);
 
   function alignToFirstPage(): void {
     alignedContentWidth.current = contentWidth;

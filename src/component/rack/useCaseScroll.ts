@@ -1,5 +1,6 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { LayoutRectangle, ScrollViewInstance, ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ScreenPoint } from '../../types/canvas';
 import { clampValue, getEdgeProximity } from '../../utils/canvas/viewport';
@@ -26,6 +27,7 @@ interface CaseScroll {
  * coordinate `revealY` changes to one that is out of view, the view scrolls to it.
  */
 export function useCaseScroll(revealY: number | undefined): CaseScroll {
+  const isMotionReduced = useReducedMotion();
   const ref = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
   const contentHeight = useRef(0);
@@ -35,8 +37,11 @@ export function useCaseScroll(revealY: number | undefined): CaseScroll {
   useEffect(() => {
     if (revealY === undefined || frame.height === 0) return;
     if (revealY >= offset.current && revealY <= offset.current + frame.height) return;
-    ref.current?.scrollTo({ y: Math.max(0, revealY - frame.height / 4) });
-  }, [revealY, frame.height]);
+    ref.current?.scrollTo({
+      y: Math.max(0, revealY - frame.height / 4),
+      animated: !isMotionReduced,
+    });
+  }, [revealY, frame.height, isMotionReduced]);
 
   function scrollAtEdge(point: ScreenPoint, elapsedMs: number): void {
     const proximity = getEdgeProximity(point.y - frame.y, frame.height, EDGE_ZONE_HEIGHT);

@@ -65,7 +65,7 @@ export const CaseHeader = memo(function CaseHeader({
 });
 
 const styles = StyleSheet.create({
-  header: { gap: 2, paddingBottom: SPACING.xs },
+  header: { gap: SPACING.xs, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // The line keeps its height while empty, so that the case does not move with its first device.
   figures: {

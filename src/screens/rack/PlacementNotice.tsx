@@ -5,12 +5,19 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../component/controls/Banner';
 import { useAnnouncement } from '../../component/controls/useAnnouncement';
-import { useAppStore, useLocalization } from '../../store/core/storeContext';
-import { stopPlacement } from '../../store/rack/rackViewCommands';
+import {
+  useAppState,
+  useAppStore,
+  useLocalization,
+  useSetupGraph,
+} from '../../store/core/storeContext';
+import { selectViewSide, stopPlacement } from '../../store/rack/rackViewCommands';
 import type { Localization } from '../../types/localization';
-import type { DragItem, Drop } from '../../types/rack';
+import type { DragItem, Drop, RackPage } from '../../types/rack';
 import { describeDrop } from '../../utils/rack/describeDrop';
 import { describeRefusal } from '../../utils/rack/describeIssue';
+import { layoutCase } from '../../utils/rack/layoutCase';
+import { listSlotCells } from '../../utils/rack/resolveDrop';
 import { useRackActions } from './rackContext';
 import type { Refusal } from './useDropCommit';
 import { usePendingPlacement } from './usePendingPlacement';
@@ -18,6 +25,7 @@ import { usePendingPlacement } from './usePendingPlacement';
 type Notice = ComponentProps<typeof Banner>;
 
 interface PlacementNoticeProps {
+  visiblePages: readonly RackPage[];
   dragItem: DragItem | undefined;
   hoveredDrop: Drop | undefined;
   refusal: Refusal | undefined;
@@ -34,12 +42,15 @@ function createDropNotice(drop: Drop, localization: Localization): Notice {
 
 /** Says what a release would do, why a drop was refused, or what to tap next. */
 export function PlacementNotice({
+  visiblePages,
   dragItem,
   hoveredDrop,
   refusal,
   onDismissRefusal,
 }: PlacementNoticeProps): ReactElement | undefined {
   const store = useAppStore();
+  const graph = useSetupGraph();
+  const viewSide = useAppState(selectViewSide);
   const localization = useLocalization();
   const { translate } = localization;
   const { applyDrop } = useRackActions();
@@ -63,10 +74,16 @@ export function PlacementNotice({
       return { tone: 'neutral', icon: Move, title: translate('rack.placement.dragHint') };
     if (refusal) return createRefusalNotice(refusal);
     if (!placement) return undefined;
+    const areCasesFull = visiblePages.every(
+      (page) =>
+        page.kind === 'case' &&
+        listSlotCells(graph, layoutCase(graph, page.rackCase, viewSide), placement.content)
+          .length === 0,
+    );
     return {
       tone: 'neutral',
       icon: Pointer,
-      title: translate('rack.placement.tapHint'),
+      title: translate(areCasesFull ? 'rack.placement.noFreeSlot' : 'rack.placement.tapHint'),
       action: { label: translate('common.cancel'), onPress: () => stopPlacement(store) },
     };
   }

@@ -126,6 +126,7 @@ export function RackView(): ReactElement {
         <RackTray isAtSide={hasSideTray} isScrollEnabled={isScrollEnabled} />
         <View style={[styles.notice, { left: pagerFrame.x, bottom: noticeBottom }]}>
           <PlacementNotice
+            visiblePages={paging.visiblePages}
             dragItem={activeDrag?.item}
             hoveredDrop={hoveredDrop}
             refusal={refusal}
