@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { type ReactElement, useMemo } from 'react';
 
+import { Banner } from '../../component/controls/Banner';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { OptionSheet } from '../../component/controls/OptionSheet';
 import { Sheet } from '../../component/controls/Sheet';
@@ -76,9 +77,23 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
       </Sheet>
     );
   }
+  const occupyingCable = graph.cablesBySocketKey
+    .get(originNode.key)
+    ?.find(({ id }) => id !== movedCable?.id);
   return (
     <OptionSheet
       {...sheetProps}
+      footer={
+        occupyingCable && (
+          <Banner
+            tone="warning"
+            title={translate('inspector.connect.occupied', {
+              socket: originNode.socket.label,
+              number: occupyingCable.cableNumber,
+            })}
+          />
+        )
+      }
       options={deviceOptions}
       renderOption={({ value }) => (
         <ConnectTargetRow

@@ -1,10 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../component/controls/AppText';
 import { Chip } from '../../component/controls/Chip';
+import { Icon } from '../../component/controls/Icon';
 import { Row } from '../../component/controls/Row';
 import { CATEGORY_ICONS, STATUS_ICONS } from '../../component/theme/icons';
-import { SPACING } from '../../component/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import { useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { SocketNode } from '../../types/graph';
 import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
@@ -38,7 +40,11 @@ export function ConnectTargetRow({
   if (!firstTarget) return null;
   const { instance, device } = firstTarget.node;
 
-  function getViolationTitle({ violations: [violation] }: ConnectionCheck): string | undefined {
+  /** `ConnectSheet` states once that the origin is occupied, so no target repeats it. */
+  function getViolationTitle({ violations }: ConnectionCheck): string | undefined {
+    const violation = violations.find(
+      ({ ruleId, causeKey }) => ruleId !== 'socket-occupied' || causeKey !== originNode.key,
+    );
     return violation && describeViolation(violation, localization).title;
   }
 
@@ -54,36 +60,53 @@ export function ConnectTargetRow({
     );
   }
   return (
-    <>
-      <Row
-        icon={CATEGORY_ICONS[device.category]}
-        title={instance.name}
-        subtitle={localizeModel(device, localization.language)}
-      />
-      <View style={styles.sockets}>
-        {compatibleTargets.map(({ node, check }) => (
-          <Chip
-            key={node.key}
-            label={node.socket.label}
-            tone={check.status === 'ok' ? check.family : 'warning'}
-            icon={check.status === 'ok' ? undefined : STATUS_ICONS.warning}
-            accessibilityLabel={[formatSocketName(node), getViolationTitle(check)]
-              .filter(Boolean)
-              .join(', ')}
-            onPress={() => onSelect(node)}
-          />
-        ))}
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={CATEGORY_ICONS[device.category]} color="textSecondary" />
       </View>
-    </>
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant="bodyMedium">{instance.name}</AppText>
+          <AppText variant="secondary">{localizeModel(device, localization.language)}</AppText>
+        </View>
+        <View style={styles.sockets}>
+          {compatibleTargets.map(({ node, check }) => {
+            const warningTitle = getViolationTitle(check);
+            return (
+              <Chip
+                key={node.key}
+                label={node.socket.label}
+                tone={warningTitle ? 'warning' : check.family}
+                icon={warningTitle ? STATUS_ICONS.warning : undefined}
+                accessibilityLabel={[formatSocketName(node), warningTitle]
+                  .filter(Boolean)
+                  .join(', ')}
+                onPress={() => onSelect(node)}
+              />
+            );
+          })}
+        </View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sockets: {
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  icon: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  // The sockets stand beside the name while they fit, and otherwise below it.
+  content: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
   },
+  texts: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  sockets: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

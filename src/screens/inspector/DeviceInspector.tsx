@@ -77,7 +77,6 @@ export function DeviceInspector({ instanceId }: { instanceId: string }): ReactEl
         parse={(text) => parseName(text, localization)}
         onCommit={(newName) => updateInstance(store, instanceId, { name: newName })}
       />
-      <DevicePositionSection instance={instance} />
       {device && (
         <RowGroup>
           <DeviceSocketsRow instance={instance} />
@@ -91,6 +90,7 @@ export function DeviceInspector({ instanceId }: { instanceId: string }): ReactEl
           )}
         </RowGroup>
       )}
+      <DevicePositionSection instance={instance} />
       {device && device.panels.length > 1 && (
         <VisiblePanelsSection instance={instance} device={device} />
       )}

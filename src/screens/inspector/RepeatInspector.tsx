@@ -83,17 +83,19 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
           maximum={maxTotalCount}
           onChange={setTotalCount}
         />
-        <View style={styles.counts}>
-          {countOptions.map((count) => (
-            <FilterChip
-              key={count}
-              label={String(count)}
-              accessibilityLabel={translate('common.cableCount', { count })}
-              isSelected={count === totalCount}
-              onPress={() => setTotalCount(count)}
-            />
-          ))}
-        </View>
+        {countOptions.length > 1 && (
+          <View style={styles.counts}>
+            {countOptions.map((count) => (
+              <FilterChip
+                key={count}
+                label={String(count)}
+                accessibilityLabel={translate('common.cableCount', { count })}
+                isSelected={count === totalCount}
+                onPress={() => setTotalCount(count)}
+              />
+            ))}
+          </View>
+        )}
       </Card>
       <RowGroup>
         {plans.map(({ check, cable: newCable }) => (

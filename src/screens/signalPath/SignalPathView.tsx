@@ -39,7 +39,6 @@ export function SignalPathView(): ReactElement {
     return (
       <EmptyState
         icon={Waypoints}
-        tone="video"
         title={translate('signalPath.emptyTitle')}
         message={translate('signalPath.emptyMessage')}
         action={{
