@@ -102,7 +102,7 @@ test('acceptance 12: in German, labels, rule reasons and PDF headings are German
   ]);
   expect(pages[0].text).toMatch(/Datum \d\d\.\d\d\.\d{4} .* Seite 1 von \d+$/);
 
-  await wiring.measurePanel('Camera', '.+');
+  await wiring.measurePanel('Camera', 'left');
   await touch.longPressAndDrag(cameraOutput, routerOutput);
   await touch.release();
   await expect(page.getByRole('alert')).toContainText('Ausgang auf Ausgang.');

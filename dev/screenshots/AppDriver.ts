@@ -7,6 +7,7 @@ import type { Localization } from '../../src/types/localization';
 import type { Language } from '../../src/types/preferences';
 import type { SetupContent } from '../factories/graph';
 import { createLocalization } from '../factories/localization';
+import { FAKE_ROUTER_HOST } from '../router/FakeRouter';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -19,14 +20,14 @@ export class AppDriver {
 
   constructor(
     private readonly page: Page,
-    private readonly language: Language,
+    language: Language,
     private readonly outputDirectory: string,
   ) {
     this.translate = createLocalization(language).translate;
   }
 
   openSetup(content: SetupContent): Promise<WiringPage> {
-    return WiringPage.openSetup(this.page, content, { preferences: { language: this.language } });
+    return WiringPage.openSetup(this.page, content);
   }
 
   /** Matches `label` up to a comma or colon. The last match is the one in the topmost sheet. */
@@ -61,12 +62,26 @@ export class AppDriver {
     await this.getControl('button', this.translate(key)).scrollIntoViewIfNeeded();
   }
 
+  async connectRouter(port: number): Promise<void> {
+    await this.fillField('live.form.host', FAKE_ROUTER_HOST);
+    await this.fillField('live.form.port', String(port));
+    await this.tapButtons('live.form.connect');
+  }
+
+  async waitForLinkStatus(statusName: string): Promise<void> {
+    const status = this.translate(`live.status.${statusName}`);
+    await this.getControl('button', this.translate('live.status.label', { status })).waitFor();
+  }
+
   async closeSheet(): Promise<void> {
     await this.tapButtons('common.close');
     await this.page.waitForTimeout(SETTLE_DURATION_MS);
   }
 
   async captureScreen(name: string): Promise<Buffer> {
+    // Unlike a phone, a browser leaves the hover and focus highlights on after a tap.
+    await this.page.mouse.move(0, 0);
+    await this.page.evaluate(() => document.querySelector<HTMLElement>('button:focus')?.blur());
     await this.page.waitForTimeout(SETTLE_DURATION_MS);
     return this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
   }

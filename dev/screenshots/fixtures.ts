@@ -25,9 +25,11 @@ export const test = baseTest.extend<ConditionOptions & Fixtures>({
   hasLongNames: [false, { option: true }],
   safeAreaInsets: [{}, { option: true }],
 
-  touch: async ({ page }, provide) => {
-    await provide(await TouchInput.attachToPage(page));
-  },
+  // Automatic, so that it precedes `app`: a new DevTools session resets the safe area.
+  touch: [
+    async ({ page }, provide) => provide(await TouchInput.attachToPage(page)),
+    { auto: true },
+  ],
 
   content: async ({ locale, hasLongNames }, provide) => {
     await provide(new SceneContent(locale?.startsWith('de') ? 'de' : 'en', hasLongNames));

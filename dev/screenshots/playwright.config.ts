@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [scene …] [--project <condition>]
-// Writes screenshots/<condition>/<name>.png.
+// Writes screenshots/<condition>/<name>.png. The project `readme` writes docs/images/loomplan.png.
 
 import path from 'node:path';
 
@@ -53,6 +53,12 @@ export default defineConfig<ConditionOptions>({
         colorScheme: 'dark',
         safeAreaInsets: { top: 24, bottom: 20 },
       },
+    },
+    {
+      name: 'readme',
+      testDir: '.',
+      testMatch: 'readmePicture.ts',
+      use: { colorScheme: 'dark', deviceScaleFactor: 2, safeAreaInsets: { top: 14, bottom: 8 } },
     },
   ],
   webServer: {

@@ -4,8 +4,7 @@ import type { SetupContent } from '../../dev/factories/graph';
 import { createLocalization } from '../../dev/factories/localization';
 import { parseSocketRef } from '../../dev/factories/records';
 import type { Catalogue } from '../../src/types/catalogue';
-import type { Localization } from '../../src/types/localization';
-import type { PanelSide } from '../../src/types/socket';
+import { LANGUAGES } from '../../src/types/preferences';
 import { createCatalogue } from '../../src/utils/catalogue/createCatalogue';
 import { launchApp, type Seed } from './launchApp';
 import type { PagePoint, TouchInput } from './TouchInput';
@@ -13,6 +12,7 @@ import type { PagePoint, TouchInput } from './TouchInput';
 type PageBox = PagePoint & { width: number; height: number };
 
 const SETTLE_INTERVAL_MS = 120;
+const LOCALIZATIONS = LANGUAGES.map((language) => createLocalization(language));
 
 /** Waits until the viewport has stopped moving. */
 export async function measureSettledBox(panel: Locator): Promise<PageBox> {
@@ -36,7 +36,6 @@ export class WiringPage {
   constructor(
     private readonly page: Page,
     { instances = [], customDevices = [] }: SetupContent,
-    private readonly localization: Localization,
   ) {
     this.catalogue = createCatalogue(customDevices);
     this.deviceIdsByName = new Map(instances.map((item) => [item.name, item.catalogueDeviceId]));
@@ -46,7 +45,7 @@ export class WiringPage {
     await launchApp(page, { ...seed, content });
     const name = new RegExp(`^${content.setup?.name ?? 'Studio A'}`);
     await page.getByRole('button', { name }).click();
-    return new WiringPage(page, content, createLocalization(seed?.preferences?.language));
+    return new WiringPage(page, content);
   }
 
   /** Adds devices through the picker. The keys are the names that the app is expected to give. */
@@ -61,9 +60,12 @@ export class WiringPage {
     await this.page.getByRole('button', { name: /^Add \d+ device/ }).tap();
   }
 
-  getPanel(name: string, side: PanelSide = 'rear'): Locator {
-    const sideName = this.localization.translate(`common.panelSide.${side}`);
-    return this.page.getByRole('button', { name: `${name}, ${sideName}`, exact: true });
+  /** Finds the panel in any language. */
+  getPanel(name: string, side = 'rear'): Locator {
+    const sideNames = LOCALIZATIONS.map(({ translate }) => translate(`common.panelSide.${side}`));
+    return this.page.getByRole('button', {
+      name: new RegExp(`^${name}, (${sideNames.join('|')})$`),
+    });
   }
 
   /** Returns the paths that draw cable curves in `color`. */

@@ -13,8 +13,6 @@ test('catalogue', async ({ page, app, content }) => {
   await app.fillSearch('HyperDeck Studio 4K Pro');
   await app.getControl('button', 'HyperDeck Studio 4K Pro').tap();
   await app.captureScreen('catalogue-detail');
-  await page.getByText(app.translate('catalogue.routes.title')).scrollIntoViewIfNeeded();
-  await app.captureScreen('catalogue-detail-routes');
   await app.tapButtons('catalogue.addToSetup');
   await app.captureScreen('catalogue-add-to-setup');
 });

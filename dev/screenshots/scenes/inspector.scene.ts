@@ -2,8 +2,7 @@ import { test } from '../fixtures';
 
 test('device, socket and cable sheets', async ({ page, app, content }) => {
   const wiring = await app.openSetup(content.createFlypack());
-  const openRouter = (): Promise<void> =>
-    wiring.getPanel(content.getName('router')).press('Enter');
+  const openRouter = (): Promise<void> => wiring.getPanel(content.getName('router')).press('Enter');
   await openRouter();
   await app.captureScreen('inspector-device');
   await app.scrollToButton('inspector.device.delete');

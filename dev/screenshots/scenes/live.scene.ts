@@ -1,4 +1,4 @@
-import { FAKE_ROUTER_HOST, FakeRouter } from '../../router/FakeRouter';
+import { FakeRouter } from '../../router/FakeRouter';
 import { test } from '../fixtures';
 
 const router = new FakeRouter();
@@ -7,10 +7,7 @@ test.afterEach(() => router.stopServer());
 
 test('live', async ({ page, app, content }) => {
   async function captureStatus(status: string): Promise<void> {
-    const label = app.translate('live.status.label', {
-      status: app.translate(`live.status.${status}`),
-    });
-    await app.getControl('button', label).waitFor();
+    await app.waitForLinkStatus(status);
     await app.captureScreen(`live-${status}`);
   }
 
@@ -20,9 +17,7 @@ test('live', async ({ page, app, content }) => {
   await app.captureScreen('live-form');
 
   router.isSilent = true;
-  await app.fillField('live.form.host', FAKE_ROUTER_HOST);
-  await app.fillField('live.form.port', String(await router.startServer()));
-  await app.tapButtons('live.form.connect');
+  await app.connectRouter(await router.startServer());
   await captureStatus('connecting');
 
   router.isSilent = false;

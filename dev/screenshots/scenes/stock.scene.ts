@@ -21,7 +21,7 @@ test('stock', async ({ page, app }) => {
   await app.tapControl('button', 'stock.import.confirm', { count: 23 });
   await app.captureScreen('stock');
 
-  await app.tapButtons('stock.addCables');
+  await app.tapButtons('common.add');
   await app.fillField('stock.fields.length', '0');
   await app.tapButtons('common.save');
   await app.captureAndCloseSheet('stock-form');

@@ -37,7 +37,7 @@ test('workspace tools', async ({ app, content }) => {
   await app.captureScreen('tools-menu');
   await app.tapButtons('workspace.details.title');
   await app.captureAndCloseSheet('tools-setup-details');
-  await app.tapControl('button', 'common.warningCount', { count: 1 });
+  await app.tapControl('button', 'common.warningCount', { count: 2 });
   await app.tapButtons('problems.showFixes');
   await app.captureAndCloseSheet('tools-warnings');
 
