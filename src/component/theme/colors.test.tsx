@@ -1,7 +1,8 @@
 import { SIGNAL_FAMILIES } from '../../types/cabling';
 import { DARK_THEME, LIGHT_THEME } from './theme';
 
-const TONES = ['success', 'warning', 'error', ...SIGNAL_FAMILIES];
+const STATUS_TONES = ['success', 'warning', 'error'];
+const TONES = [...STATUS_TONES, ...SIGNAL_FAMILIES];
 
 function parseChannels(hexColor) {
   return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16) / 255);
@@ -32,12 +33,33 @@ describe.each([
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(TONES)('has legible %s on its own tint', (tone) => {
-    const text = parseChannels(colors[tone]);
-    const tint = parseChannels(colors.surface).map(
-      (value, index) => value * (1 - tintOpacity) + text[index] * tintOpacity,
+  function getTint(tone) {
+    const toneChannels = parseChannels(colors[tone]);
+    return parseChannels(colors.surface).map(
+      (value, index) => value * (1 - tintOpacity) + toneChannels[index] * tintOpacity,
     );
+  }
 
-    expect(getContrast(text, tint)).toBeGreaterThanOrEqual(4.5);
+  it.each([
+    ['text', 'raised'],
+    ['textSecondary', 'raised'],
+    ['text', 'canvas'],
+    ['textSecondary', 'canvas'],
+    ['textInverse', 'text'],
+    ['textInverse', 'error'],
+  ])('has legible %s on the %s fill', (name, fillName) => {
+    const contrast = getContrast(parseChannels(colors[name]), parseChannels(colors[fillName]));
+
+    expect(contrast).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(TONES)('has a legible label on a %s chip', (tone) => {
+    expect(getContrast(parseChannels(colors[tone]), getTint(tone))).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(STATUS_TONES)('has a legible message on a %s banner', (tone) => {
+    const contrast = getContrast(parseChannels(colors.textSecondary), getTint(tone));
+
+    expect(contrast).toBeGreaterThanOrEqual(4.5);
   });
 });
