@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
 import { ActionSheet } from './ActionSheet';
+
+jest.useFakeTimers();
 
 async function renderActionSheet() {
   const onPress = jest.fn();
@@ -14,9 +16,10 @@ async function renderActionSheet() {
 
 it('runs the action only after iOS has dismissed the modal', async () => {
   const { onPress } = await renderActionSheet();
-  const { onDismiss } = screen.getByLabelText('Studio A').props;
 
   await fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  const { onDismiss } = screen.getByLabelText('Studio A').props;
+  await waitFor(() => expect(screen.queryByLabelText('Studio A')).toBeNull());
   expect(onPress).not.toHaveBeenCalled();
 
   await act(onDismiss);
@@ -28,5 +31,5 @@ it("closes on Android's back button", async () => {
 
   await fireEvent(screen.getByLabelText('Studio A'), 'requestClose');
 
-  expect(onClose).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });

@@ -42,11 +42,13 @@ export function Banner({
       style={[styles.banner, style]}
     >
       <Icon icon={icon} color={getToneColorName(tone)} />
-      <View style={styles.texts}>
-        <AppText variant="bodyMedium">{title}</AppText>
-        {message ? <AppText variant="secondary">{message}</AppText> : null}
+      <View style={styles.content}>
+        <View style={[styles.texts, message ? styles.longTexts : undefined]}>
+          <AppText variant="bodyMedium">{title}</AppText>
+          {message ? <AppText variant="secondary">{message}</AppText> : null}
+        </View>
+        {action && <Button {...action} variant="plain" size="compact" style={styles.action} />}
       </View>
-      {action && <Button {...action} variant="plain" size="compact" style={styles.action} />}
       {onDismiss && (
         <IconButton
           icon={X}
@@ -67,6 +69,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.card,
   },
-  texts: { flex: 1, padding: SPACING.md },
-  action: { maxWidth: '40%', paddingHorizontal: SPACING.md },
+  // The action moves below the texts before it squeezes them.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, padding: SPACING.md },
+  longTexts: { flexBasis: 200 },
+  action: { paddingHorizontal: SPACING.md },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getToneColorName, type Tone } from '../theme/colors';
 import type { IconComponent } from '../theme/icons';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useIsLowLayout } from '../theme/useIsLowLayout';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -21,7 +22,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills its parent, and scrolls where that is too short. */
+/** Fills its parent, and scrolls where that is too short. A low window omits the picture. */
 export function EmptyState({
   title,
   message,
@@ -32,14 +33,15 @@ export function EmptyState({
   secondaryAction,
   children,
 }: EmptyStateProps): ReactElement {
+  const isLow = useIsLowLayout();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, isLow && styles.lowContainer]}
     >
-      {illustration}
-      {icon && (
+      {!isLow && illustration}
+      {!isLow && icon && (
         <TintedView tone={tone} style={styles.iconTile}>
           <Icon icon={icon} color={getToneColorName(tone)} size={30} />
         </TintedView>
@@ -55,7 +57,7 @@ export function EmptyState({
         ) : null}
       </View>
       {(action ?? secondaryAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isLow && styles.actionRow]}>
           {action && <Button {...action} />}
           {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
         </View>
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xl,
   },
+  lowContainer: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   iconTile: { padding: 18, borderRadius: RADIUS.sheet },
   texts: { width: '100%', maxWidth: 360, gap: SPACING.sm },
   centered: { textAlign: 'center' },

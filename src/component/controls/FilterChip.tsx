@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { IconComponent } from '../theme/icons';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -40,7 +41,13 @@ export function FilterChip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} color={color} size={16} />}
-        <AppText variant="label" color={color} numberOfLines={1}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {hasMenu && <Icon icon={ChevronDown} color={color} size={14} />}
@@ -63,5 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.raised, borderColor: colors.textSecondary },
 }));

@@ -10,7 +10,9 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-label={label} size="large" color={colors.textSecondary} />
-      <AppText color="textSecondary">{label}</AppText>
+      <AppText color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -23,4 +25,5 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xl,
   },
+  label: { textAlign: 'center' },
 });

@@ -12,14 +12,21 @@ interface ScreenHeaderProps {
   title: string;
   /** A pushed screen has a back button and a small title; a tab has a large title. */
   onBack?: () => void;
+  /** Aligns the header with a centred column of this width. */
+  maxWidth?: number;
   /** Buttons at the trailing edge. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  onBack,
+  maxWidth,
+  children,
+}: ScreenHeaderProps): ReactElement {
   const { t: translate } = useTranslation();
   return (
-    <View style={[styles.header, onBack ? styles.pushed : styles.tab]}>
+    <View style={[styles.header, onBack ? styles.pushed : styles.tab, { maxWidth }]}>
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -42,7 +49,7 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { alignSelf: 'center', width: '100%', flexDirection: 'row', alignItems: 'center' },
   tab: { minHeight: 72, paddingHorizontal: SCREEN_MARGIN },
   pushed: { minHeight: 56, paddingRight: SPACING.sm },
   title: { flex: 1 },

@@ -19,7 +19,9 @@ export function SegmentedRow<Value extends string | number>({
 }: SegmentedRowProps<Value>): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant="bodyMedium">{title}</AppText>
+      <AppText variant="bodyMedium" style={styles.title}>
+        {title}
+      </AppText>
       <SegmentedControl {...controlProps} accessibilityLabel={title} style={styles.control} />
     </View>
   );
@@ -35,5 +37,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
-  control: { minWidth: 184, maxWidth: '100%' },
+  // The title takes the free space of a shared line; on its own line the control fills it.
+  title: { flexGrow: 1000 },
+  control: { flexGrow: 1, minWidth: 184, maxWidth: '100%' },
 });

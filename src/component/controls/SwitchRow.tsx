@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { applyOpacity } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { Row, type RowProps } from './Row';
+
+const OFF_TRACK_OPACITY = 0.5;
 
 interface SwitchRowProps extends Pick<
   RowProps,
@@ -25,7 +28,10 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps):
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={isChecked}
-            trackColor={{ false: colors.textSecondary, true: colors.success }}
+            trackColor={{
+              false: applyOpacity(colors.textSecondary, OFF_TRACK_OPACITY),
+              true: colors.success,
+            }}
           />
         </View>
       }

@@ -18,7 +18,7 @@ import { useTheme } from '../theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 /** Leaves a part of the previous chip in view. */
-const LEADING_SPACE = 64;
+const LEADING_SPACE = 32;
 
 interface PageChipsProps {
   pages: readonly RackPage[];
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   chips: { gap: SPACING.sm, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.xl },
-  chip: { maxWidth: 200 },
+  chip: { maxWidth: 180 },
 });

@@ -1,11 +1,18 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { Icon } from '../../component/controls/Icon';
 import { FamilyDot } from '../../component/lists/FamilyDot';
 import { SPACING } from '../../component/theme/tokens';
+import { TEXT_STYLES } from '../../component/theme/typography';
 import { useLocalization } from '../../store/core/storeContext';
 import type { PatchRow } from '../../types/lists';
 import { getEndDeviceName, getEndSocketLabel } from '../../utils/lists/describeRows';
@@ -20,9 +27,10 @@ interface PatchEndTextProps {
 
 export function PatchEndText({ row, end, style }: PatchEndTextProps): ReactElement {
   const localization = useLocalization();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.end, style]}>
-      <View style={styles.marker}>
+      <View style={[styles.marker, { height: TEXT_STYLES.bodyMedium.lineHeight * fontScale }]}>
         {end === 'from' ? (
           <FamilyDot family={row.family} />
         ) : (
@@ -38,7 +46,7 @@ export function PatchEndText({ row, end, style }: PatchEndTextProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  end: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  marker: { width: END_MARKER_SIZE, alignItems: 'center' },
+  end: { flexDirection: 'row', gap: SPACING.sm },
+  marker: { width: END_MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -68,13 +68,17 @@ export const CrosspointRow = memo(function CrosspointRow({
         {outputNumber}
       </AppText>
       <View style={styles.texts}>
-        <AppText color={textColor}>
-          <AppText variant="bodyStrong" color={textColor}>
-            {destination}
+        <View style={styles.route}>
+          <AppText
+            variant="bodyStrong"
+            color={textColor}
+            style={styles.routeEnd}
+          >{`${destination} `}</AppText>
+          <AppText color={textColor} style={styles.routeEnd}>
+            <AppText color="textSecondary">{'← '}</AppText>
+            {source}
           </AppText>
-          <AppText color="textSecondary">{' ← '}</AppText>
-          {source}
-        </AppText>
+        </View>
         {flags.map((flag) => (
           <AppText key={flag} variant="secondary" color={isOutdated ? 'textSecondary' : 'warning'}>
             {flag}
@@ -118,4 +122,7 @@ const useStyles = createThemedStyles(({ colors, tintOpacity }) => ({
   },
   number: { minWidth: SPACING.xl },
   texts: { flex: 1 },
+  // The source moves to the next line as a whole.
+  route: { flexDirection: 'row', flexWrap: 'wrap' },
+  routeEnd: { maxWidth: '100%' },
 }));

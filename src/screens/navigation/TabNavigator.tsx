@@ -14,6 +14,7 @@ import { Icon } from '../../component/controls/Icon';
 import type { IconComponent } from '../../component/theme/icons';
 import { useTheme } from '../../component/theme/theme';
 import { FONTS } from '../../component/theme/typography';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useLocalization } from '../../store/core/storeContext';
 import type { TabParamList } from '../../types/navigation';
@@ -23,6 +24,7 @@ import { SetupsScreen } from '../setups/SetupsScreen';
 import { StockScreen } from '../stock/StockScreen';
 
 const TAB_BAR_HEIGHT = 56;
+const LOW_TAB_BAR_HEIGHT = 45;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -41,6 +43,7 @@ export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const barHeight = useIsLowLayout() && isWide ? LOW_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
   return (
     <Tab.Navigator
       screenOptions={{
@@ -48,7 +51,7 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarLabelStyle: isWide ? styles.wideLabel : styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: barHeight + insets.bottom },
       }}
     >
       <Tab.Screen

@@ -72,7 +72,8 @@ export function PlacementNotice({
     if (hoveredDrop) return createDropNotice(hoveredDrop, localization);
     if (dragItem)
       return { tone: 'neutral', icon: Move, title: translate('rack.placement.dragHint') };
-    if (refusal) return createRefusalNotice(refusal);
+    if (refusal && visiblePages.some(({ id }) => id === refusal.drop.rackCase.id))
+      return createRefusalNotice(refusal);
     if (!placement) return undefined;
     const areCasesFull = visiblePages.every(
       (page) =>

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DragOverlay } from '../../component/rack/DragOverlay';
 import { Pager } from '../../component/rack/Pager';
 import { SPACING } from '../../component/theme/tokens';
-import { useAppStore, useSetupGraph } from '../../store/core/storeContext';
+import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
+import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';
 import { stopPlacement } from '../../store/rack/rackViewCommands';
 import type { RackPage } from '../../types/rack';
@@ -26,6 +27,8 @@ import { useRackPaging } from './useRackPaging';
 
 /** From this width the toolbar has room for the front/rear switch. */
 const MIN_WIDE_TOOLBAR_WIDTH = 540;
+/** Below this window width, the tray and the inspector together leave no room for a case. */
+const MIN_TRAY_AND_INSPECTOR_WIDTH = 1000;
 const MAX_DRAGGED_ITEM_HEIGHT = 200;
 
 export function RackView(): ReactElement {
@@ -34,13 +37,19 @@ export function RackView(): ReactElement {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const hasSideTray = windowSize.width > windowSize.height;
+  const hasInspector = useAppState(({ workspace }) => workspace.inspectorTarget !== undefined);
+  const isTrayHidden =
+    useIsWideLayout() &&
+    hasSideTray &&
+    hasInspector &&
+    windowSize.width < MIN_TRAY_AND_INSPECTOR_WIDTH;
   const [pagerLayout, setPagerLayout] = useState<LayoutRectangle>({
     x: 0,
     y: 0,
     width: 0,
     height: 0,
   });
-  const pagerFrame = { ...pagerLayout, x: hasSideTray ? SIDE_TRAY_WIDTH : 0 };
+  const pagerFrame = { ...pagerLayout, x: hasSideTray && !isTrayHidden ? SIDE_TRAY_WIDTH : 0 };
   const hasWideToolbar = pagerFrame.width >= MIN_WIDE_TOOLBAR_WIDTH;
 
   const paging = useRackPaging(pagerFrame);
@@ -123,7 +132,7 @@ export function RackView(): ReactElement {
             )}
           </View>
         </View>
-        <RackTray isAtSide={hasSideTray} isScrollEnabled={isScrollEnabled} />
+        {!isTrayHidden && <RackTray isAtSide={hasSideTray} isScrollEnabled={isScrollEnabled} />}
         <View style={[styles.notice, { left: pagerFrame.x, bottom: noticeBottom }]}>
           <PlacementNotice
             visiblePages={paging.visiblePages}

@@ -12,6 +12,7 @@ import { IconButton } from '../../component/controls/IconButton';
 import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
+import { MAX_LIST_WIDTH } from '../../component/lists/GroupedList';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { type PickedStockFile, pickStockFile } from '../../store/stock/pickStockFile';
 import type { StockItem } from '../../types/records';
@@ -77,7 +78,7 @@ export function StockScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={translate('stock.title')}>
+      <ScreenHeader title={translate('stock.title')} maxWidth={MAX_LIST_WIDTH}>
         <IconButton
           variant="secondary"
           icon={Ellipsis}

@@ -35,7 +35,7 @@ export function WorkspaceHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <View style={[styles.row, isWide && styles.wideRow]}>
-        <View style={styles.titleGroup}>
+        <View style={[styles.titleGroup, isWide && styles.wideTitleGroup]}>
           <IconButton
             icon={ChevronLeft}
             accessibilityLabel={translate('common.back')}
@@ -88,7 +88,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titleGroup: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1, marginRight: SPACING.sm },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end' },
-  wideButtons: { minWidth: '22%' },
+  wideTitleGroup: { minWidth: 250 },
+  wideButtons: { flex: 1 },
   inlineSwitch: { width: '44%', maxWidth: 480 },
   stackedSwitch: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm },
 }));
