@@ -32,7 +32,7 @@ const RULE_CASES: Record<RuleId, RuleCase> = {
   'signal-mismatch': {
     candidate: ['behringer-s16/aes50-a', 'danteStageBox/dante-primary'],
     correction: { candidate: ['behringer-s16/aes50-a', 'behringer-x32/aes50-a'] },
-    reason: "AES50 into Dante won't work.",
+    reason: 'AES50 into Dante won’t work.',
   },
   'speaker-level': {
     candidate: ['amplifier/out-1', 'compressor/in-1'],
@@ -93,7 +93,7 @@ const RULE_CASES: Record<RuleId, RuleCase> = {
         'generic-fibre-patch-panel-24-single/rear-1',
       ],
     },
-    reason: "Single-mode and multimode don't mix.",
+    reason: 'Single-mode and multimode don’t mix.',
   },
   'no-matching-cable': {
     candidate: ['poeCamera/optical', 'router/sdi-in-1'],
