@@ -43,7 +43,7 @@ export function CanvasNotice({
           {title}
         </AppText>
         {message ? (
-          <AppText variant="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <AppText variant="secondary" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {message}
           </AppText>
         ) : null}

@@ -4,12 +4,15 @@ import { Pressable, Text } from 'react-native';
 
 import type { PanelCaption, RenderFrame } from '../../types/scene';
 import { CAPTION_HEIGHT } from '../../utils/canvas/scene/sceneLabels';
+import { shortenCaption } from '../../utils/canvas/scene/shortenCaption';
 import { applyOpacity } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
 import { FONTS } from '../theme/typography';
 import { createFrameRectStyle } from './framePosition';
 
 const MIN_LARGE_CAPTION_POINTS_PER_MM = 0.6;
+const FONT_SIZE = 10;
+const LARGE_FONT_SIZE = 12;
 
 interface PanelCaptionsProps {
   captions: readonly PanelCaption[];
@@ -46,7 +49,7 @@ export const PanelCaptions = memo(function PanelCaptions({
           style={[styles.name, isLarge && styles.large, { width, maxWidth: width }]}
         >
           <Text style={styles.backing}>
-            {name}
+            {shortenCaption(name, width, isLarge ? LARGE_FONT_SIZE : FONT_SIZE)}
             {isLarge && <Text style={styles.side}>{`\u2002${sideName}`}</Text>}
           </Text>
         </Text>
@@ -61,12 +64,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     top: -CAPTION_HEIGHT,
     lineHeight: CAPTION_HEIGHT,
     fontFamily: FONTS.semiBold,
-    fontSize: 10,
+    fontSize: FONT_SIZE,
     textAlign: 'left',
     color: colors.text,
     userSelect: 'none',
   },
   backing: { backgroundColor: applyOpacity(colors.canvas, 0.7) },
-  large: { fontSize: 12 },
+  large: { fontSize: LARGE_FONT_SIZE },
   side: { fontFamily: FONTS.regular, color: colors.textSecondary },
 }));

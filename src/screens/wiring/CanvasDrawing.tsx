@@ -7,7 +7,7 @@ import { FrameView } from '../../component/canvas/FrameView';
 import { PanelCaptions } from '../../component/canvas/PanelCaptions';
 import { SceneLayerView } from '../../component/canvas/SceneLayerView';
 import { SceneTexts } from '../../component/canvas/SceneTexts';
-import { applyOpacity } from '../../component/theme/colors';
+import { applyOpacity, DARK_COLORS } from '../../component/theme/colors';
 import { createThemedStyles } from '../../component/theme/theme';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
@@ -71,7 +71,15 @@ export function CanvasDrawing({
     <>
       <FrameView frame={frame} liveViewport={liveViewport}>
         <SceneLayerView layer={scene} frame={frame} PanelPicture={CustomPanelPicture} />
-        {(highlight ?? drag) && <View style={[StyleSheet.absoluteFill, styles.dimming]} />}
+        {(highlight ?? drag) && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.dimming,
+              drag?.subject.kind === 'cable' && styles.darkening,
+            ]}
+          />
+        )}
         {highlight && (
           <SceneLayerView layer={highlight} frame={frame} PanelPicture={CustomPanelPicture} />
         )}
@@ -95,4 +103,6 @@ export function CanvasDrawing({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dimming: { backgroundColor: applyOpacity(colors.canvas, DIMMING_OPACITY) },
+  // Lit sockets stand out only against a dark surround, in the light appearance too.
+  darkening: { backgroundColor: applyOpacity(DARK_COLORS.canvas, DIMMING_OPACITY) },
 }));

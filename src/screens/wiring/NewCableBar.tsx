@@ -57,7 +57,7 @@ export function NewCableBar({ cableId, onDismiss }: NewCableBarProps): ReactElem
       {countFreeRangePairs(graph, cable) > 0 && (
         <Button
           label={translate('inspector.repeat.action')}
-          variant="secondary"
+          variant="plain"
           size="compact"
           onPress={() => openSheet('repeat')}
         />

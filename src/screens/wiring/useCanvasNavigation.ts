@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useViewport, type ViewportController } from '../../component/canvas/useViewport';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { getOpenGraph } from '../../store/core/selectors';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
@@ -27,6 +28,8 @@ const TOOLBAR_HEIGHT = 92;
 /** The part of the view that the inspector covers at most, where it is a bottom sheet. */
 const SHEET_HEIGHT_FRACTION = 0.6;
 const MIN_AREA_HEIGHT = 60;
+const PORTRAIT_AREA_HEIGHT = 480;
+const MIN_LEGIBLE_POINTS_PER_MM = 0.25;
 
 export interface CanvasNavigation extends ViewportController {
   fitBounds: (bounds: RectMm) => void;
@@ -55,19 +58,28 @@ function useUncoveredArea({ width, height }: ScreenSize): ScreenRect {
   );
 }
 
+/** Returns `area` at the height of a phone in portrait, around the same centre. */
+function extendArea(area: ScreenRect): ScreenRect {
+  const y = area.y + (area.height - PORTRAIT_AREA_HEIGHT) / 2;
+  return { ...area, y, height: PORTRAIT_AREA_HEIGHT };
+}
+
 /** Connects the viewport to the workspace: restores and saves it, and moves it to what is revealed. */
 export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
   const store = useAppStore();
   const graph = useSetupGraph();
   const area = useUncoveredArea(size);
+  const isLow = useIsLowLayout();
   const revealRequest = useAppState(({ workspace }) => workspace.revealRequest);
   const inspectorTarget = useAppState(({ workspace }) => workspace.inspectorTarget);
 
   const [initialViewport] = useState(() => {
     const position = store.getState().workspace.canvasPosition;
-    return position
-      ? resizeViewport(position.viewport, position.size, size)
-      : fitViewport(layoutCanvas(graph).bounds, area);
+    if (position) return resizeViewport(position.viewport, position.size, size);
+    const { bounds } = layoutCanvas(graph);
+    const viewport = fitViewport(bounds, area);
+    const isLegible = viewport.pointsPerMm >= MIN_LEGIBLE_POINTS_PER_MM;
+    return isLow && !isLegible ? fitViewport(bounds, extendArea(area)) : viewport;
   });
   const controller = useViewport(initialViewport, size);
   const { renderedViewport, animateTo, getTargetViewport } = controller;

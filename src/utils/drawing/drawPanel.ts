@@ -16,8 +16,8 @@ const EDGE_WIDTH_MM = 0.5;
 const BEVEL_HEIGHT_MM = 1;
 const SHADOW_SPREAD_MM = 0.35;
 const SHADOW_OFFSET_MM = 0.25;
-const TOP_LIGHTNESS = 0.07;
-const BOTTOM_LIGHTNESS = -0.12;
+const TOP_LIGHTNESS = 0.1;
+const BOTTOM_LIGHTNESS = -0.04;
 
 function createTint(
   contours: readonly Contour[],
@@ -38,7 +38,7 @@ function drawFaceplate({ panel, faceplate }: PanelLayout, detail: PanelDetail): 
         ? [adjustLightness(fillColor, TOP_LIGHTNESS), adjustLightness(fillColor, BOTTOM_LIGHTNESS)]
         : undefined,
     strokeColor: MATERIAL_COLORS.darkMetal,
-    strokeOpacity: 0.55,
+    strokeOpacity: 0.8,
     strokeWidthMm: EDGE_WIDTH_MM,
   };
 }

@@ -16,12 +16,12 @@ import { measureDistanceMm } from '../rects';
 import { clampValue } from '../viewport';
 
 const CABLE_WIDTH_MM = 2.8;
-const MIN_CABLE_WIDTH = 1.2;
+const MIN_CABLE_WIDTH = 1.5;
 const MAX_CABLE_WIDTH = 4.5;
 /** More cables than this are drawn thinner, so that the panels remain visible between them. */
 const MAX_FULL_WIDTH_CABLE_COUNT = 60;
 const MIN_WIDTH_FACTOR = 0.45;
-const OUTLINE_WIDTH_RATIO = 1.7;
+const OUTLINE_WIDTH_RATIO = 1.5;
 const PLUG_DIAMETER_MM = 9;
 const HIDDEN_PLUG_SIZE_MM = 5;
 /** Neighbouring cables are painted in separate passes, so that an outline divides them. */
