@@ -8,7 +8,7 @@ import { expandTemplate } from '../../src/utils/templates/expandTemplate';
 import type { SetupContent } from '../factories/graph';
 import { createLocalization } from '../factories/localization';
 import { createCable, createInstance, createSetup, createStockItem } from '../factories/records';
-import { createWiredStudio, STUDIO_DEVICE_IDS } from '../factories/studio';
+import { createWiredStudio } from '../factories/studio';
 
 const LONG_NAME_SUFFIX =
   ' Außenübertragung Landesfunkhaus Niedersachsen, Hauptbühne und Nebenschauplätze';
@@ -45,7 +45,7 @@ export class SceneContent {
     return [putRecord('setup', setup), ...children];
   }
 
-  /** The flypack template, with two unracked devices, one faulty cable and some stock. */
+  /** The flypack template, with free units, two unracked devices, one faulty cable and some stock. */
   createFlypack(): SetupContent {
     const { setup, children } = expandTemplate('flypack', createSetup(), 'en');
     const tables = applyChanges(EMPTY_TABLES, children);
@@ -57,7 +57,7 @@ export class SceneContent {
       setup: { ...setup, name: this.getName('setup') },
       locations: this.localizeNames([...tables.location.values()]),
       rackCases: this.localizeNames([...tables.rackCase.values()]),
-      rackItems: [...tables.rackItem.values()],
+      rackItems: [...tables.rackItem.values()].filter(({ kind }) => kind !== 'blank'),
       instances: this.localizeNames([
         ...instances,
         createInstance('Floor monitor', 'generic-display', { setupId, canvasYMm }),

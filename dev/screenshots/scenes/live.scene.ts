@@ -17,7 +17,10 @@ test('live', async ({ page, app, content }) => {
   await app.captureScreen('live-form');
 
   router.isSilent = true;
+  await page.context().setOffline(true);
   await app.connectRouter(await router.startServer());
+  await app.captureScreen('live-offline');
+  await page.context().setOffline(false);
   await captureStatus('connecting');
 
   router.isSilent = false;
@@ -27,6 +30,4 @@ test('live', async ({ page, app, content }) => {
   await router.stopServer();
   await captureStatus('stale');
   await captureStatus('error');
-  await page.context().setOffline(true);
-  await app.captureScreen('live-offline');
 });

@@ -6,6 +6,10 @@ test('rack', async ({ page, app, touch, content }) => {
   await app.captureScreen('rack-front');
   await app.tapControl('radio', 'rack.side.rear');
   await app.captureScreen('rack-rear');
+  await app.tapButtons('rack.showCables');
+  await app.captureScreen('rack-cables');
+  await app.tapButtons('rack.hideCables', 'rack.itemKind.drawer');
+  await app.captureAndCloseSheet('rack-drawer');
 
   await app.tapControl('button', 'rack.edit', { name: content.getName('video') });
   await app.captureAndCloseSheet('rack-case');

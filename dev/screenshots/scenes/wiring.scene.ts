@@ -5,12 +5,12 @@ test('dragging a cable', async ({ page, app, touch, content }) => {
   const router = content.getName('router');
   const output = await wiring.locateSocket(`${router}/sdi-out-1`);
   const input = await wiring.locateSocket(`${content.getName('floor-monitor')}/sdi-in-1`);
-  const otherOutput = await wiring.locateSocket(`${content.getName('camera-2')}/sdi-out`);
+  const ownInput = await wiring.locateSocket(`${router}/sdi-in-1`);
   await app.captureScreen('wiring');
 
   await touch.longPress(output);
   await app.captureScreen('wiring-drag-start');
-  await touch.moveTo(otherOutput);
+  await touch.moveTo(ownInput);
   await app.captureScreen('wiring-drag-invalid');
   await touch.release();
   await app.captureScreen('wiring-refused');
