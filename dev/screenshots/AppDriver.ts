@@ -52,10 +52,15 @@ export class AppDriver {
     await this.page.getByRole('searchbox').last().fill(text);
   }
 
-  async chooseFile(buttonKey: string, name: string, buffer: Buffer): Promise<void> {
+  async chooseFile(
+    buttonKey: string,
+    name: string,
+    buffer: Buffer,
+    mimeType = 'text/plain',
+  ): Promise<void> {
     const pendingChooser = this.page.waitForEvent('filechooser');
     await this.tapButtons(buttonKey);
-    await (await pendingChooser).setFiles({ name, mimeType: 'text/plain', buffer });
+    await (await pendingChooser).setFiles({ name, mimeType, buffer });
   }
 
   async scrollToButton(key: string): Promise<void> {

@@ -88,7 +88,6 @@ export function PageChips({ pages, visiblePages, onSelect }: PageChipsProps): Re
           colors={[applyOpacity(colors.background, 0), colors.background]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
-          style={StyleSheet.absoluteFill}
         />
       </View>
     </View>
