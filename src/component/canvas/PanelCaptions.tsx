@@ -4,7 +4,7 @@ import { Pressable, Text } from 'react-native';
 
 import type { PanelCaption, RenderFrame } from '../../types/scene';
 import { CAPTION_HEIGHT } from '../../utils/canvas/scene/sceneLabels';
-import { shortenCaption } from '../../utils/canvas/scene/shortenCaption';
+import { measureCaption, shortenCaption } from '../../utils/canvas/scene/shortenCaption';
 import { applyOpacity } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
 import { FONTS } from '../theme/typography';
@@ -34,6 +34,8 @@ export const PanelCaptions = memo(function PanelCaptions({
     const { id, name } = deviceLayout.instance;
     const sideName = translate(`common.panelSide.${panel.side}`);
     const width = maxWidthMm * frame.pointsPerMm;
+    const sideSuffix = `\u2002${sideName}`;
+    const hasSide = isLarge && measureCaption(name + sideSuffix, LARGE_FONT_SIZE) <= width;
     return (
       <Pressable
         key={key}
@@ -50,7 +52,7 @@ export const PanelCaptions = memo(function PanelCaptions({
         >
           <Text style={styles.backing}>
             {shortenCaption(name, width, isLarge ? LARGE_FONT_SIZE : FONT_SIZE)}
-            {isLarge && <Text style={styles.side}>{`\u2002${sideName}`}</Text>}
+            {hasSide && <Text style={styles.side}>{sideSuffix}</Text>}
           </Text>
         </Text>
       </Pressable>
