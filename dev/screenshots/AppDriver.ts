@@ -1,8 +1,10 @@
 import path from 'node:path';
 
 import type { Locator, Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
 
 import { WiringPage } from '../../e2e/support/WiringPage';
+import type { LinkStatus } from '../../src/types/live';
 import type { Localization } from '../../src/types/localization';
 import type { Language } from '../../src/types/preferences';
 import type { SetupContent } from '../factories/graph';
@@ -36,15 +38,19 @@ export class AppDriver {
     return this.page.getByRole(role, { name: new RegExp(`^${escapedLabel}($|[,:])`) }).last();
   }
 
-  async tapControl(role: Role, key: string, parameters?: Record<string, unknown>): Promise<void> {
+  async tapControl(
+    role: Role,
+    key: ParseKeys,
+    parameters?: Record<string, unknown>,
+  ): Promise<void> {
     await this.getControl(role, this.translate(key, { ...parameters })).tap();
   }
 
-  async tapButtons(...keys: string[]): Promise<void> {
+  async tapButtons(...keys: ParseKeys[]): Promise<void> {
     for (const key of keys) await this.tapControl('button', key);
   }
 
-  async fillField(key: string, text: string): Promise<void> {
+  async fillField(key: ParseKeys, text: string): Promise<void> {
     await this.getControl('textbox', this.translate(key)).fill(text);
   }
 
@@ -53,7 +59,7 @@ export class AppDriver {
   }
 
   async chooseFile(
-    buttonKey: string,
+    buttonKey: ParseKeys,
     name: string,
     buffer: Buffer,
     mimeType = 'text/plain',
@@ -63,7 +69,7 @@ export class AppDriver {
     await (await pendingChooser).setFiles({ name, mimeType, buffer });
   }
 
-  async scrollToButton(key: string): Promise<void> {
+  async scrollToButton(key: ParseKeys): Promise<void> {
     await this.getControl('button', this.translate(key)).scrollIntoViewIfNeeded();
   }
 
@@ -73,7 +79,7 @@ export class AppDriver {
     await this.tapButtons('live.form.connect');
   }
 
-  async waitForLinkStatus(statusName: string): Promise<void> {
+  async waitForLinkStatus(statusName: LinkStatus): Promise<void> {
     const status = this.translate(`live.status.${statusName}`);
     await this.getControl('button', this.translate('live.status.label', { status })).waitFor();
   }

@@ -7,17 +7,22 @@ import { FakeRouter } from '../router/FakeRouter';
 import { test } from './fixtures';
 
 const OUTPUT_PATH = path.join(__dirname, '../../docs/images/loomplan.png');
+/** A path that fits on one screen, and ends in the faulty cable. */
+const PATH_CABLE_NUMBERS = ['V001', 'V005', 'V011', 'V012', 'V019'];
 
 /** Camera 3 has no cable yet. */
 function createDragContent(): SetupContent {
   const instances = [
     ...[1, 2, 3].map((number) =>
-      createInstance(`Camera ${number}`, 'marshall-cv503', { canvasXMm: number * 110 - 40 }),
+      createInstance(`Camera ${number}`, 'blackmagic-studio-camera-4k-pro-g2', {
+        canvasXMm: (number - 1) * 180,
+        visiblePanelSides: ['left'],
+      }),
     ),
-    createInstance('Router', 'blackmagic-videohub-20x20-12g', { canvasYMm: 170 }),
-    createInstance('Switcher', 'blackmagic-atem-1-me-constellation-4k', { canvasYMm: 310 }),
-    createInstance('Recorder', 'blackmagic-hyperdeck-studio-4k-pro', { canvasYMm: 440 }),
-    createInstance('Sync generator', 'rosendahl-nanosyncs-hd', { canvasYMm: 570 }),
+    createInstance('Router', 'blackmagic-videohub-20x20-12g', { canvasYMm: 350 }),
+    createInstance('Switcher', 'blackmagic-atem-1-me-constellation-4k', { canvasYMm: 490 }),
+    createInstance('Recorder', 'blackmagic-hyperdeck-studio-4k-pro', { canvasYMm: 605 }),
+    createInstance('Sync generator', 'rosendahl-nanosyncs-hd', { canvasYMm: 720 }),
   ];
   const wires: Wire[] = [
     ['Camera 1/sdi-out', 'Router/sdi-in-1'],
@@ -53,12 +58,10 @@ test('README picture', async ({ browser, app, touch, content }) => {
   const wiringScreen = await app.captureScreen('wiring');
   await touch.release();
 
-  await app.openSetup(content.createFlypack());
+  const flypack = content.createFlypack();
+  await app.openSetup(flypack);
   await app.tapControl('tab', 'workspace.views.rack');
   const rackScreen = await app.captureScreen('rack');
-  await app.tapControl('tab', 'workspace.views.signalPath');
-  await app.tapControl('button', 'signalPath.collapse', { device: 'Switcher' });
-  const signalPathScreen = await app.captureScreen('signal-path');
 
   const router = new FakeRouter();
   router.setCrosspoint(2, 8);
@@ -67,6 +70,13 @@ test('README picture', async ({ browser, app, touch, content }) => {
   await app.waitForLinkStatus('live');
   const liveScreen = await app.captureScreen('live');
   await router.stopServer();
+
+  const cables = flypack.cables?.filter(({ cableNumber }) =>
+    PATH_CABLE_NUMBERS.includes(cableNumber),
+  );
+  await app.openSetup({ ...flypack, cables });
+  await app.tapControl('tab', 'workspace.views.signalPath');
+  const signalPathScreen = await app.captureScreen('signal-path');
 
   const page = await browser.newPage({
     viewport: { width: 1800, height: 1000 },

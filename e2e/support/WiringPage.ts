@@ -5,6 +5,7 @@ import { createLocalization } from '../../dev/factories/localization';
 import { parseSocketRef } from '../../dev/factories/records';
 import type { Catalogue } from '../../src/types/catalogue';
 import { LANGUAGES } from '../../src/types/preferences';
+import type { PanelSide } from '../../src/types/socket';
 import { createCatalogue } from '../../src/utils/catalogue/createCatalogue';
 import { launchApp, type Seed } from './launchApp';
 import type { PagePoint, TouchInput } from './TouchInput';
@@ -61,7 +62,7 @@ export class WiringPage {
   }
 
   /** Finds the panel in any language. */
-  getPanel(name: string, side = 'rear'): Locator {
+  getPanel(name: string, side: PanelSide = 'rear'): Locator {
     const sideNames = LOCALIZATIONS.map(({ translate }) => translate(`common.panelSide.${side}`));
     return this.page.getByRole('button', {
       name: new RegExp(`^${name}, (${sideNames.join('|')})$`),

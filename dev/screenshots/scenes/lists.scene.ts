@@ -5,7 +5,7 @@ import { test } from '../fixtures';
 test('lists, on-site mode and PDF export', async ({ page, app, content }) => {
   await app.openSetup(content.createFlypack());
   await app.tapControl('tab', 'workspace.views.lists');
-  for (const kind of ['requirements', 'packing', 'devices', 'patch']) {
+  for (const kind of ['requirements', 'packing', 'devices', 'patch'] as const) {
     await app.tapButtons(`lists.${kind}.title`);
     await app.captureScreen(`lists-${kind}`);
   }

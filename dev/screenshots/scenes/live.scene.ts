@@ -1,3 +1,4 @@
+import type { LinkStatus } from '../../../src/types/live';
 import { FakeRouter } from '../../router/FakeRouter';
 import { test } from '../fixtures';
 
@@ -6,7 +7,7 @@ const router = new FakeRouter();
 test.afterEach(() => router.stopServer());
 
 test('live', async ({ page, app, content }) => {
-  async function captureStatus(status: string): Promise<void> {
+  async function captureStatus(status: LinkStatus): Promise<void> {
     await app.waitForLinkStatus(status);
     await app.captureScreen(`live-${status}`);
   }

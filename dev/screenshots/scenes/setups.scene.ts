@@ -19,7 +19,7 @@ test('first launch', async ({ page, app, content }) => {
   await app.captureScreen('setups-new');
   await app.fillField('common.name', content.getName('setup'));
   await app.tapButtons('common.create');
-  for (const view of ['wiring', 'rack', 'signalPath', 'lists', 'live']) {
+  for (const view of ['wiring', 'rack', 'signalPath', 'lists', 'live'] as const) {
     await app.tapControl('tab', `workspace.views.${view}`);
     await app.captureScreen(`empty-${view}`);
   }
