@@ -53,9 +53,3 @@ export interface Trace {
   /** Every hop of the tree, in breadth-first order. */
   hops: readonly TraceHop[];
 }
-
-export interface RouterRestriction {
-  instanceId: string;
-  /** Zero-based output index to input index. When unset, the trace stops at the router's matrix. */
-  crosspoints?: ReadonlyMap<number, number>;
-}

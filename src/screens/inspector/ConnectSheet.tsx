@@ -12,6 +12,7 @@ import { openInspector } from '../../store/core/workspaceCommands';
 import type { SocketNode } from '../../types/graph';
 import type { RootNavigation } from '../../types/navigation';
 import type { Cable } from '../../types/records';
+import { getMoveOptions } from '../../utils/cables/planConnection';
 import { formatSocketName, getSocketRef } from '../../utils/graph/socketNodes';
 import { listTargetInstances } from '../../utils/patching/listConnectionTargets';
 import { ConnectTargetRow } from './ConnectTargetRow';
@@ -34,10 +35,7 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
       listTargetInstances(graph, originNode).map(({ id, name }) => ({ value: id, label: name })),
     [graph, originNode],
   );
-  const options = useMemo(
-    () => ({ ignoredCableId: movedCable?.id, overrideLengthM: movedCable?.overrideLengthM }),
-    [movedCable],
-  );
+  const options = useMemo(() => getMoveOptions(movedCable), [movedCable]);
 
   function connectTarget(targetNode: SocketNode): void {
     const firstSocketRef = getSocketRef(originNode);

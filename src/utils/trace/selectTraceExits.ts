@@ -1,6 +1,6 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Socket } from '../../types/socket';
-import type { FlowDirection, RouteEdge, RouterRestriction, TraversalStep } from '../../types/trace';
+import type { RouteEdge, TraversalStep } from '../../types/trace';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
@@ -8,21 +8,6 @@ import { findMainSignal, intersectSignalTypeIds, isEthernetSocket } from '../gra
 import { listPeerNodes } from '../rules/runEnds';
 
 type SignalTypeIds = Socket['signalTypeIds'];
-
-interface TraceContext {
-  graph: SetupGraph;
-  direction: FlowDirection;
-  routerRestriction: RouterRestriction | undefined;
-}
-
-function isCrosspointSet(
-  { crosspoints }: RouterRestriction,
-  input: Socket,
-  output: Socket,
-): boolean {
-  if (input.routerPortIndex === undefined || output.routerPortIndex === undefined) return false;
-  return crosspoints?.get(output.routerPortIndex) === input.routerPortIndex;
-}
 
 /** Plain Ethernet reaches any network port; Dante or NDI only the ports that list it. */
 function canReceive(socket: Socket, sentIds: SignalTypeIds): boolean {
@@ -49,16 +34,10 @@ const getPortFilter = memoizeByPair((graph: SetupGraph, sentIds: SignalTypeIds) 
 );
 
 export function selectTraceExits(
-  { graph, direction, routerRestriction }: TraceContext,
-  { route, exitNodes, isNetworkSwitch }: RouteEdge,
-  { node, originNode }: TraversalStep,
+  graph: SetupGraph,
+  { exitNodes, isNetworkSwitch }: RouteEdge,
+  { originNode }: TraversalStep,
 ): readonly SocketNode[] {
-  if (isNetworkSwitch) return getPortFilter(graph, originNode.socket.signalTypeIds)(exitNodes);
-  if (route.mode !== 'matrix' || node.instance.id !== routerRestriction?.instanceId)
-    return exitNodes;
-  return exitNodes.filter(({ socket }) =>
-    direction === 'downstream'
-      ? isCrosspointSet(routerRestriction, node.socket, socket)
-      : isCrosspointSet(routerRestriction, socket, node.socket),
-  );
+  if (!isNetworkSwitch) return exitNodes;
+  return getPortFilter(graph, originNode.socket.signalTypeIds)(exitNodes);
 }

@@ -5,17 +5,12 @@ import {
   createGraphFromWires,
   type Wire,
 } from '../../../dev/factories/wiring';
-import type { FlowDirection, RouterRestriction, TraceBranch } from '../../types/trace';
+import type { FlowDirection, TraceBranch } from '../../types/trace';
 import { checkHop } from './checkHop';
 import { traceSignal } from './traceSignal';
 
 /** Returns the whole tree, a line a hop, indented by depth and followed by the hop's violations. */
-function listHops(
-  wires: Wire[],
-  startKey: string,
-  direction: FlowDirection = 'downstream',
-  restriction?: RouterRestriction,
-) {
+function listHops(wires: Wire[], startKey: string, direction: FlowDirection = 'downstream') {
   const graph = createGraphFromWires(wires);
   const formatBranch = (branch: TraceBranch, indent: string): string[] =>
     branch.children.flatMap((hop) => {
@@ -26,10 +21,7 @@ function listHops(
         ...formatBranch(hop, `${indent}  `),
       ];
     });
-  return formatBranch(
-    traceSignal(graph, getSocketNode(graph, startKey), direction, restriction).root,
-    '',
-  );
+  return formatBranch(traceSignal(graph, getSocketNode(graph, startKey), direction).root, '');
 }
 
 it('follows every branch of a distribution amplifier, and a loop output', () => {
@@ -212,36 +204,6 @@ describe('a router', () => {
       'monitor12g/sdi-in-1 > router/sdi-out-1',
       '  router/sdi-in-1 > camera3g/sdi-out',
       '  router/sdi-in-2 > camera12g/sdi-out',
-    ]);
-  });
-
-  it('passes only the given crosspoints', () => {
-    const restriction = {
-      instanceId: 'router',
-      crosspoints: new Map([
-        [0, 1],
-        [1, 0],
-      ]),
-    };
-
-    expect(listHops(wires, 'camera3g/sdi-out', 'downstream', restriction)).toEqual([
-      'camera3g/sdi-out > router/sdi-in-1',
-      '  router/sdi-out-2 > switcher3g/sdi-in-1',
-    ]);
-  });
-
-  it('passes only the given crosspoints in reverse', () => {
-    const restriction = { instanceId: 'router', crosspoints: new Map([[0, 1]]) };
-
-    expect(listHops(wires, 'monitor12g/sdi-in-1', 'upstream', restriction)).toEqual([
-      'monitor12g/sdi-in-1 > router/sdi-out-1',
-      '  router/sdi-in-2 > camera12g/sdi-out',
-    ]);
-  });
-
-  it('ends the path when it is restricted without crosspoints', () => {
-    expect(listHops(wires, 'camera3g/sdi-out', 'downstream', { instanceId: 'router' })).toEqual([
-      'camera3g/sdi-out > router/sdi-in-1',
     ]);
   });
 

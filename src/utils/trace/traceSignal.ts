@@ -1,12 +1,5 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
-import type {
-  FlowDirection,
-  RouterRestriction,
-  Trace,
-  TraceBranch,
-  TraceHop,
-  TraversalStep,
-} from '../../types/trace';
+import type { FlowDirection, Trace, TraceBranch, TraceHop, TraversalStep } from '../../types/trace';
 import { traverseSockets } from '../graph/traverseSockets';
 import { findOriginSignal } from '../rules/originSignals';
 import { getSocketDirection } from '../rules/socketModes';
@@ -57,15 +50,13 @@ export function traceSignal(
   graph: SetupGraph,
   startNode: SocketNode,
   direction: FlowDirection,
-  routerRestriction?: RouterRestriction,
 ): Trace {
   const isDownstream = direction === 'downstream';
   const entryDirection = isDownstream ? 'in' : 'out';
   const steps = traverseSockets(graph, startNode, {
     direction,
     startsWith: getSocketDirection(startNode.socket) === entryDirection ? 'routes' : 'cables',
-    selectExitNodes: (edge, step) =>
-      selectTraceExits({ graph, direction, routerRestriction }, edge, step),
+    selectExitNodes: (edge, step) => selectTraceExits(graph, edge, step),
     getSignalId: isDownstream ? (originNode) => findOriginSignal(graph, originNode)?.id : undefined,
   });
   const root = {

@@ -27,12 +27,11 @@ export function traceToEndDevices(
   startNode: SocketNode,
   direction: FlowDirection,
 ): TraversalStep[] {
-  const context = { graph, direction, routerRestriction: undefined };
   const steps = traverseSockets(graph, startNode, {
     direction,
     startsWith: 'cables',
     selectExitNodes: (edge, step) =>
-      isTransitNode(step.node) ? selectTraceExits(context, edge, step) : [],
+      isTransitNode(step.node) ? selectTraceExits(graph, edge, step) : [],
   });
   return steps.filter(({ cable }) => cable);
 }
