@@ -9,7 +9,7 @@ import { parseDeviceForm } from '../../utils/deviceEditor/deviceForm';
 
 type DeviceFieldProps = Pick<TextFieldProps, 'placeholder' | 'suffix'> & { name: DeviceFieldName };
 
-/** A field with a `suffix` takes a number. */
+/** A field with a `suffix` takes a number, and shares its line with the other figures. */
 export function DeviceField({ name, ...fieldProps }: DeviceFieldProps): ReactElement {
   const editor = useEditor();
   const localization = useLocalization();
@@ -27,9 +27,9 @@ export function DeviceField({ name, ...fieldProps }: DeviceFieldProps): ReactEle
       autoCapitalize="words"
       autoCorrect={false}
       enterKeyHint="done"
-      style={name === 'model' ? styles.wideField : styles.field}
+      style={fieldProps.suffix ? styles.figure : undefined}
     />
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 2 }, wideField: { flex: 3 } });
+const styles = StyleSheet.create({ figure: { flex: 1 } });

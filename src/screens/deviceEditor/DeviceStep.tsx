@@ -20,7 +20,7 @@ export function DeviceStep(): ReactElement {
   const { rackUnits, widthFraction } = useEditorState((state) => state.device);
   return (
     <>
-      <View style={styles.fields}>
+      <View style={styles.names}>
         <DeviceField name="model" placeholder={translate('editor.device.modelPlaceholder')} />
         <DeviceField name="maker" placeholder={translate('editor.device.optional')} />
       </View>
@@ -54,7 +54,7 @@ export function DeviceStep(): ReactElement {
         )}
       </RowGroup>
       <Section footnote={translate('editor.device.figuresHint')}>
-        <View style={styles.fields}>
+        <View style={styles.figures}>
           <DeviceField name="depthMm" suffix="mm" />
           <DeviceField name="weightKg" suffix="kg" />
           <DeviceField name="powerW" suffix="W" />
@@ -64,4 +64,7 @@ export function DeviceStep(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fields: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  names: { gap: SPACING.md },
+  figures: { flexDirection: 'row', gap: SPACING.sm },
+});

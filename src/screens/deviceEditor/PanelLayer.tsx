@@ -1,17 +1,16 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import { View } from 'react-native';
 
 import { useCanvasPalette } from '../../component/canvas/canvasPalette';
-import { createFrameRectStyle, formatViewBox } from '../../component/canvas/framePosition';
+import { createFrameRectStyle } from '../../component/canvas/framePosition';
 import { DrawingPaths } from '../../component/panel/DrawingPaths';
 import { DrawingTexts } from '../../component/panel/DrawingTexts';
 import { PanelImage } from '../../component/panel/PanelImage';
+import { RegionSvg } from '../../component/panel/RegionSvg';
 import { useDraftImageUri, useEditorState } from '../../store/deviceEditor/editorContext';
 import { selectPanel, selectPreviewDevice } from '../../store/deviceEditor/editorStore';
 import type { RenderFrame } from '../../types/scene';
 import { drawGrid } from '../../utils/canvas/scene/drawGrid';
-import { getFrameSize } from '../../utils/canvas/scene/renderFrame';
 import { getPanelRect } from '../../utils/deviceEditor/socketPositions';
 import { drawPanel } from '../../utils/drawing/drawPanel';
 
@@ -37,26 +36,22 @@ export const PanelLayer = memo(function PanelLayer({
   }, [device, panel.side, hiddenSocketId]);
 
   const { pointsPerMm, region } = frame;
-  const svgProps = { ...getFrameSize(frame), viewBox: formatViewBox(region), style: styles.paths };
   const panelStyle = createFrameRectStyle(getPanelRect(panel), frame);
   return (
     <>
-      <Svg {...svgProps}>
-        <DrawingPaths drawing={grid} />
-      </Svg>
       {imageUri ? (
         <View style={[panelStyle, { backgroundColor: panel.faceplateColor }]}>
           <PanelImage panel={panel} imageUri={imageUri} pointsPerMm={pointsPerMm} />
         </View>
       ) : null}
-      <Svg {...svgProps}>
+      <RegionSvg region={region} pointsPerMm={pointsPerMm}>
+        {/* This bitmap lies above the picture, which the grid must not cover. */}
+        {!imageUri && <DrawingPaths drawing={grid} />}
         <DrawingPaths drawing={drawing} />
-      </Svg>
+      </RegionSvg>
       <View testID="editor-panel" style={panelStyle}>
         <DrawingTexts drawing={drawing} pointsPerMm={pointsPerMm} />
       </View>
     </>
   );
 });
-
-const styles = StyleSheet.create({ paths: { position: 'absolute' } });

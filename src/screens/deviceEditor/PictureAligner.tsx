@@ -8,6 +8,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { StageButtons } from '../../component/canvas/StageButtons';
 import { useMeasuredSize } from '../../component/controls/useMeasuredSize';
 import { DARK_COLORS } from '../../component/theme/colors';
+import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import {
   useDraftImageUri,
@@ -18,8 +19,13 @@ import { selectPanel } from '../../store/deviceEditor/editorStore';
 import { confirmPicture } from '../../store/deviceEditor/toolCommands';
 import type { PictureTool } from '../../types/deviceEditor';
 import { getRectCentre } from '../../utils/canvas/rects';
-import { createImageFrame, zoomImageFrame } from '../../utils/deviceEditor/imageFrame';
+import {
+  createImageFrame,
+  panImageFrame,
+  zoomImageFrame,
+} from '../../utils/deviceEditor/imageFrame';
 import { getPanelRect } from '../../utils/deviceEditor/socketPositions';
+import { NudgePad } from './NudgePad';
 import { PictureCanvas } from './PictureCanvas';
 import { StageHint } from './StageHint';
 import { ToolFooter } from './ToolFooter';
@@ -63,6 +69,12 @@ export function PictureAligner({
           />
         ) : null}
         <StageHint text={translate('editor.hints.picture')} />
+        <View style={styles.nudgePad}>
+          <NudgePad
+            point={{ xMm: 0, yMm: 0 }}
+            onChange={(offset) => liveFrame.set(panImageFrame(liveFrame.get(), panel, offset))}
+          />
+        </View>
         <StageButtons
           actions={[
             {
@@ -89,4 +101,5 @@ export function PictureAligner({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: DARK_COLORS.canvas },
+  nudgePad: { position: 'absolute', left: SCREEN_MARGIN, bottom: SPACING.sm },
 });

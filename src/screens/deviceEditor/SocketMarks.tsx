@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { formatViewBox } from '../../component/canvas/framePosition';
 import { DrawingPaths } from '../../component/panel/DrawingPaths';
+import { RegionSvg } from '../../component/panel/RegionSvg';
 import { DARK_COLORS } from '../../component/theme/colors';
 import { useEditorState } from '../../store/deviceEditor/editorContext';
 import {
@@ -14,7 +12,6 @@ import {
 } from '../../store/deviceEditor/editorStore';
 import type { PathShape } from '../../types/drawing';
 import type { RenderFrame } from '../../types/scene';
-import { getFrameSize } from '../../utils/canvas/scene/renderFrame';
 import { listDraftProblems, listProblemSocketIds } from '../../utils/deviceEditor/draftProblems';
 import { findSockets } from '../../utils/deviceEditor/routeDraft';
 import { formatPathData } from '../../utils/drawing/contour';
@@ -70,10 +67,8 @@ export function SocketMarks({ frame }: { frame: RenderFrame }): ReactElement {
     ];
   });
   return (
-    <Svg {...getFrameSize(frame)} viewBox={formatViewBox(frame.region)} style={styles.marks}>
+    <RegionSvg region={frame.region} pointsPerMm={frame.pointsPerMm}>
       <DrawingPaths drawing={{ paths }} />
-    </Svg>
+    </RegionSvg>
   );
 }
-
-const styles = StyleSheet.create({ marks: { position: 'absolute' } });

@@ -2,10 +2,12 @@ import type { CatalogueDevice } from '../../types/catalogue';
 import type { UsageConflict } from '../../types/deviceEditor';
 import type { SetupGraph } from '../../types/graph';
 import type { Localization } from '../../types/localization';
+import type { RackConflict } from '../../types/rack';
 import type { DeviceInstance } from '../../types/records';
 import { getSocketKey } from '../graph/socketNodes';
 import { findAddedConflict } from '../rack/conflicts';
 import { describeRefusal } from '../rack/describeIssue';
+import { getContentName } from '../rack/describePosition';
 
 function listInstances(graph: SetupGraph, deviceId: string): DeviceInstance[] {
   return [...graph.instances.values()].filter(
@@ -58,6 +60,16 @@ export function listRackConflicts(
   return conflict ? [{ kind: 'rack', setup, conflict }] : [];
 }
 
+/** A device keeps its top unit when it grows, so it can only leave its case at the bottom. */
+function describeRackConflict(conflict: RackConflict, localization: Localization): string {
+  if (conflict.kind === 'outsideCase') {
+    const name = getContentName(conflict.occupant, localization);
+    return localization.translate('editor.usage.belowCase', { name });
+  }
+  const { title, detail } = describeRefusal(conflict, localization);
+  return detail ?? title;
+}
+
 export function describeUsageConflict(
   usage: UsageConflict,
   localization: Localization,
@@ -73,9 +85,10 @@ export function describeUsageConflict(
       };
     case 'mounted':
       return { title: setupName, subtitle: usage.instance.name };
-    case 'rack': {
-      const { title, detail } = describeRefusal(usage.conflict, localization);
-      return { title: `${setupName} · ${usage.conflict.rackCase.name}`, subtitle: detail ?? title };
-    }
+    case 'rack':
+      return {
+        title: `${setupName} · ${usage.conflict.rackCase.name}`,
+        subtitle: describeRackConflict(usage.conflict, localization),
+      };
   }
 }
