@@ -1,12 +1,18 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Cable } from '../../types/records';
 import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { checkConnection } from '../rules/checkConnection';
 
+interface FarEnd {
+  cable: Cable;
+  node: SocketNode;
+}
+
 /** A socket of the device that is replaced, and the sockets on other devices that it is cabled to. */
 export interface CabledSocket {
   socket: Socket;
-  farNodes: readonly SocketNode[];
+  farEnds: readonly FarEnd[];
 }
 
 function findPortNumber({ label }: Socket): string | undefined {
@@ -39,6 +45,15 @@ const MATCH_PASSES = [
   { isSimilar: canCarrySameSignal, isAcceptable: hasCableType },
 ];
 
+function checkFarEnd(
+  graph: SetupGraph,
+  nearNode: SocketNode,
+  { cable, node }: FarEnd,
+): ConnectionCheck {
+  const { overrideLengthM, acceptedRuleIds } = cable;
+  return checkConnection(graph, nearNode, node, { overrideLengthM, acceptedRuleIds });
+}
+
 /** Assigns each cabled socket, by its id, a different one of `newNodes` where one suits it. */
 export function matchSockets(
   graph: SetupGraph,
@@ -48,13 +63,13 @@ export function matchSockets(
   const matches = new Map<string, SocketNode>();
   let freeNodes = newNodes;
   for (const { isSimilar, isAcceptable } of MATCH_PASSES) {
-    for (const { socket, farNodes } of cabledSockets) {
+    for (const { socket, farEnds } of cabledSockets) {
       if (matches.has(socket.id)) continue;
       const match = freeNodes.find(
         (node) =>
           isSimilar(socket, node.socket) &&
           canCarrySameSignal(socket, node.socket) &&
-          farNodes.every((farNode) => isAcceptable(checkConnection(graph, node, farNode))),
+          farEnds.every((farEnd) => isAcceptable(checkFarEnd(graph, node, farEnd))),
       );
       if (!match) continue;
       matches.set(socket.id, match);

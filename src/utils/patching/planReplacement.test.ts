@@ -3,6 +3,7 @@ import { createMountedInstance, createRackContent } from '../../../dev/factories
 import {
   createCable,
   createInstance,
+  createLocation,
   createRackCase,
   createRackItem,
 } from '../../../dev/factories/records';
@@ -61,6 +62,19 @@ it('keeps a cable that fits but breaks a rule, and reports the rule', () => {
   const { transfers } = replaceDevice(graph, 'router', 'blackmagic-smartview-duo');
 
   expect(listRuleIds(transfers[0].result.check)).toEqual(['rate-exceeded']);
+});
+
+it.each([
+  ['entered length', { overrideLengthM: 20 }],
+  ['accepted rule', { acceptedRuleIds: ['max-run-exceeded'] }],
+])('keeps a cable on the socket that its %s makes valid', (_, fields) => {
+  const graph = createWiredGraph(deviceIds, [['camera/sdi-out', 'router/sdi-in-1', fields]], {
+    locations: [createLocation({ localRunM: 90 })],
+  });
+
+  const { nextGraph } = replaceDevice(graph, 'camera', deviceIds.camera);
+
+  expect(getCable(nextGraph, 'V001').fromSocketRef.socketId).toBe('sdi-out');
 });
 
 it('moves both ends of a patch cord', () => {

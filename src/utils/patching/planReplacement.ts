@@ -38,11 +38,11 @@ function listSocketLabels(graph: SetupGraph, cable: Cable, instanceId: string): 
 
 function listCabledSockets(graph: SetupGraph, instance: DeviceInstance): CabledSocket[] {
   return listSocketNodes(graph, instance).flatMap((node) => {
-    const farNodes = graph.cablesBySocketKey
-      .get(node.key)
-      ?.flatMap((cable) => findFarNode(graph, cable, node) ?? [])
-      .filter((farNode) => farNode.instance.id !== instance.id);
-    return farNodes ? { socket: node.socket, farNodes } : [];
+    const farEnds = graph.cablesBySocketKey.get(node.key)?.flatMap((cable) => {
+      const farNode = findFarNode(graph, cable, node);
+      return farNode && farNode.instance.id !== instance.id ? { cable, node: farNode } : [];
+    });
+    return farEnds ? { socket: node.socket, farEnds } : [];
   });
 }
 
