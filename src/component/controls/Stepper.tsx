@@ -57,8 +57,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     backgroundColor: colors.raised,
     borderRadius: RADIUS.pill,
   },
-  value: { flexGrow: 1, minWidth: 24, textAlign: 'center' },
+  // With `flexGrow`, Yoga would stretch the stepper over the whole row.
+  value: { minWidth: 24, textAlign: 'center' },
 }));
