@@ -51,6 +51,14 @@ const MISSING_HERMES_PROPERTIES = [
   ),
 ];
 
+const NETWORK_MESSAGE = 'Only the router link and iCloud sync may use the network.';
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const NETWORK_IMPORTS = [
+  { name: 'react-native', importNames: ['Networking'] },
+  { name: 'react-native-fs', importNames: ['default', 'downloadFile', 'uploadFiles'] },
+  { name: 'react-native-svg', importNames: ['SvgUri', 'SvgFromUri'] },
+].map((entry) => ({ ...entry, message: NETWORK_MESSAGE }));
+
 export default defineConfig(
   globalIgnores(['.cache', 'android', 'ios', 'coverage', 'screenshots', 'vendor']),
   js.configs.recommended,
@@ -102,10 +110,17 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         ...MISSING_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
       ],
       'no-restricted-properties': [
         'error',
         ...MISSING_HERMES_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+        ...NETWORK_GLOBALS.map((property) => ({ property, message: NETWORK_MESSAGE })),
+      ],
+      'no-restricted-imports': ['error', { paths: NETWORK_IMPORTS }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(https?|wss?):/]', message: NETWORK_MESSAGE },
       ],
     },
   },
