@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
   },
   // The action moves below the texts before it squeezes them.
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, padding: SPACING.md },
+  // With `flexShrink`, Yoga would ignore the basis and never wrap.
+  texts: { flexGrow: 1, flexBasis: 140, maxWidth: '100%', padding: SPACING.md },
   longTexts: { flexBasis: 200 },
   action: { paddingHorizontal: SPACING.md },
 });

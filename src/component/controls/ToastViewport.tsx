@@ -31,7 +31,11 @@ export function ToastViewport({ edge }: { edge: 'top' | 'bottom' }): ReactElemen
     edge === 'top' ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
     <View style={[styles.viewport, position]}>
-      <Animated.View role="status" entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
+      <Animated.View
+        role="status"
+        style={styles.frame}
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      >
         <View style={styles.toast}>
           {tone && <Icon icon={STATUS_ICONS[tone]} color={getToneColorName(tone)} />}
           <AppText variant="bodyMedium" style={styles.message}>
@@ -63,6 +67,7 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  frame: { maxWidth: '100%' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

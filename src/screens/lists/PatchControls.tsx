@@ -64,6 +64,7 @@ export function PatchControls(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  // With `flexShrink`, Yoga would ignore the basis and never wrap.
+  search: { flexGrow: 1, flexBasis: 300, maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, maxWidth: '100%' },
 });
