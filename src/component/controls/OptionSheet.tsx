@@ -1,16 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { createTextFilter } from '../../utils/search/textSearch';
 import type { ColorName } from '../theme/colors';
 import type { IconComponent } from '../theme/icons';
-import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
-import { Divider } from './Divider';
-import { NoResultsState } from './NoResultsState';
 import { RowGroup } from './RowGroup';
-import { SearchField } from './SearchField';
+import { SearchableList } from './SearchableList';
 import { Sheet, type SheetProps } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 9;
@@ -44,7 +39,6 @@ export function OptionSheet<Value>({
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   const { t: translate } = useTranslation();
-  const [query, setQuery] = useState('');
   const filterOptions = useMemo(
     () =>
       createTextFilter(options, ({ label, description = '', searchAliases = [] }) => [
@@ -67,33 +61,13 @@ export function OptionSheet<Value>({
     );
   }
 
-  const matchingOptions = filterOptions(query);
   return (
     <Sheet {...sheetProps} hasList>
-      <View style={styles.search}>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={translate('common.search')}
-        />
-      </View>
-      {matchingOptions.length === 0 ? (
-        <NoResultsState onShowAll={() => setQuery('')} />
-      ) : (
-        <FlashList
-          data={matchingOptions}
-          keyExtractor={(option) => String(option.value)}
-          renderItem={({ item }) => renderOption(item)}
-          ItemSeparatorComponent={Divider}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
+      <SearchableList
+        placeholder={translate('common.search')}
+        findItems={filterOptions}
+        renderItem={renderOption}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
-});

@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { ParseResult } from '../../utils/format/parseInput';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import { TextField, type TextFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 import { useSheetDismissal } from './useSheetDismissal';
 
 interface TextPromptSheetProps<Value> extends Pick<
@@ -32,35 +33,31 @@ export function TextPromptSheet<Value>({
   children,
   ...fieldProps
 }: TextPromptSheetProps<Value>): ReactElement {
-  const [text, setText] = useState(initialText);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const field = useFormField(initialText, parse);
   const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
-  const result = parse(text);
 
   function submitText(): void {
-    setHasSubmitted(true);
-    if (result.isValid) dismissSheet(() => onSubmit(result.value));
+    const value = field.submitValue();
+    if (value !== undefined) dismissSheet(() => onSubmit(value));
   }
 
   return (
-    <Sheet
+    <FormSheet
       {...dismissalProps}
+      isDirty={field.isDirty}
       title={title}
       onClose={onClose}
       footer={<Button label={confirmLabel} onPress={submitText} />}
     >
       <TextField
         {...fieldProps}
+        {...field.props}
         autoFocus
-        selectTextOnFocus
         enterKeyHint="done"
         submitBehavior="submit"
-        value={text}
-        errorMessage={hasSubmitted && !result.isValid ? result.message : undefined}
-        onChangeText={setText}
         onSubmitEditing={submitText}
       />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

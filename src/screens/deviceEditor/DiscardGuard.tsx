@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmDialog } from '../../component/controls/ConfirmDialog';
+import { DiscardDialog } from '../../component/controls/DiscardDialog';
 import { useLocalization } from '../../store/core/storeContext';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
 import { selectHasChanges } from '../../store/deviceEditor/editorStore';
@@ -24,12 +24,7 @@ export function DiscardGuard({ isSaved }: { isSaved: boolean }): ReactElement | 
 
   if (!pendingAction) return null;
   return (
-    <ConfirmDialog
-      isDestructive
-      title={translate('editor.discard.title')}
-      message={translate('editor.discard.message')}
-      confirmLabel={translate('editor.discard.confirm')}
-      cancelLabel={translate('editor.discard.cancel')}
+    <DiscardDialog
       onConfirm={() => navigation.dispatch(pendingAction)}
       onClose={() => setPendingAction(undefined)}
     />

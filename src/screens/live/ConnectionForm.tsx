@@ -12,6 +12,7 @@ import { ScrollColumn } from '../../component/controls/ScrollColumn';
 import { Section } from '../../component/controls/Section';
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { TextField } from '../../component/controls/TextField';
+import { useFormField } from '../../component/controls/useFormField';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { saveRouterEndpoint } from '../../store/live/liveCommands';
@@ -38,22 +39,22 @@ export function ConnectionForm({ router, onSelectRouter }: ConnectionFormProps):
   const isOnline = useLinkState((state) => state.isOnline);
   const savedEndpoint = getRouterEndpoint(useSetupGraph(), router);
   const [protocol, setProtocol] = useState(savedEndpoint.protocol);
-  const [hostText, setHostText] = useState(savedEndpoint.host);
-  const [portText, setPortText] = useState(String(savedEndpoint.port));
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const host = parseHost(hostText, localization);
-  const port = parsePort(portText, localization);
+  const hostField = useFormField(savedEndpoint.host, (text) => parseHost(text, localization));
+  const portField = useFormField(String(savedEndpoint.port), (text) =>
+    parsePort(text, localization),
+  );
 
   function selectProtocol(newProtocol: RouterProtocol): void {
-    if (portText === String(DEFAULT_PORTS[protocol]))
-      setPortText(String(DEFAULT_PORTS[newProtocol]));
+    if (portField.props.value === String(DEFAULT_PORTS[protocol]))
+      portField.props.onChangeText(String(DEFAULT_PORTS[newProtocol]));
     setProtocol(newProtocol);
   }
 
   function submitForm(): void {
-    setHasSubmitted(true);
-    if (!host.isValid || !port.isValid) return;
-    const target = { instanceId: router.id, protocol, host: host.value, port: port.value };
+    const host = hostField.submitValue();
+    const port = portField.submitValue();
+    if (host === undefined || port === undefined) return;
+    const target = { instanceId: router.id, protocol, host, port };
     saveRouterEndpoint(store, target);
     link.connect(target);
   }
@@ -83,27 +84,22 @@ export function ConnectionForm({ router, onSelectRouter }: ConnectionFormProps):
         </Section>
         <View style={styles.row}>
           <TextField
+            {...hostField.props}
             label={translate('live.form.host')}
             placeholder={translate('live.form.hostPlaceholder')}
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"
-            value={hostText}
-            onChangeText={setHostText}
             onSubmitEditing={submitForm}
-            errorMessage={hasSubmitted && !host.isValid ? host.message : undefined}
             style={styles.hostField}
           />
           <TextField
+            {...portField.props}
             label={translate('live.form.port')}
             inputMode="numeric"
             enterKeyHint="go"
-            selectTextOnFocus
-            value={portText}
-            onChangeText={setPortText}
             onSubmitEditing={submitForm}
-            errorMessage={hasSubmitted && !port.isValid ? port.message : undefined}
             style={styles.portField}
           />
         </View>

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
 import { FieldPair } from '../../component/controls/FieldPair';
-import { Sheet } from '../../component/controls/Sheet';
+import { FormSheet } from '../../component/controls/FormSheet';
 import { TextField } from '../../component/controls/TextField';
+import { useFormField } from '../../component/controls/useFormField';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { addCase } from '../../store/rack/caseCommands';
 import { showRackPage } from '../../store/rack/rackViewCommands';
 import { parseName, parseNumber } from '../../utils/format/parseInput';
 import { CASE_RANGES } from '../../utils/rack/caseInput';
 import { sortCases } from '../../utils/rack/rackIndex';
-import { useFormField } from './useFormField';
 
 const DEFAULT_CASE_SIZE = { heightRU: 12, depthMm: 600 };
 
@@ -40,7 +40,8 @@ export function AddCaseSheet({ onClose }: { onClose: () => void }): ReactElement
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={nameField.isDirty || heightField.isDirty || depthField.isDirty}
       title={translate('rack.case.new')}
       onClose={onClose}
       footer={<Button label={translate('rack.add.case')} onPress={submitForm} />}
@@ -61,6 +62,6 @@ export function AddCaseSheet({ onClose }: { onClose: () => void }): ReactElement
           onSubmitEditing={submitForm}
         />
       </FieldPair>
-    </Sheet>
+    </FormSheet>
   );
 }

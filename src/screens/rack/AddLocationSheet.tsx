@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
-import { Sheet } from '../../component/controls/Sheet';
+import { FormSheet } from '../../component/controls/FormSheet';
 import { TextField } from '../../component/controls/TextField';
+import { useFormField } from '../../component/controls/useFormField';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { addLocation } from '../../store/rack/locationCommands';
 import { showRackPage } from '../../store/rack/rackViewCommands';
@@ -10,7 +11,6 @@ import { formatLengthValue } from '../../utils/format/formatNumber';
 import { parseLengthM, parseName } from '../../utils/format/parseInput';
 import { DEFAULT_LOCAL_RUN_M } from '../../utils/records/defaultRecords';
 import { getFigureFieldProps } from './locationFigures';
-import { useFormField } from './useFormField';
 
 export function AddLocationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useAppStore();
@@ -32,7 +32,8 @@ export function AddLocationSheet({ onClose }: { onClose: () => void }): ReactEle
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={nameField.isDirty || distanceField.isDirty || localRunField.isDirty}
       title={translate('rack.location.new')}
       onClose={onClose}
       footer={<Button label={translate('rack.add.location')} onPress={submitForm} />}
@@ -49,6 +50,6 @@ export function AddLocationSheet({ onClose }: { onClose: () => void }): ReactEle
         {...getFigureFieldProps('localRunM', localization)}
         onSubmitEditing={submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -46,6 +46,12 @@ describe('the sheet for a new case', () => {
 
     expect(screen.getByText('Enter a value from 1 to 48.')).toBeOnTheScreen();
   });
+
+  it('asks before discarding typed text', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByLabelText('Keep editing')).toBeOnTheScreen();
+  });
 });
 
 it('racks a device with two taps', async () => {

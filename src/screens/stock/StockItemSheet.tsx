@@ -1,12 +1,11 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
 import { Card } from '../../component/controls/Card';
-import { ConfirmDialog } from '../../component/controls/ConfirmDialog';
+import { FormSheet } from '../../component/controls/FormSheet';
 import { PickerRow } from '../../component/controls/PickerRow';
-import { Sheet } from '../../component/controls/Sheet';
 import { TextField } from '../../component/controls/TextField';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
@@ -30,7 +29,6 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
   const cableTypeOptions = useCableTypeOptions();
   const showUndoToast = useStockUndoToast();
   const form = useStockItemForm(item);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function saveItem(): void {
     const fields = form.validateFields();
@@ -54,7 +52,8 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={form.isDirty}
       title={item ? formatCableName(item, localization) : translate('stock.addCables')}
       footer={
         <View style={styles.columns}>
@@ -70,8 +69,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           <Button label={translate('common.save')} onPress={saveItem} style={styles.column} />
         </View>
       }
-      isCloseGuarded={form.isDirty}
-      onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={onClose}
     >
       <Card>
         <PickerRow
@@ -104,18 +102,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           style={styles.column}
         />
       </View>
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          isDestructive
-          title={translate('stock.discard.title')}
-          message={translate('stock.discard.message')}
-          confirmLabel={translate('stock.discard.confirm')}
-          cancelLabel={translate('stock.discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

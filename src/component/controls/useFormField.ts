@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import type { TextFieldProps } from '../../component/controls/TextField';
+import type { TextFieldProps } from './TextField';
 import type { ParseResult } from '../../utils/format/parseInput';
 
 interface FormField<Value> {
   props: Pick<TextFieldProps, 'value' | 'onChangeText' | 'errorMessage' | 'selectTextOnFocus'>;
+  isDirty: boolean;
   /** Returns the value; undefined for invalid text, whose error then shows until it is corrected. */
   submitValue: () => Value | undefined;
 }
@@ -23,6 +24,7 @@ export function useFormField<Value>(
       errorMessage: hasSubmitted && !result.isValid ? result.message : undefined,
       selectTextOnFocus: true,
     },
+    isDirty: text !== initialText,
     submitValue: () => {
       setHasSubmitted(true);
       return result.isValid ? result.value : undefined;
