@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/theme';
+
+/** The height of what lies above the screens, which `KeyboardAvoidingView` does not measure. */
+export const ScreenOffsetContext = createContext(0);
 
 /**
  * The root of a screen: clear of the status bar, the side insets and the keyboard. The bottom inset
@@ -11,9 +14,11 @@ import { createThemedStyles } from '../theme/theme';
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const screenOffset = useContext(ScreenOffsetContext);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={screenOffset}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.content}>{children}</View>

@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { Banner } from '../../component/controls/Banner';
+import { ScreenOffsetContext } from '../../component/controls/Screen';
 import { createThemedStyles } from '../../component/theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
@@ -21,6 +22,7 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactElem
   const hasUnreadableRecords = unreadableRecordCount > dismissedRecordCount;
   const hasBanner = hasSaveFailed || hasUnreadableRecords;
 
+  const [bannerHeight, setBannerHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const childInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
@@ -30,7 +32,11 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactElem
   return (
     <>
       {hasBanner && (
-        <SafeAreaView edges={['top', 'left', 'right']} style={styles.banners}>
+        <SafeAreaView
+          edges={['top', 'left', 'right']}
+          style={styles.banners}
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        >
           {hasSaveFailed && (
             <Banner
               tone="error"
@@ -52,7 +58,9 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactElem
           )}
         </SafeAreaView>
       )}
-      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={childInsets}>
+        <ScreenOffsetContext value={hasBanner ? bannerHeight : 0}>{children}</ScreenOffsetContext>
+      </SafeAreaInsetsContext>
     </>
   );
 }
