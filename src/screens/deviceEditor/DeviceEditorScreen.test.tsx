@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCustomDevice } from '../../../dev/factories/devices';
 import { createCable, createInstance, createRackCase } from '../../../dev/factories/records';
@@ -48,6 +48,13 @@ async function pressControls(...labels) {
   for (const label of labels) await fireEvent.press(screen.getByLabelText(label));
 }
 
+/** A sheet runs its action once iOS reports the dismissal, which the mocked `Modal` never does. */
+async function pressSheetControl(sheetTitle, label) {
+  await pressControls(label);
+  const modal = screen.getByLabelText(sheetTitle);
+  await act(modal.props.onDismiss);
+}
+
 it('returns to the form and names each missing field on save', async () => {
   await renderEditor();
 
@@ -62,7 +69,9 @@ it('saves the typed fields and the added socket', async () => {
   await fireEvent.changeText(screen.getByLabelText('Name'), ' Stage box ');
   await fireEvent.changeText(screen.getByLabelText('Weight'), '2,5');
 
-  await pressControls(/^Category/, 'Camera', 'Sockets', 'XLR mic in', 'Add one', 'Save');
+  await pressControls(/^Category/);
+  await pressSheetControl('Category', 'Camera');
+  await pressControls('Sockets', 'XLR mic in', 'Add one', 'Save');
 
   await waitFor(() =>
     expect([...store.getState().tables.customDevice.values()]).toMatchObject([
@@ -101,7 +110,7 @@ it('leaves with unsaved changes only after a confirmation', async () => {
 
   await pressControls('Increase Height', 'Back');
   expect(screen.getByText('New device')).toBeOnTheScreen();
-  await pressControls('Discard');
+  await pressSheetControl(/^Discard .*\?$/, 'Discard');
 
   await waitFor(() => expect(screen.queryByText('New device')).toBeNull());
 });
@@ -109,7 +118,9 @@ it('leaves with unsaved changes only after a confirmation', async () => {
 it('names the cable of a socket that cannot be deleted', async () => {
   await renderEditor(EDIT_SOURCE);
 
-  await pressControls('Sockets', /^All sockets/, /^IN,/, 'Delete socket');
+  await pressControls('Sockets', /^All sockets/);
+  await pressSheetControl('All sockets', /^IN,/);
+  await pressControls('Delete socket');
 
   expect(await screen.findByText('V007')).toBeOnTheScreen();
 });
