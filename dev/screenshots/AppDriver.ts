@@ -34,7 +34,7 @@ export class AppDriver {
 
   /** Matches `label` up to a comma or colon. The last match is the one in the topmost sheet. */
   getControl(role: Role, label: string): Locator {
-    const escapedLabel = label.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+    const escapedLabel = label.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&').replace(/\s/g, '\\s');
     return this.page.getByRole(role, { name: new RegExp(`^${escapedLabel}($|[,:])`) }).last();
   }
 

@@ -8,7 +8,7 @@ import { test } from './fixtures';
 
 const OUTPUT_PATH = path.join(__dirname, '../../docs/images/loomplan.png');
 /** A path that fits on one screen, and ends in the faulty cable. */
-const PATH_CABLE_NUMBERS = ['V001', 'V005', 'V011', 'V012', 'V019'];
+const PATH_CABLE_NUMBERS = ['V001', 'V005', 'V012', 'V019'];
 
 /** Camera 3 has no cable yet. */
 function createDragContent(): SetupContent {
