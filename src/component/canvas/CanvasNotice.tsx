@@ -33,27 +33,35 @@ export function CanvasNotice({
 }: CanvasNoticeProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.notice, tone === 'error' && styles.error]}
-    >
-      <Icon icon={icon} color={getToneColorName(tone)} />
-      <View style={styles.texts}>
-        <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText variant="secondary" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {message}
+    <View style={styles.frame}>
+      <View
+        role={tone === 'error' ? 'alert' : 'status'}
+        style={[styles.notice, tone === 'error' && styles.error]}
+      >
+        <Icon icon={icon} color={getToneColorName(tone)} />
+        <View style={styles.texts}>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {title}
           </AppText>
-        ) : null}
+          {message ? (
+            <AppText
+              variant="secondary"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
+  // Without this limit, Yoga lets a long notice reach its own `maxWidth` on a narrower screen.
+  frame: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   notice: {
     ...createFloatingSurfaceStyle(theme),
     flexDirection: 'row',

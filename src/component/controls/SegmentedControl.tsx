@@ -42,6 +42,7 @@ export function SegmentedControl<Value extends string | number>({
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
         contentContainerStyle={styles.segments}
       >
         {options.map((option) => {
@@ -82,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     overflow: 'hidden',
   },
+  scrollView: { flexGrow: 0 },
   segments: { flexGrow: 1, paddingHorizontal: SEGMENT_INSET },
   target: { flexGrow: 1, paddingVertical: SEGMENT_INSET },
   highlight: { top: SEGMENT_INSET, bottom: SEGMENT_INSET, borderRadius: SEGMENT_RADIUS },

@@ -88,8 +88,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titleGroup: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1, marginRight: SPACING.sm },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end' },
-  wideTitleGroup: { minWidth: 250 },
-  wideButtons: { flex: 1 },
+  // Equal bases centre the switch. Yoga would add a `minWidth` to the title's share.
+  wideTitleGroup: { flexBasis: 250, flexShrink: 0 },
+  wideButtons: { flexBasis: 250, flexGrow: 1, flexShrink: 1 },
   inlineSwitch: { width: '44%', maxWidth: 480 },
   stackedSwitch: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm },
 }));
