@@ -35,23 +35,19 @@ export function PageChips({ pages, visiblePages, onSelect }: PageChipsProps): Re
   const isMotionReduced = useReducedMotion();
   const firstPageId = visiblePages[0]?.id;
 
-  const scrollToOffset = useCallback(
-    (offset = 0) => {
-      scrollView.current?.scrollTo({
-        x: Math.max(0, offset - LEADING_SPACE),
-        animated: !isMotionReduced,
-      });
-    },
-    [isMotionReduced],
-  );
+  const scrollToFirstPage = useCallback(() => {
+    const offset = offsetsByPageId.current.get(firstPageId ?? '') ?? 0;
+    scrollView.current?.scrollTo({
+      x: Math.max(0, offset - LEADING_SPACE),
+      animated: !isMotionReduced,
+    });
+  }, [firstPageId, isMotionReduced]);
 
-  useEffect(() => {
-    if (firstPageId) scrollToOffset(offsetsByPageId.current.get(firstPageId));
-  }, [firstPageId, scrollToOffset]);
+  useEffect(scrollToFirstPage, [scrollToFirstPage]);
 
   function handleChipLayout(pageId: string, { nativeEvent }: LayoutChangeEvent): void {
     offsetsByPageId.current.set(pageId, nativeEvent.layout.x);
-    if (pageId === firstPageId) scrollToOffset(nativeEvent.layout.x);
+    if (pageId === firstPageId) scrollToFirstPage();
   }
 
   function getLabel(page: RackPage): string {
@@ -60,7 +56,7 @@ export function PageChips({ pages, visiblePages, onSelect }: PageChipsProps): Re
   }
 
   return (
-    <View style={styles.bar}>
+    <View onLayout={scrollToFirstPage} style={styles.bar}>
       <ScrollView
         ref={scrollView}
         horizontal
