@@ -34,8 +34,11 @@ export interface TextShape extends PointMm {
   socketId?: string;
 }
 
-/** `dots` reduces each socket to one plain shape; `full` has pins, latches and panel elements. */
-export type PanelDetail = 'dots' | 'full';
+/**
+ * `dots` reduces each socket to one plain shape, `connectors` has pins, latches and panel elements,
+ * and `full` adds the socket labels.
+ */
+export type PanelDetail = 'dots' | 'connectors' | 'full';
 
 /** A renderer-independent drawing with its origin at the top left, in paint order. */
 export interface Drawing {

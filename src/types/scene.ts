@@ -59,6 +59,8 @@ export interface SceneLayer {
 export interface Scene extends SceneLayer {
   /** The cables that are drawn as curves above the panels, and can therefore be tapped. */
   foregroundCables: readonly SceneCable[];
+  /** A small bitmap of newly added cables, which spares rasterising the whole scene again. */
+  overlay?: SceneLayer & { region: RectMm };
   captions: readonly PanelCaption[];
   texts: readonly SceneText[];
 }

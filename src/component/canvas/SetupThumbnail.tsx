@@ -40,7 +40,7 @@ export const SetupThumbnail = memo(function SetupThumbnail({
         {panels.map(({ catalogueDeviceId, side, xMm, yMm }, index) => {
           const device = catalogue.findDevice(catalogueDeviceId);
           if (!device?.panels.some((panel) => panel.side === side)) return null;
-          const drawing = drawPanel(device, side, 'full');
+          const drawing = drawPanel(device, side, 'connectors');
           return <PositionedDrawing key={index} drawing={drawing} xMm={xMm} yMm={yMm} />;
         })}
         <DrawingPaths drawing={{ paths }} />

@@ -13,7 +13,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ScreenSize, Viewport } from '../../types/canvas';
 import type { RenderFrame } from '../../types/scene';
-import { createRenderFrame, needsRedraw } from '../../utils/canvas/scene/renderFrame';
+import { createRenderFrame, needsRedraw, predictViewport } from '../../utils/canvas/scene/renderFrame';
 import { resizeViewport } from '../../utils/canvas/viewport';
 
 const TRANSITION = { duration: 280, easing: Easing.out(Easing.cubic) };
@@ -30,7 +30,8 @@ export interface ViewportController {
   getTargetViewport: () => Viewport;
 }
 
-export function useViewport(initialViewport: Viewport, size: ScreenSize): ViewportController {
+/** `isFrameComplete` tells whether nothing is drawn outside a frame, so that a pan needs no redraw. */
+export function useViewport(initialViewport: Viewport, size: ScreenSize, isFrameComplete?: (frame: RenderFrame) => boolean): ViewportController {
   const liveViewport = useSharedValue(initialViewport);
   const isRedrawPending = useSharedValue(false);
   const isInTransition = useSharedValue(false);
@@ -44,13 +45,14 @@ export function useViewport(initialViewport: Viewport, size: ScreenSize): Viewpo
     setRenderedViewport((current) => (shallow(current, viewport) ? current : viewport));
   }, []);
 
+  const isComplete = isFrameComplete?.(frame) ?? false;
   useAnimatedReaction(
     () => liveViewport.get(),
     (viewport) => {
       if (isRedrawPending.get() || isInTransition.get()) return;
-      if (!needsRedraw(frame, viewport, size)) return;
+      if (!needsRedraw(frame, viewport, size, isComplete)) return;
       isRedrawPending.set(true);
-      scheduleOnRN(redrawAt, viewport);
+      scheduleOnRN(redrawAt, predictViewport(frame, viewport, size));
     },
   );
   useEffect(() => isRedrawPending.set(false), [frame, isRedrawPending]);

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import type { Drawing, TextShape } from '../../types/drawing';
+import { isLegible } from '../../utils/drawing/legibility';
 
-const MIN_LEGIBLE_FONT_SIZE = 4.5;
 const LINE_HEIGHT_RATIO = 1.3;
 
 interface DrawingTextsProps {
@@ -36,7 +36,7 @@ export const DrawingTexts = memo(function DrawingTexts({
     <>
       {drawing.texts.map(
         (text, index) =>
-          text.fontSizeMm * pointsPerMm >= MIN_LEGIBLE_FONT_SIZE && (
+          isLegible(text.fontSizeMm, pointsPerMm) && (
             <Text
               key={index}
               allowFontScaling={false}

@@ -5,13 +5,14 @@ import type { CatalogueDevice } from '../../types/catalogue';
 import type { PanelDetail } from '../../types/drawing';
 import type { PanelSide } from '../../types/socket';
 import { drawPanel } from '../../utils/drawing/drawPanel';
+import { selectConnectorDetail } from '../../utils/drawing/legibility';
 import { DrawingPaths } from './DrawingPaths';
 import { DrawingTexts } from './DrawingTexts';
 import { PanelImage } from './PanelImage';
 import { RegionSvg } from './RegionSvg';
 
 /** Below this scale a BNC socket is under three points wide, and its parts cannot be told apart. */
-const MIN_FULL_DETAIL_POINTS_PER_MM = 0.25;
+const MIN_CONNECTOR_POINTS_PER_MM = 0.25;
 
 interface PanelViewProps {
   device: CatalogueDevice;
@@ -30,7 +31,7 @@ export const PanelView = memo(function PanelView({
   side,
   pointsPerMm,
   imageUri,
-  detail = pointsPerMm < MIN_FULL_DETAIL_POINTS_PER_MM ? 'dots' : 'full',
+  detail = pointsPerMm < MIN_CONNECTOR_POINTS_PER_MM ? 'dots' : selectConnectorDetail(pointsPerMm),
 }: PanelViewProps): ReactElement {
   const drawing = drawPanel(device, side, detail);
   const panel = device.panels.find((candidate) => candidate.side === side);

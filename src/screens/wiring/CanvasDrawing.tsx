@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { CableTags } from '../../component/canvas/CableTags';
+import { createFrameRectStyle } from '../../component/canvas/framePosition';
 import { FrameView } from '../../component/canvas/FrameView';
 import { PanelCaptions } from '../../component/canvas/PanelCaptions';
 import { SceneLayerView } from '../../component/canvas/SceneLayerView';
@@ -62,6 +63,7 @@ export function CanvasDrawing({
   const styles = useStyles();
   const store = useAppStore();
   const { frame } = sceneInput;
+  const { overlay } = scene;
   const highlight = useHighlight(scene, sceneInput, drag?.subject);
   const openDevice = useCallback(
     (instanceId: string) => openInspector(store, { kind: 'device', instanceId }),
@@ -71,6 +73,11 @@ export function CanvasDrawing({
     <>
       <FrameView frame={frame} liveViewport={liveViewport}>
         <SceneLayerView layer={scene} frame={frame} PanelPicture={CustomPanelPicture} />
+        {overlay && (
+          <View style={createFrameRectStyle(overlay.region, frame)}>
+            <SceneLayerView layer={overlay} frame={{ ...frame, region: overlay.region }} PanelPicture={CustomPanelPicture} />
+          </View>
+        )}
         {(highlight ?? drag) && (
           <View
             style={[

@@ -11,6 +11,7 @@ import type { ScreenSize } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
 import type { Selection } from '../../types/workspace';
 import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
+import { isCompleteOverview } from '../../utils/canvas/scene/scenePanels';
 import { findRevealViewport, findSelectionBounds } from '../../utils/canvas/selectionBounds';
 import {
   fitViewport,
@@ -81,7 +82,7 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
     const isLegible = viewport.pointsPerMm >= MIN_LEGIBLE_POINTS_PER_MM;
     return isLow && !isLegible ? fitViewport(bounds, extendArea(area)) : viewport;
   });
-  const controller = useViewport(initialViewport, size);
+  const controller = useViewport(initialViewport, size, (frame) => isCompleteOverview(layoutCanvas(graph), frame));
   const { renderedViewport, animateTo, getTargetViewport } = controller;
 
   useEffect(() => {

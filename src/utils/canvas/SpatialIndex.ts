@@ -11,7 +11,7 @@ export class SpatialIndex<Item extends { bounds: RectMm }> {
   private readonly tree = new RBush<BBox & { item: Item; order: number }>();
 
   constructor(items: readonly Item[]) {
-    this.tree.load(items.map((item, order) => ({ ...convertToBox(item.bounds), item, order })));
+    this.tree.load(items.map((item, order) => ({ item, order, ...convertToBox(item.bounds) })));
   }
 
   /** Returns the items that intersect or touch `region`, in their original order. */

@@ -17,9 +17,9 @@ export const listVisibleSockets = memoizeByObject((layout: DeviceLayout): Visibl
     [...getSocketNodesById(layout.instance, layout.device).values()]
       .filter(({ socket }) => socket.panel === panelLayout.panel.side)
       .map((node) => ({
+        panelLayout,
         ...getSocketFootprint(panelLayout.panel, node.socket),
         ...getSocketAnchor(layout, node),
-        panelLayout,
       })),
   ),
 );

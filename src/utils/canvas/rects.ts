@@ -59,6 +59,18 @@ export function intersectsRect(first: RectMm, second: RectMm): boolean {
   );
 }
 
+/** Returns the part of `rect` inside `region`, which it must intersect. */
+export function clipRect(rect: RectMm, region: RectMm): RectMm {
+  const xMm = Math.max(rect.xMm, region.xMm);
+  const yMm = Math.max(rect.yMm, region.yMm);
+  return {
+    xMm,
+    yMm,
+    widthMm: Math.min(rect.xMm + rect.widthMm, region.xMm + region.widthMm) - xMm,
+    heightMm: Math.min(rect.yMm + rect.heightMm, region.yMm + region.heightMm) - yMm,
+  };
+}
+
 export function measureDistanceMm(first: PointMm, second: PointMm): number {
   return Math.hypot(first.xMm - second.xMm, first.yMm - second.yMm);
 }

@@ -54,7 +54,7 @@ export function findHandleSubject(context: DragContext, point: PointMm): DragSub
 export function findPressSubject(context: DragContext, point: PointMm): DragSubject | undefined {
   const { layout, pointsPerMm } = context;
   const socket =
-    pointsPerMm >= getMinPointsPerMm('full', layout)
+    pointsPerMm >= getMinPointsPerMm('connectors', layout)
       ? findSocketAt(layout, point, TOUCH_RADIUS / pointsPerMm)
       : undefined;
 

@@ -34,7 +34,7 @@ function drawFaceplate({ panel, faceplate }: PanelLayout, detail: PanelDetail): 
     pathData: formatPathData([faceplate]),
     fillColor,
     fillGradient:
-      fillColor && detail === 'full'
+      fillColor && detail !== 'dots'
         ? [adjustLightness(fillColor, TOP_LIGHTNESS), adjustLightness(fillColor, BOTTOM_LIGHTNESS)]
         : undefined,
     strokeColor: MATERIAL_COLORS.darkMetal,
@@ -100,16 +100,18 @@ function drawDots({ panel, sockets }: PanelLayout): PathShape[] {
 export function drawPanel(device: CatalogueDevice, side: PanelSide, detail: PanelDetail): Drawing {
   return memoizeDrawing(device, `${side} ${detail}`, () => {
     const layout = createPanelLayout(device, side);
+    const texts = drawPanelTexts(layout, detail);
+    if (detail === 'full') return { ...drawPanel(device, side, 'connectors'), texts };
     const paths = [
       drawFaceplate(layout, detail),
-      ...(detail === 'full' ? drawFullDetail(layout) : drawDots(layout)),
+      ...(detail === 'dots' ? drawDots(layout) : drawFullDetail(layout)),
       { pathData: formatPathData(layout.earHoles), fillColor: MATERIAL_COLORS.recess },
     ];
     return {
       widthMm: layout.panel.widthMm,
       heightMm: layout.panel.heightMm,
       paths: paths.filter((path) => path.pathData !== ''),
-      texts: detail === 'full' ? drawPanelTexts(layout) : [],
+      texts,
     };
   });
 }

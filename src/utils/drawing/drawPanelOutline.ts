@@ -59,7 +59,7 @@ export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Draw
       widthMm: panel.widthMm,
       heightMm: panel.heightMm,
       paths: paths.filter((path) => path.pathData !== ''),
-      texts: drawPanelTexts(layout).map((text) => ({ ...text, color: black })),
+      texts: drawPanelTexts(layout, 'full').map((text) => ({ ...text, color: black })),
     };
   });
 }

@@ -1,5 +1,5 @@
 import type { PanelElement } from '../../types/catalogue';
-import type { PointMm, TextShape } from '../../types/drawing';
+import type { PanelDetail, PointMm, TextShape } from '../../types/drawing';
 import { createFootprintIndex, type Footprint } from './footprint';
 import { measurePanelTextMm } from './measurePanelText';
 import { selectInkColor } from './panelColors';
@@ -52,21 +52,28 @@ function listElementObstacles({ panel, sockets }: PanelLayout): Footprint[] {
   );
 }
 
-/** Returns the printed texts and the socket labels, each legible on the surface beneath it. */
-export function drawPanelTexts(layout: PanelLayout): TextShape[] {
+function drawSocketLabels(layout: PanelLayout, elementTexts: ElementText[]): ElementText[] {
   const { panel, sockets, ears } = layout;
-  const elementTexts = panel.panelElements.flatMap(drawElementText);
   const textAreas = elementTexts.map(({ text, xMm, yMm, fontSizeMm }) => ({
     xMm,
     yMm,
     widthMm: measurePanelTextMm(text, fontSizeMm),
     heightMm: fontSizeMm,
   }));
-  const labels = placeSocketLabels(panel, sockets, [
+  return placeSocketLabels(panel, sockets, [
     ...ears,
     ...textAreas,
     ...listElementObstacles(layout),
   ]);
+
+}
+
+/** Returns the printed texts and the socket labels, each legible on the surface beneath it. */
+export function drawPanelTexts(layout: PanelLayout, detail: PanelDetail): TextShape[] {
+  if (detail === 'dots') return [];
+  const { panel } = layout;
+  const elementTexts = panel.panelElements.flatMap(drawElementText);
+  const labels = detail === 'full' ? drawSocketLabels(layout, elementTexts) : [];
 
   const surfaces = createFootprintIndex(
     panel.panelElements.flatMap((element, paintIndex) => {
@@ -80,8 +87,5 @@ export function drawPanelTexts(layout: PanelLayout): TextShape[] {
       .sort((first, second) => second.paintIndex - first.paintIndex);
     return selectInkColor(topSurface?.color ?? panel.faceplateColor);
   };
-  return [
-    ...elementTexts.map((text) => ({ ...text, color: text.color ?? selectColorAt(text) })),
-    ...labels.map((label) => ({ ...label, color: selectColorAt(label) })),
-  ];
+  return [...elementTexts, ...labels].map((text) => ({ ...text, color: text.color ?? selectColorAt(text) }));
 }

@@ -55,10 +55,10 @@ export function createFootprintIndex<Item extends Footprint>(
   items: readonly Item[] = [],
 ): FootprintIndex<Item> {
   const tree = new RBush<BBox & { item: Item }>();
-  tree.load(items.map((item) => ({ ...getBoundingBox(item), item })));
+  tree.load(items.map((item) => ({ item, ...getBoundingBox(item) })));
   return {
     insertItem: (item) => {
-      tree.insert({ ...getBoundingBox(item), item });
+      tree.insert({ item, ...getBoundingBox(item) });
     },
     listOverlaps: (footprint) =>
       tree

@@ -12,7 +12,8 @@ import { getLabelStem, listLabelVariants, type LabelLines } from './labelVariant
 import { measurePanelTextMm } from './measurePanelText';
 import { getSocketFootprint } from './socketGeometry';
 
-const FONT_SIZES_MM = [2.8, 2.3, 1.9];
+export const MAX_LABEL_FONT_SIZE_MM = 2.8;
+const FONT_SIZES_MM = [MAX_LABEL_FONT_SIZE_MM, 2.3, 1.9];
 const POSITIONS = ['below', 'above', 'left', 'right', 'aboveLeft'] as const;
 type Position = (typeof POSITIONS)[number];
 

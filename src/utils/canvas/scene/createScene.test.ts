@@ -38,6 +38,36 @@ it('marks a cable that has a warning', () => {
   expect(scene.foregroundPaths).toContainEqual(expect.objectContaining({ fillColor: 'warning' }));
 });
 
+describe('a cable that is added to a dense frame', () => {
+  const instances = createStudioInstances();
+  const cables = Array.from({ length: 30 }, () => createCable('Router/sdi-out-1', 'Monitor/sdi-in-1'));
+  const addedCable = createCable('Camera/sdi-out', 'Router/sdi-in-1');
+  const graph = createGraph({ instances, cables });
+  const createEditedScene = () =>
+    createScene({
+      ...createSceneInput(createGraph({ instances, cables: [...cables, addedCable] })),
+      initialCables: graph.cables,
+    });
+
+  it('leaves the paths of the main bitmap unchanged', () => {
+    const { foregroundPaths } = createScene(createSceneInput(graph));
+
+    expect(createEditedScene().foregroundPaths).toEqual(foregroundPaths);
+  });
+
+  it('is drawn in the overlay', () => {
+    const { foregroundPaths } = createStudioScene([addedCable]);
+
+    expect(createEditedScene().overlay.foregroundPaths).toEqual(foregroundPaths);
+  });
+
+  it('can be tapped', () => {
+    const cableIds = createEditedScene().foregroundCables.map(({ layout }) => layout.cable.id);
+
+    expect(cableIds).toContain(addedCable.id);
+  });
+});
+
 it('draws one line for each pair of devices in the overview', () => {
   const cables = [
     createCable('Router/sdi-out-1', 'Monitor/sdi-in-1'),

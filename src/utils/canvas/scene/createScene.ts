@@ -1,7 +1,9 @@
+import type { PathShape } from '../../../types/drawing';
+import type { SetupGraph } from '../../../types/graph';
 import type { CanvasPalette, RenderFrame, Scene, SceneCable } from '../../../types/scene';
 import { crossesRegion } from '../cableCurves';
 import type { CanvasLayout } from '../layoutCanvas';
-import { containsPoint, intersectsRect, measureDistanceMm } from '../rects';
+import { clipRect, containsPoint, expandRect, getBounds, intersectsRect, measureDistanceMm } from '../rects';
 import { MAX_SCENE_CURVE_COUNT, MAX_SCENE_LABEL_COUNT } from './budgets';
 import { drawCables, drawPlainCables, drawStatusMarkers } from './drawCables';
 import { drawGrid } from './drawGrid';
@@ -13,6 +15,9 @@ import { listScenePanels } from './scenePanels';
 const MAX_UNCLUTTERED_CABLE_COUNT = 120;
 /** With more cables than this plugged in within the frame, the longest of them do too. */
 const MAX_FOREGROUND_CABLE_COUNT = 250;
+const MAX_OVERLAY_CABLE_COUNT = 20;
+/** Covers a status marker. */
+const OVERLAY_MARGIN_MM = 20;
 const CULLING_TOLERANCE = 60;
 
 export interface SceneInput {
@@ -20,11 +25,13 @@ export interface SceneInput {
   allCables: readonly SceneCable[];
   /** The cables that the signal family filter admits. */
   cables: readonly SceneCable[];
+  /** The cables that existed when `frame` was first drawn. Defaults to all of them. */
+  initialCables?: SetupGraph['cables'];
   frame: RenderFrame;
   palette: CanvasPalette;
 }
 
-type CableLayers = Pick<Scene, 'backgroundPaths' | 'foregroundPaths' | 'foregroundCables'>;
+type CableLayers = Pick<Scene, 'backgroundPaths' | 'foregroundPaths' | 'foregroundCables' | 'overlay'>;
 
 export function cullCables(cables: readonly SceneCable[], frame: RenderFrame): SceneCable[] {
   const { region, pointsPerMm } = frame;
@@ -45,22 +52,47 @@ function listForegroundCables(cables: SceneCable[], { region }: RenderFrame): Sc
     .map(({ cable }) => cable);
 }
 
+function drawForeground(cables: readonly SceneCable[], { frame, palette }: SceneInput): PathShape[] {
+  return [
+    ...drawCables(cables, frame.pointsPerMm, palette.cable),
+    ...drawStatusMarkers(cables, frame.pointsPerMm, palette.cable),
+  ];
+}
+
+/** A sparse frame is quick to rasterise, so it needs no overlay. */
+function listOverlayCables(cables: SceneCable[], { initialCables }: SceneInput): SceneCable[] {
+  if (!initialCables || cables.length <= MAX_OVERLAY_CABLE_COUNT) return [];
+  const addedCables = cables.filter(({ layout }) => !initialCables.has(layout.cable.id));
+  return addedCables.length <= MAX_OVERLAY_CABLE_COUNT ? addedCables : [];
+}
+
+function createOverlay(cables: readonly SceneCable[], input: SceneInput): Scene['overlay'] {
+  if (cables.length === 0) return undefined;
+  const bounds = getBounds(cables.map(({ layout }) => layout.bounds));
+  return {
+    region: clipRect(expandRect(bounds, OVERLAY_MARGIN_MM), input.frame.region),
+    backgroundPaths: [],
+    panels: [],
+    foregroundPaths: drawForeground(cables, input),
+  };
+}
+
 function createCableLayers(input: SceneInput): CableLayers {
-  const { frame, palette } = input;
-  const cables = cullCables(input.cables, frame);
+  const { frame } = input;
+  const visibleCables = cullCables(input.cables, frame);
+  const overlayCables = listOverlayCables(visibleCables, input);
+  const cables = visibleCables.filter((cable) => !overlayCables.includes(cable));
   const foregroundCables = listForegroundCables(cables, frame);
   const foregroundSet = new Set(foregroundCables);
   const backgroundCables = cables.filter((cable) => !foregroundSet.has(cable));
   return {
-    foregroundCables,
+    foregroundCables: [...foregroundCables, ...overlayCables],
     backgroundPaths:
-      cables.length > MAX_SCENE_CURVE_COUNT
+      visibleCables.length > MAX_SCENE_CURVE_COUNT
         ? drawCableBundles(backgroundCables, frame)
         : drawPlainCables(backgroundCables, createHairlineStyle(cables.length, frame)),
-    foregroundPaths: [
-      ...drawCables(foregroundCables, frame.pointsPerMm, palette.cable),
-      ...drawStatusMarkers(foregroundCables, frame.pointsPerMm, palette.cable),
-    ],
+    foregroundPaths: drawForeground(foregroundCables, input),
+    overlay: createOverlay(overlayCables, input),
   };
 }
 

@@ -10,6 +10,8 @@ const MAX_MARGIN_FRACTION = 0.25;
 const MIN_MARGIN_FRACTION = 0.1;
 /** A bitmap that is magnified by more than this is too blurred to use during a gesture. */
 const MAX_MAGNIFICATION = 3;
+/** The part of the trailing margin that a redraw during a pan moves ahead of it. */
+const LOOKAHEAD_FRACTION = 0.8;
 
 /** Returns the factor by which both sides of a bitmap of `size` may grow within the memory limit. */
 function getBitmapHeadroom({ width, height }: ScreenSize, pixelRatio: number): number {
@@ -56,10 +58,22 @@ export function measureCentreOffset({ xMm, yMm }: PointMm, { visibleRegion }: Re
   );
 }
 
-export function needsRedraw(frame: RenderFrame, viewport: Viewport, size: ScreenSize): boolean {
+/** `isComplete` means that nothing is drawn outside `frame`. */
+export function needsRedraw(frame: RenderFrame, viewport: Viewport, size: ScreenSize, isComplete = false): boolean {
   'worklet';
-  return (
-    viewport.pointsPerMm > frame.pointsPerMm * MAX_MAGNIFICATION ||
-    !containsRect(frame.region, getVisibleRegion(viewport, size))
-  );
+  if (viewport.pointsPerMm > frame.pointsPerMm * MAX_MAGNIFICATION) return true;
+  return !isComplete && !containsRect(frame.region, getVisibleRegion(viewport, size));
+}
+
+/** Continues the pan from `frame` to `viewport`. The result's frame still contains `viewport`. */
+export function predictViewport(frame: RenderFrame, viewport: Viewport, size: ScreenSize): Viewport {
+  'worklet';
+  const { pointsPerMm, offsetX, offsetY } = viewport;
+  if (pointsPerMm !== frame.pointsPerMm) return viewport;
+  const visibleRegion = getVisibleRegion(viewport, size);
+  const getLookahead = (axis: keyof PointMm): number => {
+    const maxMm = (frame.visibleRegion[axis] - frame.region[axis]) * LOOKAHEAD_FRACTION;
+    return clampValue(visibleRegion[axis] - frame.visibleRegion[axis], -maxMm, maxMm) * pointsPerMm;
+  };
+  return { pointsPerMm, offsetX: offsetX - getLookahead('xMm'), offsetY: offsetY - getLookahead('yMm') };
 }

@@ -1,5 +1,6 @@
 import type { PointMm, RectMm } from '../../../types/drawing';
 import type { PanelCaption, RenderFrame, ScenePanel, SceneText } from '../../../types/scene';
+import { isLegible } from '../../drawing/legibility';
 import type { CanvasLayout } from '../layoutCanvas';
 import { PANEL_GAP_MM } from '../layoutDevice';
 import { containsPoint, getRectCentre, intersectsRect } from '../rects';
@@ -9,7 +10,6 @@ import { measureCentreOffset } from './renderFrame';
 export const CAPTION_HEIGHT = 18;
 const MAX_CAPTION_WIDTH = 220;
 const CAPTION_GAP = 6;
-const MIN_LEGIBLE_FONT_SIZE = 4.5;
 
 /** Keeps the `count` items nearest to the centre of the screen, in their original order. */
 function limitToCentre<Item>(
@@ -68,7 +68,7 @@ export function listLegibleTexts(
   const texts = panels
     .flatMap(({ drawing, rect, deviceLayout }) =>
       drawing.texts
-        .filter(({ fontSizeMm }) => fontSizeMm * frame.pointsPerMm >= MIN_LEGIBLE_FONT_SIZE)
+        .filter(({ fontSizeMm }) => isLegible(fontSizeMm, frame.pointsPerMm))
         .map((text) => ({
           ...text,
           xMm: rect.xMm + text.xMm,

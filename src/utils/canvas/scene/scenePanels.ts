@@ -3,17 +3,18 @@ import type { Drawing, PanelDetail } from '../../../types/drawing';
 import type { RenderFrame, ScenePanel } from '../../../types/scene';
 import { sumBy } from '../../collections/sumBy';
 import { drawPanel } from '../../drawing/drawPanel';
+import { selectConnectorDetail } from '../../drawing/legibility';
 import type { CanvasLayout } from '../layoutCanvas';
-import { getRectCentre, intersectsRect } from '../rects';
+import { containsRect, getRectCentre, intersectsRect } from '../rects';
 import { MAX_CAPTION_COUNT, MAX_SCENE_PANEL_ELEMENT_COUNT } from './budgets';
 import { measureCentreOffset } from './renderFrame';
 
 /** A BNC socket is 6 points wide where connectors appear, and 3 points where dots do. */
-const MIN_POINTS_PER_MM: Record<PanelDetail, number> = { full: 0.5, dots: 0.25 };
+const MIN_POINTS_PER_MM = { connectors: 0.5, dots: 0.25 };
 /** A small setup keeps its detail further out, since a phone shows it whole only there. */
 const SMALL_SETUP_THRESHOLD_FACTOR = 0.4;
 
-export function getMinPointsPerMm(detail: PanelDetail, layout: CanvasLayout): number {
+export function getMinPointsPerMm(detail: keyof typeof MIN_POINTS_PER_MM, layout: CanvasLayout): number {
   const isSmallSetup = layout.devicesById.size <= MAX_CAPTION_COUNT;
   return MIN_POINTS_PER_MM[detail] * (isSmallSetup ? SMALL_SETUP_THRESHOLD_FACTOR : 1);
 }
@@ -53,7 +54,7 @@ export function listScenePanels(
     .flatMap((device) => listDotPanels(device, frame));
   let spareElementCount = MAX_SCENE_PANEL_ELEMENT_COUNT - countPanelElements(panels);
   if (spareElementCount < 0) return undefined;
-  if (frame.pointsPerMm < getMinPointsPerMm('full', layout)) return panels;
+  if (frame.pointsPerMm < getMinPointsPerMm('connectors', layout)) return panels;
 
   const measureOffset = ({ rect }: ScenePanel): number =>
     measureCentreOffset(getRectCentre(rect), frame);
