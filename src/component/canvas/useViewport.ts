@@ -13,7 +13,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ScreenSize, Viewport } from '../../types/canvas';
 import type { RenderFrame } from '../../types/scene';
-import { createRenderFrame, needsRedraw, predictViewport } from '../../utils/canvas/scene/renderFrame';
+import {
+  createRenderFrame,
+  needsRedraw,
+  predictViewport,
+} from '../../utils/canvas/scene/renderFrame';
 import { resizeViewport } from '../../utils/canvas/viewport';
 
 const TRANSITION = { duration: 280, easing: Easing.out(Easing.cubic) };
@@ -31,7 +35,11 @@ export interface ViewportController {
 }
 
 /** `isFrameComplete` tells whether nothing is drawn outside a frame, so that a pan needs no redraw. */
-export function useViewport(initialViewport: Viewport, size: ScreenSize, isFrameComplete?: (frame: RenderFrame) => boolean): ViewportController {
+export function useViewport(
+  initialViewport: Viewport,
+  size: ScreenSize,
+  isFrameComplete?: (frame: RenderFrame) => boolean,
+): ViewportController {
   const liveViewport = useSharedValue(initialViewport);
   const isRedrawPending = useSharedValue(false);
   const isInTransition = useSharedValue(false);

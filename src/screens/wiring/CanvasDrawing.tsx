@@ -75,7 +75,11 @@ export function CanvasDrawing({
         <SceneLayerView layer={scene} frame={frame} PanelPicture={CustomPanelPicture} />
         {overlay && (
           <View style={createFrameRectStyle(overlay.region, frame)}>
-            <SceneLayerView layer={overlay} frame={{ ...frame, region: overlay.region }} PanelPicture={CustomPanelPicture} />
+            <SceneLayerView
+              layer={overlay}
+              frame={{ ...frame, region: overlay.region }}
+              PanelPicture={CustomPanelPicture}
+            />
           </View>
         )}
         {(highlight ?? drag) && (

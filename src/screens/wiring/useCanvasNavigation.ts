@@ -82,7 +82,9 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
     const isLegible = viewport.pointsPerMm >= MIN_LEGIBLE_POINTS_PER_MM;
     return isLow && !isLegible ? fitViewport(bounds, extendArea(area)) : viewport;
   });
-  const controller = useViewport(initialViewport, size, (frame) => isCompleteOverview(layoutCanvas(graph), frame));
+  const controller = useViewport(initialViewport, size, (frame) =>
+    isCompleteOverview(layoutCanvas(graph), frame),
+  );
   const { renderedViewport, animateTo, getTargetViewport } = controller;
 
   useEffect(() => {

@@ -29,7 +29,14 @@ export function useScene(frame: RenderFrame): { scene: Scene; sceneInput: SceneI
   );
   const cables = useMemo(() => filterSceneCables(allCables, families), [allCables, families]);
   return useMemo(() => {
-    const sceneInput = { layout: layoutCanvas(graph), allCables, cables, initialCables, frame, palette };
+    const sceneInput = {
+      layout: layoutCanvas(graph),
+      allCables,
+      cables,
+      initialCables,
+      frame,
+      palette,
+    };
     return { sceneInput, scene: createScene(sceneInput) };
   }, [graph, allCables, cables, initialCables, frame, palette]);
 }

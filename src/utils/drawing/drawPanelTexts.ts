@@ -65,7 +65,6 @@ function drawSocketLabels(layout: PanelLayout, elementTexts: ElementText[]): Ele
     ...textAreas,
     ...listElementObstacles(layout),
   ]);
-
 }
 
 /** Returns the printed texts and the socket labels, each legible on the surface beneath it. */
@@ -87,5 +86,8 @@ export function drawPanelTexts(layout: PanelLayout, detail: PanelDetail): TextSh
       .sort((first, second) => second.paintIndex - first.paintIndex);
     return selectInkColor(topSurface?.color ?? panel.faceplateColor);
   };
-  return [...elementTexts, ...labels].map((text) => ({ ...text, color: text.color ?? selectColorAt(text) }));
+  return [...elementTexts, ...labels].map((text) => ({
+    ...text,
+    color: text.color ?? selectColorAt(text),
+  }));
 }

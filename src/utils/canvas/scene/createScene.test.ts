@@ -40,7 +40,9 @@ it('marks a cable that has a warning', () => {
 
 describe('a cable that is added to a dense frame', () => {
   const instances = createStudioInstances();
-  const cables = Array.from({ length: 30 }, () => createCable('Router/sdi-out-1', 'Monitor/sdi-in-1'));
+  const cables = Array.from({ length: 30 }, () =>
+    createCable('Router/sdi-out-1', 'Monitor/sdi-in-1'),
+  );
   const addedCable = createCable('Camera/sdi-out', 'Router/sdi-in-1');
   const graph = createGraph({ instances, cables });
   const createEditedScene = () =>

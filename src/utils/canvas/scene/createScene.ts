@@ -3,7 +3,14 @@ import type { SetupGraph } from '../../../types/graph';
 import type { CanvasPalette, RenderFrame, Scene, SceneCable } from '../../../types/scene';
 import { crossesRegion } from '../cableCurves';
 import type { CanvasLayout } from '../layoutCanvas';
-import { clipRect, containsPoint, expandRect, getBounds, intersectsRect, measureDistanceMm } from '../rects';
+import {
+  clipRect,
+  containsPoint,
+  expandRect,
+  getBounds,
+  intersectsRect,
+  measureDistanceMm,
+} from '../rects';
 import { MAX_SCENE_CURVE_COUNT, MAX_SCENE_LABEL_COUNT } from './budgets';
 import { drawCables, drawPlainCables, drawStatusMarkers } from './drawCables';
 import { drawGrid } from './drawGrid';
@@ -31,7 +38,10 @@ export interface SceneInput {
   palette: CanvasPalette;
 }
 
-type CableLayers = Pick<Scene, 'backgroundPaths' | 'foregroundPaths' | 'foregroundCables' | 'overlay'>;
+type CableLayers = Pick<
+  Scene,
+  'backgroundPaths' | 'foregroundPaths' | 'foregroundCables' | 'overlay'
+>;
 
 export function cullCables(cables: readonly SceneCable[], frame: RenderFrame): SceneCable[] {
   const { region, pointsPerMm } = frame;
@@ -52,7 +62,10 @@ function listForegroundCables(cables: SceneCable[], { region }: RenderFrame): Sc
     .map(({ cable }) => cable);
 }
 
-function drawForeground(cables: readonly SceneCable[], { frame, palette }: SceneInput): PathShape[] {
+function drawForeground(
+  cables: readonly SceneCable[],
+  { frame, palette }: SceneInput,
+): PathShape[] {
   return [
     ...drawCables(cables, frame.pointsPerMm, palette.cable),
     ...drawStatusMarkers(cables, frame.pointsPerMm, palette.cable),

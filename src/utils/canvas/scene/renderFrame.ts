@@ -59,14 +59,23 @@ export function measureCentreOffset({ xMm, yMm }: PointMm, { visibleRegion }: Re
 }
 
 /** `isComplete` means that nothing is drawn outside `frame`. */
-export function needsRedraw(frame: RenderFrame, viewport: Viewport, size: ScreenSize, isComplete = false): boolean {
+export function needsRedraw(
+  frame: RenderFrame,
+  viewport: Viewport,
+  size: ScreenSize,
+  isComplete = false,
+): boolean {
   'worklet';
   if (viewport.pointsPerMm > frame.pointsPerMm * MAX_MAGNIFICATION) return true;
   return !isComplete && !containsRect(frame.region, getVisibleRegion(viewport, size));
 }
 
 /** Continues the pan from `frame` to `viewport`. The result's frame still contains `viewport`. */
-export function predictViewport(frame: RenderFrame, viewport: Viewport, size: ScreenSize): Viewport {
+export function predictViewport(
+  frame: RenderFrame,
+  viewport: Viewport,
+  size: ScreenSize,
+): Viewport {
   'worklet';
   const { pointsPerMm, offsetX, offsetY } = viewport;
   if (pointsPerMm !== frame.pointsPerMm) return viewport;
@@ -75,5 +84,9 @@ export function predictViewport(frame: RenderFrame, viewport: Viewport, size: Sc
     const maxMm = (frame.visibleRegion[axis] - frame.region[axis]) * LOOKAHEAD_FRACTION;
     return clampValue(visibleRegion[axis] - frame.visibleRegion[axis], -maxMm, maxMm) * pointsPerMm;
   };
-  return { pointsPerMm, offsetX: offsetX - getLookahead('xMm'), offsetY: offsetY - getLookahead('yMm') };
+  return {
+    pointsPerMm,
+    offsetX: offsetX - getLookahead('xMm'),
+    offsetY: offsetY - getLookahead('yMm'),
+  };
 }

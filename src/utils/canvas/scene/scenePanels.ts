@@ -1,5 +1,5 @@
 import type { DeviceLayout } from '../../../types/canvas';
-import type { Drawing, PanelDetail } from '../../../types/drawing';
+import type { Drawing } from '../../../types/drawing';
 import type { RenderFrame, ScenePanel } from '../../../types/scene';
 import { sumBy } from '../../collections/sumBy';
 import { drawPanel } from '../../drawing/drawPanel';
@@ -14,9 +14,20 @@ const MIN_POINTS_PER_MM = { connectors: 0.5, dots: 0.25 };
 /** A small setup keeps its detail further out, since a phone shows it whole only there. */
 const SMALL_SETUP_THRESHOLD_FACTOR = 0.4;
 
-export function getMinPointsPerMm(detail: keyof typeof MIN_POINTS_PER_MM, layout: CanvasLayout): number {
+export function getMinPointsPerMm(
+  detail: keyof typeof MIN_POINTS_PER_MM,
+  layout: CanvasLayout,
+): number {
   const isSmallSetup = layout.devicesById.size <= MAX_CAPTION_COUNT;
   return MIN_POINTS_PER_MM[detail] * (isSmallSetup ? SMALL_SETUP_THRESHOLD_FACTOR : 1);
+}
+
+/** An overview has no grid, so a pan uncovers nothing beyond a frame that holds all of it. */
+export function isCompleteOverview(layout: CanvasLayout, frame: RenderFrame): boolean {
+  return (
+    frame.pointsPerMm < getMinPointsPerMm('dots', layout) &&
+    containsRect(frame.region, layout.bounds)
+  );
 }
 
 /** A drawing mounts one group, one element for each path, and two more for each gradient. */
@@ -61,8 +72,9 @@ export function listScenePanels(
   const panelsFromCentre = [...panels].sort(
     (first, second) => measureOffset(first) - measureOffset(second),
   );
+  const detail = selectConnectorDetail(frame.pointsPerMm);
   for (const scenePanel of panelsFromCentre) {
-    const drawing = drawPanel(scenePanel.deviceLayout.device, scenePanel.panel.side, 'full');
+    const drawing = drawPanel(scenePanel.deviceLayout.device, scenePanel.panel.side, detail);
     spareElementCount -= countDrawingElements(drawing) - countDrawingElements(scenePanel.drawing);
     if (spareElementCount < 0) break;
     scenePanel.drawing = drawing;
