@@ -17,6 +17,7 @@ const PREBUNDLED_PACKAGES = [
   '@react-navigation/native',
   '@react-navigation/native-stack',
   '@shopify/flash-list',
+  'base64-js',
   'i18next',
   'idb-keyval',
   'intl-pluralrules',

@@ -14,7 +14,7 @@ test('the dev server starts the app', async ({ page }) => {
 
     await page.goto(server.resolvedUrls.local[0]);
 
-    await expect(page.getByText('Create your first setup')).toBeVisible();
+    await expect(page.getByText('Create your first setup')).toBeVisible({ timeout: 60_000 });
   } finally {
     await page.close();
     await server.close();

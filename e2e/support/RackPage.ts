@@ -27,7 +27,7 @@ export class RackPage {
   }
 
   /** `label` is the name with its units, such as "Router, U 10". */
-  getItem(label: string): Locator {
+  getItem(label: string | RegExp): Locator {
     return this.page
       .getByTestId('case-elevation')
       .getByRole('button', { name: label, exact: true });

@@ -23,7 +23,9 @@ export const test = baseTest.extend<Fixtures>({
         if (message.text().startsWith(REDUCED_MOTION_NOTICE)) return;
         if (['error', 'warning'].includes(message.type())) messages.push(message.text());
       });
-      context.on('weberror', (webError) => messages.push(String(webError.error().stack)));
+      context.on('weberror', (webError) =>
+        messages.push(webError.error().stack || String(webError.error())),
+      );
       await provide();
       expect(messages, 'console errors, warnings and uncaught exceptions').toEqual([]);
     },
