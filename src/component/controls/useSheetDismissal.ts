@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 interface SheetDismissal {
   /** To be spread onto the `Sheet`. */
@@ -12,15 +12,19 @@ interface SheetDismissal {
  * another sheet, a picker or the share sheet while a sheet is being dismissed.
  */
 export function useSheetDismissal(onClose: () => void): SheetDismissal {
-  const [dismissal, setDismissal] = useState<{ action?: () => void }>();
+  const [isHidden, setIsHidden] = useState(false);
+  const pendingCompletion = useRef<() => void>(undefined);
 
-  function finishDismissal(): void {
-    onClose();
-    dismissal?.action?.();
+  function dismissSheet(action?: () => void): void {
+    pendingCompletion.current = () => {
+      onClose();
+      action?.();
+    };
+    setIsHidden(true);
   }
 
   return {
-    dismissalProps: { isHidden: dismissal !== undefined, onHidden: finishDismissal },
-    dismissSheet: (action) => setDismissal({ action }),
+    dismissalProps: { isHidden, onHidden: () => pendingCompletion.current?.() },
+    dismissSheet,
   };
 }
