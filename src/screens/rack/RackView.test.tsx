@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SetupContent } from '../../../dev/factories/graph';
 import { createFlypack, createMountedInstance, RACK_DEVICE_IDS } from '../../../dev/factories/rack';
@@ -32,6 +33,13 @@ async function renderOnPhone(content: SetupContent, pageId?: string) {
 
 function listNativeViews(typePrefix: string) {
   return screen.container.queryAll(({ type }) => type.startsWith(typePrefix));
+}
+
+/** An icon has its own size, and a drawing fills its parent view. */
+function measureSvgArea({ props, parent }) {
+  if (props.bbWidth !== '100%') return props.bbWidth * props.bbHeight;
+  const { width, height } = StyleSheet.flatten(parent.props.style);
+  return width * height;
 }
 
 describe('the sheet for a new case', () => {
@@ -109,10 +117,7 @@ describe('with the rear of eleven full 48 RU cases', () => {
   });
 
   it('keeps all bitmaps together within the budget', () => {
-    const areaInPoints = sumBy(
-      listNativeViews('RNSVGSvgView'),
-      ({ props }) => props.bbWidth * props.bbHeight,
-    );
+    const areaInPoints = sumBy(listNativeViews('RNSVGSvgView'), measureSvgArea);
     expect(areaInPoints * PIXELS_PER_POINT ** 2 * BYTES_PER_PIXEL).toBeLessThan(MAX_BITMAP_BYTES);
   });
 });
