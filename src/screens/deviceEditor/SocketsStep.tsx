@@ -42,12 +42,14 @@ export function SocketsStep(): ReactElement {
           icon={Plus}
           label={translate('editor.sockets.addOne')}
           onPress={() => placeSocket(editor)}
+          style={styles.button}
         />
         <Button
           variant="secondary"
           icon={GripHorizontal}
           label={translate('editor.sockets.addRow')}
           onPress={() => startRow(editor)}
+          style={styles.button}
         />
       </FieldPair>
       <PresetPalette />
@@ -74,4 +76,7 @@ export function SocketsStep(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ step: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  step: { gap: SPACING.md },
+});
