@@ -1,6 +1,6 @@
 import { test } from '../fixtures';
 
-test('dragging a cable', async ({ page, app, touch, content }) => {
+test('dragging a cable', async ({ app, touch, content }) => {
   const wiring = await app.openSetup(content.createStudio());
   const router = content.getName('router');
   const output = await wiring.locateSocket(`${router}/sdi-out-1`);
