@@ -26,8 +26,6 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
   // With an empty cache, the first render also compiles React Native's lazily loaded modules.
   testTimeout: 60_000,
-  // The default leaves one core idle, which is half of a CI runner.
-  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

@@ -1,5 +1,4 @@
 import { createStudioInstances, createWiredStudio } from '../dev/factories/studio';
-import type { Run } from '../src/types/catalogueFile';
 import { expect, test } from './support/fixtures';
 import { InspectorPage } from './support/InspectorPage';
 import { WiringPage } from './support/WiringPage';

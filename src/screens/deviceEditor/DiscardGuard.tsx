@@ -2,7 +2,6 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useState } from 'react';
 
 import { DiscardDialog } from '../../component/controls/DiscardDialog';
-import { useLocalization } from '../../store/core/storeContext';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
 import { selectHasChanges } from '../../store/deviceEditor/editorStore';
 import { closeTool } from '../../store/deviceEditor/toolCommands';
@@ -12,7 +11,6 @@ import type { RootNavigation } from '../../types/navigation';
 export function DiscardGuard({ isSaved }: { isSaved: boolean }): ReactElement | null {
   const editor = useEditor();
   const navigation = useNavigation<RootNavigation>();
-  const { translate } = useLocalization();
   const hasChanges = useEditorState(selectHasChanges);
   const hasTool = useEditorState(({ tool }) => tool !== undefined);
   const [pendingAction, setPendingAction] = useState<NavigationAction>();

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Rect } from 'react-native-svg';
 
-import { formatViewBox } from '../../component/canvas/framePosition';
 import { DrawingPaths } from '../../component/panel/DrawingPaths';
 import { DrawingTexts } from '../../component/panel/DrawingTexts';
 import { RegionSvg } from '../../component/panel/RegionSvg';
