@@ -13,6 +13,7 @@ import type { RenderFrame } from '../../types/scene';
 import { drawGrid } from '../../utils/canvas/scene/drawGrid';
 import { getPanelRect } from '../../utils/deviceEditor/socketPositions';
 import { drawPanel } from '../../utils/drawing/drawPanel';
+import { selectConnectorDetail } from '../../utils/drawing/legibility';
 
 interface PanelLayerProps {
   frame: RenderFrame;
@@ -30,10 +31,11 @@ export const PanelLayer = memo(function PanelLayer({
   const panel = useEditorState(selectPanel);
   const imageUri = useDraftImageUri(panel.imageId);
   const grid = useMemo(() => ({ paths: [drawGrid(frame, gridColor)] }), [frame, gridColor]);
+  const detail = selectConnectorDetail(frame.pointsPerMm);
   const drawing = useMemo(() => {
     const sockets = device.sockets.filter(({ id }) => id !== hiddenSocketId);
-    return drawPanel({ ...device, sockets }, panel.side, 'full');
-  }, [device, panel.side, hiddenSocketId]);
+    return drawPanel({ ...device, sockets }, panel.side, detail);
+  }, [device, panel.side, hiddenSocketId, detail]);
 
   const { pointsPerMm, region } = frame;
   const panelStyle = createFrameRectStyle(getPanelRect(panel), frame);

@@ -85,10 +85,8 @@ function sendsSameSignals(
 /** Returns the cables whose sockets, run, length or signal differ between the two graphs. */
 export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph): Cable[] {
   const editedInstances = listChangedRecords(previousGraph.instances, graph.instances);
-  const repatchedNodes = listEndNodes(
-    graph,
-    listChangedRecords(previousGraph.cables, graph.cables),
-  );
+  const changedCables = listChangedRecords(previousGraph.cables, graph.cables);
+  const repatchedNodes = listEndNodes(graph, changedCables);
   const reroutedInstances = [
     ...editedInstances.filter(
       ({ id }) => !sendsSameSignals(previousGraph.instances.get(id), graph.instances.get(id)),
@@ -106,6 +104,7 @@ export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph)
   ]);
   const runNodes = [...new Set([...signalNodes, ...listEndNodes(graph, editedCables)])];
   return [
+    ...changedCables,
     ...editedCables,
     ...runNodes.flatMap(({ key }) => graph.cablesBySocketKey.get(key) ?? []),
     ...listReachedCables(

@@ -3,6 +3,7 @@ import type { Socket } from '../../types/socket';
 import type { RouteEdge } from '../../types/trace';
 import { memoizeByObject } from '../collections/memoize';
 import { listRouteEdges } from '../graph/routeEdges';
+import { memoizeByRoute } from './routeCache';
 import { listPeerNodes } from './runEnds';
 
 /** Sockets that cables and network switches join. */
@@ -26,6 +27,19 @@ export function canCarryNetworkRole(node: SocketNode): boolean {
   return node.socket.networkRole !== undefined || findSwitchEdge(node) !== undefined;
 }
 
+/** Returns the segment of one switch alone, and the switches that are cabled to it. */
+const getLocalSegment = memoizeByRoute((graph, { exitNodes }) => {
+  const roles: NetworkSegment['roles'] = new Set();
+  const peerEdges: RouteEdge[] = [];
+  for (const peerNode of exitNodes.flatMap((port) => listPeerNodes(graph, port))) {
+    const peerEdge = findSwitchEdge(peerNode);
+    if (peerEdge) peerEdges.push(peerEdge);
+    else roles.add(peerNode.socket.networkRole);
+  }
+  const [key = ''] = exitNodes.map((port) => port.key).sort();
+  return { key, roles, peerEdges };
+});
+
 /** Returns undefined unless `portNode` belongs to a network switch. */
 export function findSwitchSegment(
   graph: SetupGraph,
@@ -41,14 +55,10 @@ export function findSwitchSegment(
   const switchEdges = new Set([switchEdge]);
   for (const edge of switchEdges) {
     segmentsBySwitch.set(edge, segment);
-    for (const port of edge.exitNodes) {
-      if (port.key < segment.key) segment.key = port.key;
-      for (const peerNode of listPeerNodes(graph, port)) {
-        const peerEdge = findSwitchEdge(peerNode);
-        if (peerEdge) switchEdges.add(peerEdge);
-        else segment.roles.add(peerNode.socket.networkRole);
-      }
-    }
+    const { key, roles, peerEdges } = getLocalSegment(graph, edge);
+    if (key < segment.key) segment.key = key;
+    roles.forEach((role) => segment.roles.add(role));
+    peerEdges.forEach((peerEdge) => switchEdges.add(peerEdge));
   }
   return segment;
 }

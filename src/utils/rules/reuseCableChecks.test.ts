@@ -40,6 +40,20 @@ it('checks a cable again when the location of its devices is edited', () => {
   expect(checkAllCables(editedGraph)[0].violations[0].ruleId).toBe('max-run-exceeded');
 });
 
+it('drops the signal of a deleted cable from the feed of a router', () => {
+  const graph = createGraphFromWires([
+    ['camera12g/sdi-out', 'router/sdi-in-1'],
+    ['router/sdi-out-1', 'monitor3g/sdi-in-1'],
+  ]);
+  reuseCableChecks(graph);
+  expect(checkAllCables(graph)[1].status).toBe('warning');
+
+  const editedGraph = previewChanges(graph, [deleteRecord('cable', getCable(graph, 'V001'))]);
+  reuseCableChecks(editedGraph);
+
+  expect(checkAllCables(editedGraph)[0].status).toBe('ok');
+});
+
 it('equals a fresh computation after any series of edits', () => {
   const property = fc.property(graphHistoryArbitrary, (graphs) => {
     for (const graph of graphs) {

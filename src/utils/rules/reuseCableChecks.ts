@@ -4,6 +4,7 @@ import type { Socket } from '../../types/socket';
 import { memoizeByObject } from '../collections/memoize';
 import { getCableCheckCache } from './checkConnection';
 import { listAffectedCables } from './listAffectedCables';
+import { reuseRouteResults } from './routeCache';
 
 /** Keyed by two tables, of which an edit usually keeps one. They are released with their setup. */
 const latestGraphs = new WeakMap<SetupGraph['locations' | 'instances'], SetupGraph>();
@@ -43,6 +44,12 @@ export const reuseCableChecks = memoizeByObject((graph: SetupGraph): void => {
   if (!previousGraph || !hasSameParameters(previousGraph, graph)) return;
 
   const affectedCables = new Set(listAffectedCables(previousGraph, graph));
+  const affectedInstanceIds = [...affectedCables].flatMap(({ fromSocketRef, toSocketRef }) => [
+    fromSocketRef.instanceId,
+    toSocketRef.instanceId,
+  ]);
+  reuseRouteResults(previousGraph, graph, new Set(affectedInstanceIds));
+
   const previousChecks = getCableCheckCache(previousGraph);
   const checks = getCableCheckCache(graph);
   for (const cable of graph.cables.values()) {

@@ -4,6 +4,7 @@ import type { RouteEdge } from '../../types/trace';
 import { memoizeByPair } from '../collections/memoizePair';
 import { listRouteEdges } from '../graph/routeEdges';
 import { findOriginSignal } from './originSignals';
+import { memoizeByRoute } from './routeCache';
 import { listPeerNodes } from './runEnds';
 import { getSocketDirection } from './socketModes';
 
@@ -20,7 +21,7 @@ interface DirectFeed {
   upstreamEdges: Set<RouteEdge>;
 }
 
-const getDirectFeed = memoizeByPair((graph: SetupGraph, edge: RouteEdge): DirectFeed => {
+const getDirectFeed = memoizeByRoute((graph: SetupGraph, edge: RouteEdge): DirectFeed => {
   const feed: DirectFeed = { originNodesBySignal: new Map(), upstreamEdges: new Set() };
   for (const inputNode of edge.exitNodes) {
     for (const node of listPeerNodes(graph, inputNode)) {

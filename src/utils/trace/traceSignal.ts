@@ -5,17 +5,21 @@ import { findOriginSignal } from '../rules/originSignals';
 import { getSocketDirection } from '../rules/socketModes';
 import { selectTraceExits } from './selectTraceExits';
 
+/** Returns the step that entered the device of `step`, or the first step in the root's device. */
+function getEntryStep(step: TraversalStep): TraversalStep {
+  return step.edge && step.previous ? getEntryStep(step.previous) : step;
+}
+
 function buildTree(
   graph: SetupGraph,
   root: TraceBranch,
   steps: readonly TraversalStep[],
 ): TraceHop[] {
-  const hops: TraceHop[] = [];
-  const latestHopByStep = new Map<TraversalStep, TraceHop | undefined>();
+  const hopsByStep = new Map<TraversalStep, TraceHop>();
   for (const step of steps) {
     const { node, previous, cable, edge, originNode } = step;
     if (!previous) continue;
-    const parent = latestHopByStep.get(previous);
+    const parent = hopsByStep.get(getEntryStep(previous));
     const branch = parent ?? root;
     if (cable) {
       const hop: TraceHop = {
@@ -30,16 +34,14 @@ function buildTree(
         originNode,
       };
       branch.children.push(hop);
-      hops.push(hop);
-      latestHopByStep.set(step, hop);
+      hopsByStep.set(step, hop);
     } else {
       // An empty socket behind a normal is no exit, since a cable in it would break that normal.
       if (!previous.edge || graph.cablesBySocketKey.has(node.key)) branch.exitNodes.push(node);
       branch.hasMatrix ||= edge?.route.mode === 'matrix';
-      latestHopByStep.set(step, parent);
     }
   }
-  return hops;
+  return [...hopsByStep.values()];
 }
 
 /**
