@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { graphHistoryArbitrary } from '../../../dev/factories/randomEdits';
-import { createLocation } from '../../../dev/factories/records';
 import { createGraphFromWires, getCable } from '../../../dev/factories/wiring';
 import type { SetupGraph } from '../../types/graph';
 import { previewChanges } from '../graph/createSetupGraph';
@@ -29,11 +28,12 @@ it('keeps the result of a cable that an edit does not affect', () => {
 
 it('checks a cable again when the location of its devices is edited', () => {
   const graph = createGraphFromWires([['camera12g/sdi-out', 'router/sdi-in-1']]);
+  const [location] = graph.locations.values();
   reuseCableChecks(graph);
   checkAllCables(graph);
 
   const editedGraph = previewChanges(graph, [
-    putRecord('location', createLocation({ localRunM: 500 })),
+    putRecord('location', { ...location, localRunM: 500 }),
   ]);
   reuseCableChecks(editedGraph);
 
