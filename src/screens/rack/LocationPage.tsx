@@ -14,7 +14,6 @@ import { createThemedStyles } from '../../component/theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
-import { startDrag } from '../../store/devices/canvasDrag';
 import type { Location } from '../../types/records';
 import { formatLength } from '../../utils/format/formatNumber';
 import { createDragItem } from '../../utils/rack/dragItems';
