@@ -29,6 +29,8 @@ async function openStoredDatabase(): Promise<Database> {
 
 async function saveDatabase(database: Database): Promise<void> {
   window.isSavingDatabase = true;
+  // A phone writes off the JavaScript thread, so copying the file must not delay the edit's frame.
+  await new Promise((resolve) => setTimeout(resolve));
   await saveDatabaseFile(database.export());
   window.isSavingDatabase = false;
 }

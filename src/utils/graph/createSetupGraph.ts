@@ -6,13 +6,16 @@ import { memoizeByObject } from '../collections/memoize';
 import { applyChanges, EMPTY_TABLES } from '../records/recordChanges';
 import { getSocketKey } from './socketNodes';
 
+/** Every cable edit rebuilds the index, and most of that time would go into hashing new keys. */
+const getCachedSocketKey = memoizeByObject(getSocketKey);
+
 const getCableIndex = memoizeByObject((cables: RecordTables['cable']): CableIndex => {
   const cablesBySocketKey = new Map<string, Cable[]>();
   const cablesByInstanceId = new Map<string, Cable[]>();
   for (const cable of cables.values()) {
     const { fromSocketRef, toSocketRef } = cable;
-    appendToGroup(cablesBySocketKey, getSocketKey(fromSocketRef), cable);
-    appendToGroup(cablesBySocketKey, getSocketKey(toSocketRef), cable);
+    appendToGroup(cablesBySocketKey, getCachedSocketKey(fromSocketRef), cable);
+    appendToGroup(cablesBySocketKey, getCachedSocketKey(toSocketRef), cable);
     appendToGroup(cablesByInstanceId, fromSocketRef.instanceId, cable);
     if (toSocketRef.instanceId !== fromSocketRef.instanceId) {
       appendToGroup(cablesByInstanceId, toSocketRef.instanceId, cable);

@@ -13,6 +13,19 @@ import {
 /** Device names and socket labels recur in many rows, so each is normalised once for a list. */
 const getSearchText = memoizeByPair((_sections: object, text: string) => createSearchText([text]));
 
+/** The returned function scores each distinct text once. */
+function createTextMatcher(sections: object, term: string): (text: string) => boolean {
+  const resultsByText = new Map<string, boolean>();
+  return (text) => {
+    let isMatch = resultsByText.get(text);
+    if (isMatch === undefined) {
+      isMatch = scoreSearchTerm(getSearchText(sections, text), term) > 0;
+      resultsByText.set(text, isMatch);
+    }
+    return isMatch;
+  };
+}
+
 /** Drops the sections that have no row left. */
 export function filterSections<Row>(
   sections: readonly ListSection<Row>[],
@@ -35,11 +48,13 @@ export function searchSections<Row>(
   const queryTerms = parseSearchTerms(query);
   if (queryTerms.length === 0) return sections;
 
-  const filterByTerms = (terms: readonly string[]): readonly ListSection<Row>[] =>
-    filterSections(sections, (row) => {
-      const texts = listTexts(row).map((text) => getSearchText(sections, text));
-      return terms.every((term) => texts.some((text) => scoreSearchTerm(text, term) > 0));
+  const filterByTerms = (terms: readonly string[]): readonly ListSection<Row>[] => {
+    const matchers = terms.map((term) => createTextMatcher(sections, term));
+    return filterSections(sections, (row) => {
+      const texts = listTexts(row);
+      return matchers.every((isMatch) => texts.some(isMatch));
     });
+  };
   const phraseMatches = filterByTerms([queryTerms.join('')]);
   const isFinal = phraseMatches.length > 0 || queryTerms.length === 1;
   return isFinal ? phraseMatches : filterByTerms(queryTerms);
