@@ -12,7 +12,7 @@ const REACT_NATIVE_PACKAGES = [
 
 const sharedOptions = {
   cacheDirectory: '<rootDir>/.cache/jest',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/assets'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/assets', '<rootDir>/bench'],
   clearMocks: true,
 };
 
