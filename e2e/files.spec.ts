@@ -76,3 +76,14 @@ test('a backup restores a deleted setup and keeps a newer one', async ({ page })
   await page.getByRole('tab', { name: 'Setups' }).tap();
   await expect(cards).toHaveCount(2);
 });
+
+test('a file over 50 MB is refused with that cause', async ({ page }) => {
+  await launchApp(page, { content: {} });
+
+  await chooseFile(page, 'Import a setup file', {
+    name: 'Large.loomplan',
+    buffer: Buffer.alloc(50_000_001),
+  });
+
+  await expect(page.getByText('The file is over 50 MB')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { createCable, createInstance } from '../dev/factories/records';
-import { getButton, tapButtons } from './support/controls';
+import { getButton, pickOption, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { launchApp, restartApp } from './support/launchApp';
 
@@ -48,7 +48,7 @@ test('setup details survive a restart', async ({ page }) => {
   await tapButtons(page, 'New');
   await submitName(page, 'Studio A');
   await tapButtons(page, 'Setup menu', 'Setup details', /^SDI rate/);
-  await page.getByRole('radio', { name: '3G-SDI' }).tap();
+  await pickOption(page, '3G-SDI');
   await page.getByRole('textbox', { name: 'Author' }).fill('Jörg');
   await tapButtons(page, 'Back');
 

@@ -1,4 +1,4 @@
-import { getButton } from './support/controls';
+import { getButton, pickOption } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { exportCsv } from './support/lists';
@@ -26,7 +26,7 @@ test('adds cables of a chosen type', async ({ page }) => {
 
   await getButton(page, 'Add cables').tap();
   await getButton(page, 'Cable type, BNC').tap();
-  await page.getByRole('radio', { name: 'XLR', exact: true }).tap();
+  await pickOption(page, 'XLR');
   await page.getByRole('textbox', { name: 'Length' }).fill('7,5');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('6');
   await getButton(page, 'Save').tap();

@@ -11,3 +11,10 @@ export async function tapButtons(
 ): Promise<void> {
   for (const name of names) await getButton(scope, name).tap();
 }
+
+/** Waits for the picker to go, because a closing sheet still takes the focus from a field below. */
+export async function pickOption(page: Page, name: string): Promise<void> {
+  const option = page.getByRole('radio', { name, exact: true, includeHidden: true });
+  await option.tap();
+  await option.waitFor({ state: 'detached' });
+}

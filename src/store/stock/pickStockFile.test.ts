@@ -15,3 +15,9 @@ it('reports a file that cannot be opened', async () => {
 
   expect(result.message).toMatch(/could not be opened/);
 });
+
+it('names the limit for a file that is too large', async () => {
+  const { result } = await pickWith(async () => ({ status: 'tooLarge', fileName: 'stock.csv' }));
+
+  expect(result.message).toContain('5 MB');
+});
