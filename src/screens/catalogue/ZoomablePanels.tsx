@@ -14,7 +14,7 @@ import { useLocalization } from '../../store/core/storeContext';
 import type { ScreenSize } from '../../types/canvas';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { Socket } from '../../types/socket';
-import { getRectCentre } from '../../utils/canvas/rects';
+import { getRectCenter } from '../../utils/canvas/rects';
 import {
   convertToCanvas,
   createViewport,
@@ -89,7 +89,7 @@ export function ZoomablePanels({
     if (!selectedRect) return;
     const pointsPerMm = Math.max(liveViewport.get().pointsPerMm, TOUCH_POINTS_PER_MM);
     animateTo(
-      createViewport(getRectCentre(selectedRect), { x: width / 2, y: height / 2 }, pointsPerMm),
+      createViewport(getRectCenter(selectedRect), { x: width / 2, y: height / 2 }, pointsPerMm),
     );
   }, [selectedRect, width, height, liveViewport, animateTo]);
 

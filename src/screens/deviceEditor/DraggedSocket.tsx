@@ -20,15 +20,15 @@ interface DraggedSocketProps {
 
 /** The socket under the finger and its snap guides. Moving these views redraws no `Svg`. */
 export function DraggedSocket({
-  drag: { socket, centre },
+  drag: { socket, center },
   panel,
   frame,
 }: DraggedSocketProps): ReactElement {
   const { widthMm, heightMm } = getSocketFootprint(panel, socket);
   const sideMm = Math.max(widthMm, heightMm);
   const guides = [
-    centre.isSnappedX && { xMm: centre.xMm, yMm: 0, widthMm: 0, heightMm: panel.heightMm },
-    centre.isSnappedY && { xMm: 0, yMm: centre.yMm, widthMm: panel.widthMm, heightMm: 0 },
+    center.isSnappedX && { xMm: center.xMm, yMm: 0, widthMm: 0, heightMm: panel.heightMm },
+    center.isSnappedY && { xMm: 0, yMm: center.yMm, widthMm: panel.widthMm, heightMm: 0 },
   ]
     .filter((line) => line !== false)
     .map((line) => expandRect(line, GUIDE_WIDTH / 2 / frame.pointsPerMm));
@@ -43,7 +43,7 @@ export function DraggedSocket({
       ))}
       <View
         style={[
-          createFrameRectStyle(createSquare(centre, sideMm / 2), frame),
+          createFrameRectStyle(createSquare(center, sideMm / 2), frame),
           { transform: [{ rotate: `${socket.rotationDeg ?? 0}deg` }] },
         ]}
       >

@@ -25,7 +25,7 @@ export function PanelCanvas({ size }: { size: ScreenSize }): ReactElement {
   const editor = useEditor();
   const { translate } = useLocalization();
   const panel = useEditorState(selectPanel);
-  const { liveViewport, frame, redrawAt, animateTo, getTargetViewport, fittedViewport, centre } =
+  const { liveViewport, frame, redrawAt, animateTo, getTargetViewport, fittedViewport, center } =
     usePanelViewport(size);
   const { itemDrag, drag } = useSocketDrag();
 
@@ -66,7 +66,7 @@ export function PanelCanvas({ size }: { size: ScreenSize }): ReactElement {
           {
             icon: ZoomIn,
             label: translate('catalogue.viewer.zoomIn'),
-            onPress: () => animateTo(zoomViewport(getTargetViewport(), centre, ZOOM_FACTOR)),
+            onPress: () => animateTo(zoomViewport(getTargetViewport(), center, ZOOM_FACTOR)),
           },
           {
             icon: Maximize,

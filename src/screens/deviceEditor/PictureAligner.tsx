@@ -18,7 +18,7 @@ import {
 import { selectPanel } from '../../store/deviceEditor/editorStore';
 import { confirmPicture } from '../../store/deviceEditor/toolCommands';
 import type { PictureTool } from '../../types/deviceEditor';
-import { getRectCentre } from '../../utils/canvas/rects';
+import { getRectCenter } from '../../utils/canvas/rects';
 import {
   createImageFrame,
   panImageFrame,
@@ -48,7 +48,7 @@ export function PictureAligner({
 
   function zoomPicture(factor: number): void {
     liveFrame.set(
-      zoomImageFrame(liveFrame.get(), panel, getRectCentre(getPanelRect(panel)), factor),
+      zoomImageFrame(liveFrame.get(), panel, getRectCenter(getPanelRect(panel)), factor),
     );
   }
 

@@ -6,7 +6,7 @@ import { useEditor, useEditorState } from '../../store/deviceEditor/editorContex
 import { selectPanel, selectSocket } from '../../store/deviceEditor/editorStore';
 import type { ScreenPoint, ScreenSize, Viewport } from '../../types/canvas';
 import type { Socket } from '../../types/socket';
-import { expandRect, getRectCentre } from '../../utils/canvas/rects';
+import { expandRect, getRectCenter } from '../../utils/canvas/rects';
 import {
   convertToScreen,
   fitViewport,
@@ -23,7 +23,7 @@ const SOCKET_MARGIN_MM = 12;
 
 interface PanelViewport extends ViewportController {
   fittedViewport: Viewport;
-  centre: ScreenPoint;
+  center: ScreenPoint;
 }
 
 /** Shows the whole panel in each new step, and the selected socket at a size that a finger can hit. */
@@ -54,7 +54,7 @@ export function usePanelViewport(size: ScreenSize): PanelViewport {
     const factor = Math.max(1, TOUCH_POINTS_PER_MM / viewport.pointsPerMm);
     const zoomedViewport = zoomViewport(
       viewport,
-      convertToScreen(getRectCentre(rect), viewport),
+      convertToScreen(getRectCenter(rect), viewport),
       factor,
     );
     controller.animateTo(keepInArea(zoomedViewport, expandRect(rect, SOCKET_MARGIN_MM), area));
@@ -66,6 +66,6 @@ export function usePanelViewport(size: ScreenSize): PanelViewport {
   return {
     ...controller,
     fittedViewport,
-    centre: { x: size.width / 2, y: area.y + area.height / 2 },
+    center: { x: size.width / 2, y: area.y + area.height / 2 },
   };
 }

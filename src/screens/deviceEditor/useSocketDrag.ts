@@ -33,7 +33,7 @@ export interface SocketDrag {
   socket: Socket;
   /** From the finger to the socket's centre. */
   grabOffset: PointMm;
-  centre: SnappedPoint;
+  center: SnappedPoint;
 }
 
 /** The selected socket follows one finger; any other does after a long press. */
@@ -70,7 +70,7 @@ export function useSocketDrag(): { itemDrag: ItemDrag; drag: SocketDrag | undefi
       updateDrag({
         socket,
         grabOffset,
-        centre: { xMm, yMm, isSnappedX: false, isSnappedY: false },
+        center: { xMm, yMm, isSnappedX: false, isSnappedY: false },
       });
     }
 
@@ -80,20 +80,20 @@ export function useSocketDrag(): { itemDrag: ItemDrag; drag: SocketDrag | undefi
       const { xMm, yMm } = convertToCanvas(screenPoint, viewport);
       const point = { xMm: xMm + grabOffset.xMm, yMm: yMm + grabOffset.yMm };
       const sockets = listPanelSockets(editor.getState().device, panel.side);
-      const centre = snapPoint(
+      const center = snapPoint(
         clampToPanel(point, getSocketFootprint(panel, socket), panel),
         panel,
         sockets.filter(({ id }) => id !== socket.id),
         SNAP_DISTANCE / viewport.pointsPerMm,
       );
-      updateDrag({ socket, grabOffset, centre });
+      updateDrag({ socket, grabOffset, center });
     }
 
     function endDrag(isCancelled: boolean): void {
       const endedDrag = latestDrag.current;
       updateDrag(undefined);
       if (!endedDrag || isCancelled) return;
-      moveSocketTo(editor, endedDrag.socket.id, endedDrag.centre);
+      moveSocketTo(editor, endedDrag.socket.id, endedDrag.center);
       showSocket(editor, endedDrag.socket);
     }
 

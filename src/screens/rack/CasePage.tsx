@@ -8,7 +8,7 @@ import { useAppState, useSetupGraph } from '../../store/core/storeContext';
 import { selectViewSide } from '../../store/rack/rackViewCommands';
 import type { CaseDrop } from '../../types/rack';
 import type { RackCase } from '../../types/records';
-import { getRectCentre } from '../../utils/canvas/rects';
+import { getRectCenter } from '../../utils/canvas/rects';
 import { layoutCase } from '../../utils/rack/layoutCase';
 import { resolveCaseDrop } from '../../utils/rack/resolveDrop';
 import { CaseElevation } from './CaseElevation';
@@ -46,7 +46,7 @@ export const CasePage = memo(function CasePage({
   );
   const selectedItem = layout.items.find(({ id }) => id === selectedId);
   const { scrollViewProps, steppedOffset, viewportHeight, getContentY, scrollAtEdge } =
-    useCaseScroll(selectedItem && getRectCentre(selectedItem.rect).yMm * pointsPerMm);
+    useCaseScroll(selectedItem && getRectCenter(selectedItem.rect).yMm * pointsPerMm);
   const { widthMm, heightMm } = layout;
   const margin = (width - widthMm * pointsPerMm) / 2;
 

@@ -114,10 +114,10 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
   }, [store, inspectorTarget, area, animateTo, getTargetViewport]);
 
   const commands = useMemo(() => {
-    const centre = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
+    const center = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
     return {
       fitBounds: (bounds: RectMm) => animateTo(fitViewport(bounds, area)),
-      zoomBy: (factor: number) => animateTo(zoomViewport(getTargetViewport(), centre, factor)),
+      zoomBy: (factor: number) => animateTo(zoomViewport(getTargetViewport(), center, factor)),
     };
   }, [area, animateTo, getTargetViewport]);
   const fitSetup = useCallback(

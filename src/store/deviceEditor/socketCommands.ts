@@ -10,7 +10,7 @@ import {
   removeSocket,
   replaceSocket,
 } from '../../utils/deviceEditor/socketEdits';
-import { findFreeCentre } from '../../utils/deviceEditor/socketPositions';
+import { findFreeCenter } from '../../utils/deviceEditor/socketPositions';
 import { getSocketFootprint } from '../../utils/drawing/socketGeometry';
 import type { AppStore } from '../core/createAppStore';
 import { readCableConflicts } from './customDeviceCommands';
@@ -23,11 +23,11 @@ function addAndShowSocket(editor: EditorStore, socket: Socket): void {
 }
 
 /** Adds a socket of the current preset at `centre`, or else in free space. */
-export function placeSocket(editor: EditorStore, centre?: PointMm): void {
+export function placeSocket(editor: EditorStore, center?: PointMm): void {
   const { device, preset } = editor.getState();
   const panel = selectPanel(editor.getState());
   const socket = createSocket(device, panel.side, preset);
-  const target = centre ?? findFreeCentre(device, panel.side, getSocketFootprint(panel, socket));
+  const target = center ?? findFreeCenter(device, panel.side, getSocketFootprint(panel, socket));
   addAndShowSocket(editor, moveSocket(socket, panel, target));
 }
 
@@ -47,10 +47,10 @@ export function editSocket(
   if (editedSocket !== socket) editDraft(editor, (device) => replaceSocket(device, editedSocket));
 }
 
-export function moveSocketTo(editor: EditorStore, socketId: string, centre: PointMm): void {
+export function moveSocketTo(editor: EditorStore, socketId: string, center: PointMm): void {
   const { device } = editor.getState();
   editSocket(editor, socketId, (socket) =>
-    moveSocket(socket, getPanel(device, socket.panel), centre),
+    moveSocket(socket, getPanel(device, socket.panel), center),
   );
 }
 

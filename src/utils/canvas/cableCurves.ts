@@ -58,10 +58,10 @@ function getMidpoint(first: PointMm, second: PointMm): PointMm {
 /** Splits a curve into two halves by de Casteljau's algorithm. */
 function splitCurve([start, first, second, end]: Curve): [Curve, Curve] {
   const startControl = getMidpoint(start, first);
-  const centre = getMidpoint(first, second);
+  const center = getMidpoint(first, second);
   const endControl = getMidpoint(second, end);
-  const beforeSplit = getMidpoint(startControl, centre);
-  const afterSplit = getMidpoint(centre, endControl);
+  const beforeSplit = getMidpoint(startControl, center);
+  const afterSplit = getMidpoint(center, endControl);
   const split = getMidpoint(beforeSplit, afterSplit);
   return [
     [start, startControl, beforeSplit, split],

@@ -4,7 +4,7 @@ import type { SetupGraph } from '../../types/graph';
 import { getSocketFamily } from '../graph/socketSignals';
 import { checkCable } from '../rules/checkConnection';
 import { type CanvasLayout, layoutCanvas } from './layoutCanvas';
-import { containsPoint, expandRect, getBounds, getRectCentre, intersectsRect } from './rects';
+import { containsPoint, expandRect, getBounds, getRectCenter, intersectsRect } from './rects';
 import { clampValue } from './viewport';
 
 const ASPECT_RATIO = 2.8;
@@ -20,7 +20,7 @@ function createRegionAround(bounds: RectMm): RectMm {
   const requiredWidthMm = Math.max(paddedBounds.widthMm, paddedBounds.heightMm * ASPECT_RATIO);
   const widthMm = clampValue(requiredWidthMm, MIN_WIDTH_MM, MAX_WIDTH_MM);
   const heightMm = widthMm / ASPECT_RATIO;
-  const { xMm, yMm } = getRectCentre(bounds);
+  const { xMm, yMm } = getRectCenter(bounds);
   return { xMm: xMm - widthMm / 2, yMm: yMm - heightMm / 2, widthMm, heightMm };
 }
 

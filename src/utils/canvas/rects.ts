@@ -25,11 +25,11 @@ export function expandRect(rect: RectMm, marginMm: number): RectMm {
   };
 }
 
-export function createSquare(centre: PointMm, halfSideMm: number): RectMm {
-  return expandRect({ xMm: centre.xMm, yMm: centre.yMm, widthMm: 0, heightMm: 0 }, halfSideMm);
+export function createSquare(center: PointMm, halfSideMm: number): RectMm {
+  return expandRect({ xMm: center.xMm, yMm: center.yMm, widthMm: 0, heightMm: 0 }, halfSideMm);
 }
 
-export function getRectCentre(rect: RectMm): PointMm {
+export function getRectCenter(rect: RectMm): PointMm {
   return { xMm: rect.xMm + rect.widthMm / 2, yMm: rect.yMm + rect.heightMm / 2 };
 }
 

@@ -1,6 +1,6 @@
 import type { ScreenPoint, ScreenSize, Viewport } from '../../types/canvas';
 import type { PointMm, RectMm } from '../../types/drawing';
-import { getRectCentre } from './rects';
+import { getRectCenter } from './rects';
 
 const MIN_POINTS_PER_MM = 0.01;
 const MAX_POINTS_PER_MM = 8;
@@ -66,7 +66,7 @@ export function zoomViewport(
 /** Centres `bounds` in `area`, as large as fits but never beyond `TOUCH_POINTS_PER_MM`. */
 export function fitViewport(bounds: RectMm, area: ScreenRect): Viewport {
   return createViewport(
-    getRectCentre(bounds),
+    getRectCenter(bounds),
     { x: area.x + area.width / 2, y: area.y + area.height / 2 },
     Math.min(area.width / bounds.widthMm, area.height / bounds.heightMm, TOUCH_POINTS_PER_MM),
   );

@@ -14,11 +14,11 @@ export function createImageFrame(panel: SizeMm, aspectRatio: number): RectMm {
 /** The picture always covers the centre of `panel`, so it cannot be lost off screen. */
 export function panImageFrame(frame: RectMm, panel: SizeMm, offset: PointMm): RectMm {
   'worklet';
-  const centreXMm = panel.widthMm / 2;
-  const centreYMm = panel.heightMm / 2;
+  const centerXMm = panel.widthMm / 2;
+  const centerYMm = panel.heightMm / 2;
   return {
-    xMm: clampValue(frame.xMm + offset.xMm, centreXMm - frame.widthMm, centreXMm),
-    yMm: clampValue(frame.yMm + offset.yMm, centreYMm - frame.heightMm, centreYMm),
+    xMm: clampValue(frame.xMm + offset.xMm, centerXMm - frame.widthMm, centerXMm),
+    yMm: clampValue(frame.yMm + offset.yMm, centerYMm - frame.heightMm, centerYMm),
     widthMm: frame.widthMm,
     heightMm: frame.heightMm,
   };

@@ -11,7 +11,7 @@ import { getSocketFootprint } from '../drawing/socketGeometry';
 import { getPanel } from './panelEdits';
 import { removeSocketFromRoutes } from './routeEdits';
 import { createNextLabel, getLabelPrefix } from './socketLabels';
-import { clampToPanel, CLEARANCE_MM, findFreeCentre, snapPoint } from './socketPositions';
+import { clampToPanel, CLEARANCE_MM, findFreeCenter, snapPoint } from './socketPositions';
 import { createLabelPrefix, getPresetProperties } from './socketPresets';
 
 /** Returns a socket with the next free label, at the top left corner of its panel. */
@@ -32,8 +32,8 @@ export function createSocket(
 }
 
 /** Centres `socket` as near to `centre` as the edges of `panel` allow. */
-export function moveSocket(socket: Socket, panel: Panel, centre: PointMm): Socket {
-  const { xMm, yMm } = clampToPanel(centre, getSocketFootprint(panel, socket), panel);
+export function moveSocket(socket: Socket, panel: Panel, center: PointMm): Socket {
+  const { xMm, yMm } = clampToPanel(center, getSocketFootprint(panel, socket), panel);
   return { ...socket, x: xMm / panel.widthMm, y: yMm / panel.heightMm };
 }
 
@@ -58,7 +58,7 @@ export function copySocket(device: CatalogueDevice, original: Socket): Socket {
     passThrough: undefined,
     routerPortIndex: undefined,
   };
-  return moveSocket(copy, panel, isFree ? target : findFreeCentre(device, panel.side, footprint));
+  return moveSocket(copy, panel, isFree ? target : findFreeCenter(device, panel.side, footprint));
 }
 
 export function addSockets(device: CustomDevice, sockets: readonly Socket[]): CustomDevice {

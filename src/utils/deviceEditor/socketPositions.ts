@@ -1,7 +1,7 @@
 import type { CatalogueDevice, Panel } from '../../types/catalogue';
 import type { PointMm, RectMm, SizeMm } from '../../types/drawing';
 import type { PanelSide, Socket } from '../../types/socket';
-import { getRectCentre } from '../canvas/rects';
+import { getRectCenter } from '../canvas/rects';
 import { clampValue } from '../canvas/viewport';
 import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { findSocketNearPoint } from '../deviceViewer/layoutPanels';
@@ -20,10 +20,10 @@ const SEARCH_STEP_MM = 4;
 const SAME_ROW_TOLERANCE_MM = 0.5;
 
 /** Returns the centre nearest to `centre` at which an item of `size` lies within `panel`. */
-export function clampToPanel(centre: PointMm, size: SizeMm, panel: SizeMm): PointMm {
+export function clampToPanel(center: PointMm, size: SizeMm, panel: SizeMm): PointMm {
   return {
-    xMm: clampValue(centre.xMm, size.widthMm / 2, panel.widthMm - size.widthMm / 2),
-    yMm: clampValue(centre.yMm, size.heightMm / 2, panel.heightMm - size.heightMm / 2),
+    xMm: clampValue(center.xMm, size.widthMm / 2, panel.widthMm - size.widthMm / 2),
+    yMm: clampValue(center.yMm, size.heightMm / 2, panel.heightMm - size.heightMm / 2),
   };
 }
 
@@ -41,7 +41,7 @@ export function getSideMarginMm(device: CatalogueDevice, side: PanelSide): numbe
  * Returns the centre of the leftmost free area of `size`, on the centre line if possible. A full
  * panel yields its own centre, where validation then reports the overlap.
  */
-export function findFreeCentre(device: CatalogueDevice, side: PanelSide, size: SizeMm): PointMm {
+export function findFreeCenter(device: CatalogueDevice, side: PanelSide, size: SizeMm): PointMm {
   const { panel, sockets } = createPanelLayout(device, side);
   const obstacles = createFootprintIndex(
     sockets.map((socket) => getSocketFootprint(panel, socket)),
@@ -52,12 +52,12 @@ export function findFreeCentre(device: CatalogueDevice, side: PanelSide, size: S
   const leftEdgesMm = listSearchOffsetsMm(marginMm, panel.widthMm - marginMm - widthMm);
   for (const yMm of [spareHeightMm / 2, ...listSearchOffsetsMm(SEARCH_STEP_MM, spareHeightMm)]) {
     for (const xMm of leftEdgesMm) {
-      const centre = getRectCentre({ xMm, yMm, widthMm, heightMm });
-      const area = { ...centre, widthMm: widthMm + 2 * CLEARANCE_MM, heightMm };
-      if (obstacles.listOverlaps(area).length === 0) return centre;
+      const center = getRectCenter({ xMm, yMm, widthMm, heightMm });
+      const area = { ...center, widthMm: widthMm + 2 * CLEARANCE_MM, heightMm };
+      if (obstacles.listOverlaps(area).length === 0) return center;
     }
   }
-  return getRectCentre(getPanelRect(panel));
+  return getRectCenter(getPanelRect(panel));
 }
 
 export function getPanelRect({ widthMm, heightMm }: SizeMm): RectMm {
@@ -104,17 +104,17 @@ export function snapPoint(
   neighbors: readonly Socket[],
   toleranceMm: number,
 ): SnappedPoint {
-  const centres = neighbors.map((socket) => getSocketCenterMm(panel, socket));
-  const rowsMm = centres.map((centre) => centre.yMm);
+  const centers = neighbors.map((socket) => getSocketCenterMm(panel, socket));
+  const rowsMm = centers.map((center) => center.yMm);
   const snappedYMm =
     findNearestValue(rowsMm, point.yMm, toleranceMm) ??
     findNearestValue([panel.heightMm / 2], point.yMm, toleranceMm);
   const yMm = snappedYMm ?? point.yMm;
 
-  const isInRow = (centre: PointMm): boolean => Math.abs(centre.yMm - yMm) < SAME_ROW_TOLERANCE_MM;
+  const isInRow = (center: PointMm): boolean => Math.abs(center.yMm - yMm) < SAME_ROW_TOLERANCE_MM;
   const columnsMm = [
-    ...centres.filter((centre) => !isInRow(centre)).map(({ xMm }) => xMm),
-    ...listContinuationsMm(centres.filter(isInRow).map(({ xMm }) => xMm)),
+    ...centers.filter((center) => !isInRow(center)).map(({ xMm }) => xMm),
+    ...listContinuationsMm(centers.filter(isInRow).map(({ xMm }) => xMm)),
   ];
   const snappedXMm = findNearestValue(columnsMm, point.xMm, toleranceMm);
   return {

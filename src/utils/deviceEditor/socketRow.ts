@@ -11,7 +11,7 @@ import { getSocketFootprint } from '../drawing/socketGeometry';
 import { getPanel } from './panelEdits';
 import { createSocket } from './socketEdits';
 import { formatLabel, getNextLabelNumber } from './socketLabels';
-import { clampToPanel, findFreeCentre, getSideMarginMm } from './socketPositions';
+import { clampToPanel, findFreeCenter, getSideMarginMm } from './socketPositions';
 import { createLabelPrefix, getPresetProperties } from './socketPresets';
 
 const MIN_DEFAULT_PITCH_MM = 18;
@@ -57,10 +57,10 @@ function resolveOrigin(
   const spanXMm = (grid.columnCount - 1) * grid.pitchMm;
   const spanYMm = (grid.rowCount - 1) * grid.rowPitchMm;
   const size = { widthMm: spanXMm + socketSize.widthMm, heightMm: spanYMm + socketSize.heightMm };
-  const centre = origin
+  const center = origin
     ? { xMm: origin.xMm + spanXMm / 2, yMm: origin.yMm + spanYMm / 2 }
-    : findFreeCentre(device, side, size);
-  const { xMm, yMm } = clampToPanel(centre, size, getPanel(device, side));
+    : findFreeCenter(device, side, size);
+  const { xMm, yMm } = clampToPanel(center, size, getPanel(device, side));
   return { xMm: xMm - spanXMm / 2, yMm: yMm - spanYMm / 2 };
 }
 

@@ -1,5 +1,5 @@
 import { createCustomDevice } from '../../../dev/factories/devices';
-import { getRectCentre } from '../canvas/rects';
+import { getRectCenter } from '../canvas/rects';
 import { findSocketNearPoint, layoutPanels } from './layoutPanels';
 
 // The single socket is at the centre of the rear panel.
@@ -18,9 +18,9 @@ it('puts panels side by side in a short, wide area', () => {
 });
 
 it('finds the socket under a point', () => {
-  expect(findSocketNearPoint(phoneLayout, getRectCentre(rear), 5).id).toBe('in');
+  expect(findSocketNearPoint(phoneLayout, getRectCenter(rear), 5).id).toBe('in');
 });
 
 it('finds no socket beyond the maximum distance', () => {
-  expect(findSocketNearPoint(phoneLayout, getRectCentre(front), 5)).toBeUndefined();
+  expect(findSocketNearPoint(phoneLayout, getRectCenter(front), 5)).toBeUndefined();
 });

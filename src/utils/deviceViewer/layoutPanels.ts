@@ -3,7 +3,7 @@ import type { CatalogueDevice, Panel } from '../../types/catalogue';
 import type { PointMm, RectMm } from '../../types/drawing';
 import { PANEL_SIDES, type Socket } from '../../types/socket';
 import { packRows } from '../canvas/packRows';
-import { getBounds, getRectCentre, measureDistanceMm } from '../canvas/rects';
+import { getBounds, getRectCenter, measureDistanceMm } from '../canvas/rects';
 import { TOUCH_POINTS_PER_MM } from '../canvas/viewport';
 import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { getSocketRectMm } from '../drawing/socketGeometry';
@@ -63,7 +63,7 @@ export function findSocketNearPoint(
   const [nearest] = sockets
     .map((rect) => ({
       socket: rect.socket,
-      distanceMm: measureDistanceMm(point, getRectCentre(rect)) - rect.widthMm / 2,
+      distanceMm: measureDistanceMm(point, getRectCenter(rect)) - rect.widthMm / 2,
     }))
     .filter(({ distanceMm }) => distanceMm <= maxDistanceMm)
     .sort((first, second) => first.distanceMm - second.distanceMm);

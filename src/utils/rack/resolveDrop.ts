@@ -10,7 +10,7 @@ import type {
   SlotTarget,
 } from '../../types/rack';
 import type { Location, RackCase } from '../../types/records';
-import { getRectCentre } from '../canvas/rects';
+import { getRectCenter } from '../canvas/rects';
 import { clampValue } from '../canvas/viewport';
 import { findDevicePosition, getOppositeSide, sortLocations } from '../length/cableEndpoints';
 import {
@@ -143,7 +143,7 @@ export function listSlotCells(
         widthFraction,
         columnIndex,
       });
-      const drop = resolveCaseDrop(graph, layout, content, getRectCentre(rect));
+      const drop = resolveCaseDrop(graph, layout, content, getRectCenter(rect));
       return { unit, viewColumnIndex, rect, drop };
     }),
   );

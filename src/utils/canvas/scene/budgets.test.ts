@@ -6,7 +6,7 @@ import { sumBy } from '../../collections/sumBy';
 import { listLitSockets } from '../cableDrag';
 import { listVisibleSockets } from '../hitTesting';
 import { layoutCanvas } from '../layoutCanvas';
-import { getRectCentre } from '../rects';
+import { getRectCenter } from '../rects';
 import { createViewport } from '../viewport';
 import { createScene } from './createScene';
 import { createRenderFrame, getBitmapResolution, getFrameSize } from './renderFrame';
@@ -40,8 +40,8 @@ function countCurves(layer: SceneLayer) {
 
 /** Returns the scene with each kind of highlight that can lie above it. */
 function createLayers(screen: (typeof SCREENS)[number], scale: number) {
-  const centre = { x: screen.width / 2, y: screen.height / 2 };
-  const viewport = createViewport(getRectCentre(centralDevice.bounds), centre, scale);
+  const center = { x: screen.width / 2, y: screen.height / 2 };
+  const viewport = createViewport(getRectCenter(centralDevice.bounds), center, scale);
   const frame = createRenderFrame(viewport, screen, screen.pixelRatio);
   const input = { ...baseInput, frame };
   const scene = createScene(input);

@@ -3,7 +3,7 @@ import type { RectMm } from '../../../types/drawing';
 import type { CableTag, RenderFrame, SceneCable } from '../../../types/scene';
 import { formatSocketName } from '../../graph/socketNodes';
 import { getCurvePoint } from '../cableCurves';
-import { containsPoint, expandRect, getRectCentre, intersectsRect } from '../rects';
+import { containsPoint, expandRect, getRectCenter, intersectsRect } from '../rects';
 import { clampValue } from '../viewport';
 import { MAX_TAG_COUNT } from './budgets';
 
@@ -67,7 +67,7 @@ export function positionCableTags(
     if (!rect) continue;
     occupiedRects.push(rect);
     const key = `${id} ${nearEnd}`;
-    tags.push({ ...getRectCentre(rect), key, cableNumber, farEndText, color: cable.color });
+    tags.push({ ...getRectCenter(rect), key, cableNumber, farEndText, color: cable.color });
   }
   return tags;
 }

@@ -6,7 +6,7 @@ import { memoizeByObject } from '../../collections/memoize';
 import { type Contour, createRect, formatPathData } from '../../drawing/contour';
 import { MATERIAL_COLORS } from '../../drawing/panelColors';
 import { createLinePathData } from '../cableCurves';
-import { getBounds, getRectCentre, intersectsRect } from '../rects';
+import { getBounds, getRectCenter, intersectsRect } from '../rects';
 import { clampValue } from '../viewport';
 
 /** With more 1-point lines than this, each fades in proportion, so that the devices remain visible. */
@@ -20,7 +20,7 @@ interface CableBundle {
 }
 
 function createRectContour(rect: RectMm): Contour {
-  const { xMm, yMm } = getRectCentre(rect);
+  const { xMm, yMm } = getRectCenter(rect);
   return createRect(rect.widthMm, rect.heightMm, 0, xMm, yMm);
 }
 

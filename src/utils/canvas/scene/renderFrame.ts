@@ -1,7 +1,7 @@
 import type { ScreenSize, Viewport } from '../../../types/canvas';
 import type { PointMm } from '../../../types/drawing';
 import type { RenderFrame } from '../../../types/scene';
-import { containsRect, getRectCentre } from '../rects';
+import { containsRect, getRectCenter } from '../rects';
 import { clampValue, getVisibleRegion } from '../viewport';
 import { MAX_BITMAP_BYTES } from './budgets';
 
@@ -50,11 +50,11 @@ export function getBitmapResolution(frame: RenderFrame): number {
 }
 
 /** Returns 0 for a point at the centre of the screen, and 1 for one on its edge. */
-export function measureCentreOffset({ xMm, yMm }: PointMm, { visibleRegion }: RenderFrame): number {
-  const centre = getRectCentre(visibleRegion);
+export function measureCenterOffset({ xMm, yMm }: PointMm, { visibleRegion }: RenderFrame): number {
+  const center = getRectCenter(visibleRegion);
   return Math.max(
-    Math.abs(xMm - centre.xMm) / (visibleRegion.widthMm / 2),
-    Math.abs(yMm - centre.yMm) / (visibleRegion.heightMm / 2),
+    Math.abs(xMm - center.xMm) / (visibleRegion.widthMm / 2),
+    Math.abs(yMm - center.yMm) / (visibleRegion.heightMm / 2),
   );
 }
 

@@ -3,23 +3,23 @@ import type { PanelCaption, RenderFrame, ScenePanel, SceneText } from '../../../
 import { isLegible } from '../../drawing/legibility';
 import type { CanvasLayout } from '../layoutCanvas';
 import { PANEL_GAP_MM } from '../layoutDevice';
-import { containsPoint, getRectCentre, intersectsRect } from '../rects';
+import { containsPoint, getRectCenter, intersectsRect } from '../rects';
 import { MAX_CAPTION_COUNT } from './budgets';
-import { measureCentreOffset } from './renderFrame';
+import { measureCenterOffset } from './renderFrame';
 
 export const CAPTION_HEIGHT = 18;
 const MAX_CAPTION_WIDTH = 220;
 const CAPTION_GAP = 6;
 
 /** Keeps the `count` items nearest to the centre of the screen, in their original order. */
-function limitToCentre<Item>(
+function limitToCenter<Item>(
   items: readonly Item[],
   getPoint: (item: Item) => PointMm,
   frame: RenderFrame,
   count: number,
 ): Item[] {
   return items
-    .map((item, index) => ({ item, index, offset: measureCentreOffset(getPoint(item), frame) }))
+    .map((item, index) => ({ item, index, offset: measureCenterOffset(getPoint(item), frame) }))
     .sort((first, second) => first.offset - second.offset)
     .slice(0, count)
     .sort((first, second) => first.index - second.index)
@@ -49,8 +49,8 @@ export function listCaptions(
   const captionedPanels = panels.filter(
     ({ panel, deviceLayout }) => fitsPanelGap || deviceLayout.panels[0]?.panel === panel,
   );
-  const getCentre = ({ rect }: ScenePanel): PointMm => getRectCentre(rect);
-  return limitToCentre(captionedPanels, getCentre, frame, MAX_CAPTION_COUNT).map((scenePanel) => ({
+  const getCenter = ({ rect }: ScenePanel): PointMm => getRectCenter(rect);
+  return limitToCenter(captionedPanels, getCenter, frame, MAX_CAPTION_COUNT).map((scenePanel) => ({
     scenePanel,
     maxWidthMm: measureCaptionWidthMm(
       fitsPanelGap ? scenePanel.rect : scenePanel.deviceLayout.bounds,
@@ -77,5 +77,5 @@ export function listLegibleTexts(
         })),
     )
     .filter((text) => containsPoint(frame.region, text));
-  return limitToCentre(texts, (text) => text, frame, maxCount);
+  return limitToCenter(texts, (text) => text, frame, maxCount);
 }

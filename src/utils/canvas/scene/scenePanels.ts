@@ -5,9 +5,9 @@ import { sumBy } from '../../collections/sumBy';
 import { drawPanel } from '../../drawing/drawPanel';
 import { selectConnectorDetail } from '../../drawing/legibility';
 import type { CanvasLayout } from '../layoutCanvas';
-import { containsRect, getRectCentre, intersectsRect } from '../rects';
+import { containsRect, getRectCenter, intersectsRect } from '../rects';
 import { MAX_CAPTION_COUNT, MAX_SCENE_PANEL_ELEMENT_COUNT } from './budgets';
-import { measureCentreOffset } from './renderFrame';
+import { measureCenterOffset } from './renderFrame';
 
 /** A BNC socket is 6 points wide where connectors appear, and 3 points where dots do. */
 const MIN_POINTS_PER_MM = { connectors: 0.5, dots: 0.25 };
@@ -68,12 +68,12 @@ export function listScenePanels(
   if (frame.pointsPerMm < getMinPointsPerMm('connectors', layout)) return panels;
 
   const measureOffset = ({ rect }: ScenePanel): number =>
-    measureCentreOffset(getRectCentre(rect), frame);
-  const panelsFromCentre = [...panels].sort(
+    measureCenterOffset(getRectCenter(rect), frame);
+  const panelsFromCenter = [...panels].sort(
     (first, second) => measureOffset(first) - measureOffset(second),
   );
   const detail = selectConnectorDetail(frame.pointsPerMm);
-  for (const scenePanel of panelsFromCentre) {
+  for (const scenePanel of panelsFromCenter) {
     const drawing = drawPanel(scenePanel.deviceLayout.device, scenePanel.panel.side, detail);
     spareElementCount -= countDrawingElements(drawing) - countDrawingElements(scenePanel.drawing);
     if (spareElementCount < 0) break;

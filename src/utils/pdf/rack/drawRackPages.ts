@@ -1,6 +1,6 @@
 import type { RectMm } from '../../../types/drawing';
 import { RACK_SIDES, type RackCase } from '../../../types/records';
-import { getRectCentre } from '../../canvas/rects';
+import { getRectCenter } from '../../canvas/rects';
 import { getUnitTopMm } from '../../rack/caseGeometry';
 import { calculateCaseTotals } from '../../rack/caseTotals';
 import { describeMissingFigures, describeTotals } from '../../rack/describeTotals';
@@ -106,7 +106,7 @@ function* drawCasePages(
     content.drawText(scaleText, TEXT_STYLES.detail, body.xMm + body.widthMm, footerYMm, 'right');
     if (index < pages.length - 1) {
       const marker = translate('pdf.rack.continues');
-      content.drawText(marker, TEXT_STYLES.strong, getRectCentre(body).xMm, footerYMm, 'center');
+      content.drawText(marker, TEXT_STYLES.strong, getRectCenter(body).xMm, footerYMm, 'center');
     }
     yield { content, fraction };
   }

@@ -2,7 +2,7 @@ import type { Curve } from '../../../types/canvas';
 import type { PointMm, RectMm } from '../../../types/drawing';
 import type { FontName, Paint, TextLine } from '../../../types/pdf';
 import { getCurvePoint } from '../../canvas/cableCurves';
-import { getRectCentre } from '../../canvas/rects';
+import { getRectCenter } from '../../canvas/rects';
 import { clampValue } from '../../canvas/viewport';
 import { formatPathData } from '../../drawing/contour';
 import { createFootprintIndex, createSilhouette, type Footprint } from '../../drawing/footprint';
@@ -120,7 +120,7 @@ export function positionNumberTags(
     if (isFree(tag) && endIndex.listOverlaps(tag).length <= 1) addTag(tag);
     else displacedEnds.push(end);
   }
-  for (const rect of deviceRects) obstacleIndex.insertItem({ ...rect, ...getRectCentre(rect) });
+  for (const rect of deviceRects) obstacleIndex.insertItem({ ...rect, ...getRectCenter(rect) });
   for (const end of displacedEnds) addTag(findFreeTag(end) ?? createTag(end, 0, area));
   return tags;
 }

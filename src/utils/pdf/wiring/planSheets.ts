@@ -4,7 +4,7 @@ import type { RectMm } from '../../../types/drawing';
 import type { SetupGraph } from '../../../types/graph';
 import { layoutCanvas } from '../../canvas/layoutCanvas';
 import { MIN_SLOT_WIDTH_MM } from '../../canvas/layoutDevice';
-import { expandRect, getBounds, getRectCentre } from '../../canvas/rects';
+import { expandRect, getBounds, getRectCenter } from '../../canvas/rects';
 import { listPatchRows } from '../../lists/listPatchRows';
 import { Projection } from '../page/Projection';
 import { tileDevices } from './tileDevices';
@@ -41,7 +41,7 @@ export function fitProjection(bounds: RectMm, area: RectMm): Projection {
     MIN_SCALE_DIVISOR,
   );
   const scaleDivisor = Math.ceil(exactDivisor / SCALE_DIVISOR_STEP) * SCALE_DIVISOR_STEP;
-  return new Projection(1 / scaleDivisor, getRectCentre(bounds), getRectCentre(area));
+  return new Projection(1 / scaleDivisor, getRectCenter(bounds), getRectCenter(area));
 }
 
 /** Also shows the whole curve of the cables within the sheet, if the scale stays legible. */
@@ -51,7 +51,7 @@ export function fitSheetProjection({ bounds, cables }: Sheet, area: RectMm): Pro
   const fullProjection = fitProjection(fullBounds, area);
   if (fullProjection.scale >= 1 / MAX_SCALE_DIVISOR) return fullProjection;
   const scale = Math.min(fitProjection(bounds, area).scale, 1 / MAX_SCALE_DIVISOR);
-  return new Projection(scale, getRectCentre(bounds), getRectCentre(area));
+  return new Projection(scale, getRectCenter(bounds), getRectCenter(area));
 }
 
 function reserveNameWidth(device: DeviceLayout): DeviceLayout {
