@@ -29,6 +29,7 @@ it('saves typed text when it closes', async () => {
   await fireEvent.changeText(screen.getByLabelText('Author'), 'Kim');
 
   await pressControl('Back');
+  await screen.findByLabelText(/^Studio A, \d+ device/);
 
   expect(store.getState().tables.setup.get(TEST_SETUP_ID).author).toBe('Kim');
 });
