@@ -1,3 +1,4 @@
+import type { StoredRecord } from '../../src/types/records';
 import type { SyncStore } from '../../src/types/sync';
 import { FakeSyncStore } from './FakeSyncStore';
 
@@ -18,6 +19,8 @@ declare global {
   interface Window {
     /** Puts the preview's iCloud into one of `SCENARIOS`, for the next sync. */
     setSyncScenario(name: string): void;
+    /** Writes to the preview's iCloud as another device would, for the next sync. */
+    saveCloudRecord(record: StoredRecord): Promise<void>;
   }
 }
 
@@ -37,5 +40,9 @@ export function createPreviewSyncStore(query: string): SyncStore | undefined {
   const cloud = new FakeSyncStore();
   applyScenario(cloud, scenarioName);
   window.setSyncScenario = (name) => applyScenario(cloud, name);
+  window.saveCloudRecord = async (record) => {
+    await cloud.createZone();
+    cloud.saveRecord(record);
+  };
   return cloud;
 }
