@@ -7,6 +7,7 @@ import { WiringPage } from '../../e2e/support/WiringPage';
 import type { LinkStatus } from '../../src/types/live';
 import type { Localization } from '../../src/types/localization';
 import type { Language } from '../../src/types/preferences';
+import type { StoredRecord } from '../../src/types/records';
 import type { SetupContent } from '../factories/graph';
 import { createLocalization } from '../factories/localization';
 import { FAKE_ROUTER_HOST } from '../router/FakeRouter';
@@ -30,6 +31,12 @@ export class AppDriver {
 
   openSetup(content: SetupContent): Promise<WiringPage> {
     return WiringPage.openSetup(this.page, content);
+  }
+
+  async openCatalogueDevice(model: string): Promise<void> {
+    await this.tapControl('tab', 'catalogue.title');
+    await this.fillSearch(model);
+    await this.getControl('button', model).tap();
   }
 
   /** Matches `label` up to a comma or colon. The last match is the one in the topmost sheet. */
@@ -82,6 +89,22 @@ export class AppDriver {
   async waitForLinkStatus(statusName: LinkStatus): Promise<void> {
     const status = this.translate(`live.status.${statusName}`);
     await this.getControl('button', this.translate('live.status.label', { status })).waitFor();
+  }
+
+  async waitForText(key: ParseKeys): Promise<void> {
+    await this.page.getByText(this.translate(key), { exact: true }).last().waitFor();
+  }
+
+  /** Delivers `records` as edits from another device. Reconnecting starts the sync. */
+  async receiveRecords(...records: StoredRecord[]): Promise<void> {
+    await this.page.context().setOffline(true);
+    for (const record of records) {
+      await this.page.evaluate(
+        (fields) => window.saveCloudRecord({ ...fields, modifiedAt: Date.now() }),
+        record,
+      );
+    }
+    await this.page.context().setOffline(false);
   }
 
   async closeSheet(): Promise<void> {

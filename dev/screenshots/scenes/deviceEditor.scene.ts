@@ -1,5 +1,7 @@
 import { EditorPage } from '../../../e2e/support/EditorPage';
 import { launchApp } from '../../../e2e/support/launchApp';
+import { createCustomDevice } from '../../factories/devices';
+import { createCable, createInstance } from '../../factories/records';
 import { test } from '../fixtures';
 
 test('device editor', async ({ page, app, touch, content }) => {
@@ -33,4 +35,71 @@ test('device editor', async ({ page, app, touch, content }) => {
   await app.captureScreen('editor-routes');
   await app.tapButtons('editor.routes.manual.title', 'editor.route.confirm');
   await app.captureScreen('editor-route');
+});
+
+test('editor pickers and discard dialog', async ({ page, app }) => {
+  await launchApp(page);
+  await app.tapControl('tab', 'catalogue.title');
+  await app.tapButtons('editor.newDevice', 'common.save');
+  await app.captureScreen('editor-errors');
+  await app.tapButtons('editor.device.category');
+  await app.captureAndCloseSheet('editor-category');
+
+  await app.tapControl('tab', 'editor.steps.panel');
+  await app.tapButtons('editor.panel.addSide');
+  await app.captureScreen('editor-add-side');
+  await app.tapControl('radio', 'common.panelSide.left');
+  await app.tapButtons('editor.panel.widthMm');
+  await app.captureAndCloseSheet('editor-panel-size');
+
+  await app.tapControl('tab', 'editor.steps.sockets');
+  await app.tapButtons('editor.presets.next');
+  await app.captureAndCloseSheet('editor-presets');
+  await app.tapButtons('editor.sockets.addOne', 'editor.sockets.list');
+  await app.captureAndCloseSheet('editor-socket-list');
+  await app.tapControl('button', 'editor.socket.edit', { label: 'SDI IN 1' });
+  for (const field of ['connector', 'signals', 'maxRate', 'level'] as const) {
+    await app.tapButtons(`editor.socket.${field}`);
+    await app.captureAndCloseSheet(`editor-socket-${field}`);
+  }
+  await app.closeSheet();
+
+  await app.tapControl('tab', 'editor.steps.routes');
+  await app.tapButtons('editor.routes.manual.title', 'editor.route.fromSocketIds');
+  await app.captureAndCloseSheet('editor-route-sockets');
+  await app.tapButtons('common.cancel', 'common.back');
+  await app.captureScreen('editor-discard');
+});
+
+test('deleting a custom device', async ({ page, app, content }) => {
+  const device = createCustomDevice('custom', { model: content.getName('router') });
+  await launchApp(page, { content: { customDevices: [device] } });
+  await app.openCatalogueDevice(device.model);
+  await app.captureScreen('editor-custom-detail');
+  await app.tapButtons('editor.delete.action');
+  await app.captureScreen('editor-delete');
+});
+
+test('usage conflicts', async ({ page, app, content }) => {
+  const studio = content.createStudio();
+  const model = 'TB-1';
+  const device = createCustomDevice('custom', { model, sockets: [{ id: 'in', label: 'SDI IN' }] });
+  await launchApp(page, {
+    content: {
+      ...studio,
+      customDevices: [device],
+      instances: [...studio.instances!, createInstance(model, device.id)],
+      cables: [createCable('Router/sdi-out-1', `${model}/in`)],
+    },
+  });
+  await app.openCatalogueDevice(model);
+  await app.tapButtons('editor.delete.action');
+  await app.captureAndCloseSheet('editor-conflict-device');
+
+  await app.tapButtons('common.edit');
+  await app.tapControl('tab', 'editor.steps.sockets');
+  await app.tapButtons('editor.sockets.list');
+  await app.getControl('radio', 'SDI IN').tap();
+  await app.tapButtons('editor.socket.delete');
+  await app.captureScreen('editor-conflict-socket');
 });

@@ -28,3 +28,16 @@ test('lists, on-site mode and PDF export', async ({ page, app, content }) => {
   await (await pendingFontRoute).abort();
   await app.captureScreen('lists-pdf-failed');
 });
+
+test('list order and requirement sheet', async ({ page, app, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapControl('tab', 'workspace.views.lists');
+  await app.tapButtons('lists.patch.title', 'lists.patch.orders.number');
+  await app.captureAndCloseSheet('lists-order');
+  await app.tapButtons('lists.requirements.title');
+  await page
+    .getByRole('button', { name: /^\d+ × / })
+    .first()
+    .tap();
+  await app.captureScreen('lists-requirement');
+});

@@ -1,4 +1,6 @@
 import type { LinkStatus } from '../../../src/types/live';
+import { createInstance } from '../../factories/records';
+import { STUDIO_DEVICE_IDS } from '../../factories/studio';
 import { FakeRouter } from '../../router/FakeRouter';
 import { test } from '../fixtures';
 
@@ -31,4 +33,23 @@ test('live', async ({ page, app, content }) => {
   await router.stopServer();
   await captureStatus('stale');
   await captureStatus('error');
+});
+
+test('router picker', async ({ app, content }) => {
+  const studio = content.createStudio();
+  const secondRouter = createInstance('Videohub', STUDIO_DEVICE_IDS.router);
+  await app.openSetup({ ...studio, instances: [...studio.instances!, secondRouter] });
+  await app.tapControl('tab', 'workspace.views.live');
+  await app.getControl('button', content.getName('router')).tap();
+  await app.captureScreen('live-routers');
+});
+
+test('warning sheet', async ({ page, app, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapControl('tab', 'workspace.views.live');
+  for (let outputIndex = 0; outputIndex < 8; outputIndex++) router.setCrosspoint(outputIndex, 9);
+  await app.connectRouter(await router.startServer());
+  const labelPattern = app.translate('live.warning.showAll', { count: 8 }).replace('8', '\\d+');
+  await page.getByRole('button', { name: new RegExp(labelPattern) }).tap();
+  await app.captureScreen('live-warnings');
 });

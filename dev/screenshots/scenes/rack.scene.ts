@@ -36,3 +36,15 @@ test('rack', async ({ page, app, touch, content }) => {
   await app.tapControl('button', 'rack.edit', { name: content.getName('stage') });
   await app.captureScreen('rack-location-details');
 });
+
+test('moving devices to a location', async ({ page, app, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapControl('tab', 'workspace.views.rack');
+  await app.getControl('button', content.getName('stage')).tap();
+  await page
+    .getByRole('group', { name: content.getName('stage') })
+    .getByRole('button', { name: app.translate('rack.location.chooseDevices') })
+    .tap();
+  await page.getByRole('checkbox').first().tap();
+  await app.captureScreen('rack-move-devices');
+});

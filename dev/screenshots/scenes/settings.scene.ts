@@ -3,20 +3,12 @@ import { readFileSync } from 'node:fs';
 import { launchApp } from '../../../e2e/support/launchApp';
 import { test } from '../fixtures';
 
-test('settings, sync and backup', async ({ page, app, content }) => {
+test('settings and backup', async ({ page, app, content }) => {
   await launchApp(page, { content: content.createStudio() });
   await app.tapControl('tab', 'settings.title');
   await app.captureScreen('settings');
   await app.tapButtons('settings.slack');
   await app.captureAndCloseSheet('settings-slack');
-
-  for (const scenarioName of ['available', 'noAccount', 'unavailable', 'accountChanged']) {
-    await page.evaluate((name) => window.setSyncScenario(name), scenarioName);
-    await app.tapButtons('sync.syncNow');
-    await app.captureScreen(`sync-${scenarioName}`);
-  }
-  await app.tapButtons('sync.resume');
-  await app.captureAndCloseSheet('sync-consent');
 
   const backupFile = readFileSync('dev/compatibility/fixtures/backup-v1.loomplan');
   await app.chooseFile('files.restore.action', 'Backup.loomplan', backupFile);
@@ -28,4 +20,6 @@ test('settings, sync and backup', async ({ page, app, content }) => {
   await app.captureScreen('settings-about');
   await app.tapButtons('about.licenses');
   await app.captureScreen('settings-licences');
+  await page.getByRole('button', { name: /^IBM Plex/ }).tap();
+  await app.captureScreen('settings-licence-text');
 });

@@ -18,8 +18,12 @@ test('stock', async ({ page, app }) => {
   await app.captureAndCloseSheet('stock-import-refused');
   await app.chooseFile('stock.import.action', 'stock.csv', Buffer.from(STOCK_CSV));
   await app.captureScreen('stock-import');
+  await app.getControl('button', 'Stage loom').tap();
+  await app.captureAndCloseSheet('stock-import-type');
   await app.tapControl('button', 'stock.import.confirm', { count: 23 });
   await app.captureScreen('stock');
+  await app.tapButtons('stock.menu');
+  await app.captureAndCloseSheet('stock-menu');
 
   await app.tapButtons('common.add');
   await app.fillField('stock.fields.length', '0');

@@ -46,3 +46,23 @@ test('workspace tools', async ({ app, content }) => {
   await app.tapControl('button', 'catalogue.picker.select', { model: 'Videohub 10x10 12G' });
   await app.captureScreen('tools-device-picker');
 });
+
+test('first cable hint and device detail sheet', async ({ app, content }) => {
+  await app.openSetup({ ...content.createStudio(), cables: [] });
+  await app.waitForText('wiring.firstCable.title');
+  await app.captureScreen('wiring-first-cable');
+
+  await app.tapButtons('wiring.addDevices');
+  await app.fillSearch('Videohub 10x10 12G');
+  await app.tapControl('button', 'catalogue.picker.showDetail', { model: 'Videohub 10x10 12G' });
+  await app.captureScreen('tools-device-detail');
+});
+
+test('setup pickers', async ({ app, content }) => {
+  await app.openSetup(content.createStudio());
+  await app.tapButtons('workspace.menu', 'workspace.details.title');
+  for (const field of ['mainsRegion', 'sdiRate'] as const) {
+    await app.tapButtons(`workspace.details.${field}`);
+    await app.captureAndCloseSheet(`tools-${field}`);
+  }
+});
