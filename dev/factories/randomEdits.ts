@@ -41,6 +41,8 @@ const SOCKET_GROUPS: readonly Record<string, readonly string[]>[] = [
   },
 ];
 
+const SETUP_RATE_CAPS_GBPS = [undefined, 1.485, 2.97, 5.94];
+
 const editArbitrary = fc.record({
   kind: fc.oneof(
     { arbitrary: fc.constant('connectValid' as const), weight: 3 },
@@ -50,6 +52,7 @@ const editArbitrary = fc.record({
         'deleteCable',
         'setLength',
         'capRate',
+        'capSetupRate',
         'relocate',
         'setDistance',
       ),
@@ -104,6 +107,11 @@ function planEdit(
           maxSdiRateGbps: instance.maxSdiRateGbps ? undefined : 1.485,
         })
       );
+    case 'capSetupRate':
+      return putRecord('setup', {
+        ...graph.setup,
+        maxSdiRateGbps: selectItem(SETUP_RATE_CAPS_GBPS, edit.index),
+      });
     case 'relocate':
       return (
         instance &&

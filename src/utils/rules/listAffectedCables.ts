@@ -7,6 +7,7 @@ import { findSocketNode } from '../graph/socketNodes';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { traverseSockets } from '../graph/traverseSockets';
 import { findDevicePosition } from '../length/cableEndpoints';
+import { findRunningSdiSignal, listSdiOriginSockets } from './originSignals';
 
 /** Returns the old and the new version of every record that differs. */
 function listChangedRecords<Item extends RecordMeta>(
@@ -32,6 +33,10 @@ function listInstanceCables(graph: SetupGraph, instances: readonly DeviceInstanc
   return [...new Set(instances.map(({ id }) => id))].flatMap(
     (id) => graph.cablesByInstanceId.get(id) ?? [],
   );
+}
+
+function listNodeCables(graph: SetupGraph, nodes: readonly SocketNode[]): Cable[] {
+  return nodes.flatMap(({ key }) => graph.cablesBySocketKey.get(key) ?? []);
 }
 
 function listEndNodes(graph: SetupGraph, cables: readonly Cable[]): SocketNode[] {
@@ -82,6 +87,22 @@ function sendsSameSignals(
   );
 }
 
+/** Returns the sockets whose SDI rate changes with the setup's `maxSdiRateGbps`. */
+function listRateChangedNodes(previousGraph: SetupGraph, graph: SetupGraph): SocketNode[] {
+  if (previousGraph.setup.maxSdiRateGbps === graph.setup.maxSdiRateGbps) return [];
+  const nodes: SocketNode[] = [];
+  for (const instance of graph.instances.values()) {
+    const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
+    for (const socket of device ? listSdiOriginSockets(device) : []) {
+      const node = findSocketNode(graph, { instanceId: instance.id, socketId: socket.id });
+      if (!node || !graph.cablesBySocketKey.has(node.key)) continue;
+      const previousSignal = findRunningSdiSignal(previousGraph, node, socket);
+      if (previousSignal !== findRunningSdiSignal(graph, node, socket)) nodes.push(node);
+    }
+  }
+  return nodes;
+}
+
 /** Returns the cables whose sockets, run, length or signal differ between the two graphs. */
 export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph): Cable[] {
   const editedInstances = listChangedRecords(previousGraph.instances, graph.instances);
@@ -97,6 +118,7 @@ export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph)
     ...repatchedNodes,
     ...listDoublePatchedPorts(graph),
     ...listEndNodes(graph, listInstanceCables(graph, reroutedInstances)),
+    ...listEndNodes(graph, listNodeCables(graph, listRateChangedNodes(previousGraph, graph))),
   ];
   const editedCables = listInstanceCables(graph, [
     ...editedInstances,
@@ -106,7 +128,7 @@ export function listAffectedCables(previousGraph: SetupGraph, graph: SetupGraph)
   return [
     ...changedCables,
     ...editedCables,
-    ...runNodes.flatMap(({ key }) => graph.cablesBySocketKey.get(key) ?? []),
+    ...listNodeCables(graph, runNodes),
     ...listReachedCables(
       graph,
       runNodes.filter(({ socket }) => isPassiveSocket(socket)),

@@ -2,8 +2,10 @@ import type { SignalType } from '../../types/cabling';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Socket } from '../../types/socket';
+import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
 import { findMainSignal, listSpeeds } from '../graph/socketSignals';
+import { listSocketModes } from './socketModes';
 
 /** Returns the socket's signals, or those that its routes prescribe with `outSignalTypeId`. */
 export const listOutputSignalTypeIds = memoizeByPair(
@@ -17,6 +19,18 @@ export const listOutputSignalTypeIds = memoizeByPair(
   },
 );
 
+function listSdiSpeeds(device: CatalogueDevice, socket: Socket): readonly SignalType[] {
+  return listSpeeds(listOutputSignalTypeIds(device, socket), 'sdi');
+}
+
+/** Returns the SDI sockets and modes without `passThrough`. A miswired input is an origin too. */
+export const listSdiOriginSockets = memoizeByObject((device: CatalogueDevice): readonly Socket[] =>
+  device.sockets
+    .filter((socket) => !socket.passThrough)
+    .flatMap((socket) => (socket.socketModes ? [socket, ...listSocketModes(socket)] : socket))
+    .filter((socket) => listSdiSpeeds(device, socket).length > 0),
+);
+
 /** An SDI source does not negotiate: it runs at its fastest rate within the cap. */
 export function findRunningSdiSignal(
   graph: SetupGraph,
@@ -27,7 +41,7 @@ export function findRunningSdiSignal(
     instance.maxSdiRateGbps ?? graph.setup.maxSdiRateGbps ?? Infinity,
     socket.maxRateGbps ?? Infinity,
   );
-  const speeds = listSpeeds(listOutputSignalTypeIds(device, socket), 'sdi');
+  const speeds = listSdiSpeeds(device, socket);
   return speeds.find(({ rateGbps = 0 }) => rateGbps <= maxRateGbps) ?? speeds.at(-1);
 }
 

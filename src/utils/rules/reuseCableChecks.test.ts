@@ -12,6 +12,10 @@ function checkAllCables(graph: SetupGraph) {
   return [...graph.cables.values()].map((cable) => checkCable(graph, cable));
 }
 
+function capSetupAt3g(graph: SetupGraph) {
+  return previewChanges(graph, [putRecord('setup', { ...graph.setup, maxSdiRateGbps: 2.97 })]);
+}
+
 it('keeps the result of a cable that an edit does not affect', () => {
   const graph = createGraphFromWires([
     ['camera3g/sdi-out', 'router/sdi-in-1'],
@@ -52,6 +56,31 @@ it('drops the signal of a deleted cable from the feed of a router', () => {
   reuseCableChecks(editedGraph);
 
   expect(checkAllCables(editedGraph)[0].status).toBe('ok');
+});
+
+it("checks a cable again when it repeats a source above the setup's new SDI cap", () => {
+  const graph = createGraphFromWires([
+    ['camera12g/sdi-out', 'distributionAmplifier/sdi-in'],
+    ['distributionAmplifier/sdi-out-1', 'router/sdi-in-1'],
+  ]);
+  reuseCableChecks(graph);
+  expect(checkAllCables(graph)[1]).toMatchObject({ status: 'ok', signal: { id: 'sdi-12g' } });
+
+  const cappedGraph = capSetupAt3g(graph);
+  reuseCableChecks(cappedGraph);
+
+  expect(checkAllCables(cappedGraph)[1].signal.id).toBe('sdi-3g');
+});
+
+it("keeps the result of a cable whose sockets are within the setup's new SDI cap", () => {
+  const graph = createGraphFromWires([['camera3g/sdi-out', 'monitor3g/sdi-in-1']]);
+  reuseCableChecks(graph);
+  const [check] = checkAllCables(graph);
+
+  const cappedGraph = capSetupAt3g(graph);
+  reuseCableChecks(cappedGraph);
+
+  expect(checkAllCables(cappedGraph)[0]).toBe(check);
 });
 
 it('equals a fresh computation after any series of edits', () => {

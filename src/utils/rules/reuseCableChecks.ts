@@ -14,7 +14,6 @@ function hasSameParameters(first: SetupGraph, second: SetupGraph): boolean {
   return (
     first.catalogue === second.catalogue &&
     first.slackPercent === second.slackPercent &&
-    first.setup.maxSdiRateGbps === second.setup.maxSdiRateGbps &&
     first.setup.mainsRegion === second.setup.mainsRegion
   );
 }
