@@ -2,6 +2,7 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { SignalType } from '../../types/cabling';
 import type { ConnectionCheck, Violation } from '../../types/rules';
 import type { FlowDirection, TraceHop } from '../../types/trace';
+import { memoizeByObject } from '../collections/memoize';
 import { listRouteEdges } from '../graph/routeEdges';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { checkCable, checkTracedCable } from '../rules/checkConnection';
@@ -21,13 +22,12 @@ const REVERSED_CONVERTER_VIOLATION: Violation = {
   variant: 'converter',
 };
 
-function isConverterOutput(node: SocketNode): boolean {
-  return (
+const isConverterOutput = memoizeByObject(
+  (node: SocketNode): boolean =>
     node.socket.direction !== 'in' &&
     listRouteEdges(node, 'downstream').length === 0 &&
-    listRouteEdges(node, 'upstream').some(({ route }) => route.mode === 'oneWayConvert')
-  );
-}
+    listRouteEdges(node, 'upstream').some(({ route }) => route.mode === 'oneWayConvert'),
+);
 
 /** A two-way port, such as the computer's on a USB capture device, does not drive the converter. */
 function isConverterReversed({ node, nearNode, originNode }: TraceHop): boolean {

@@ -1,5 +1,5 @@
 import type { DeviceCategory } from '../../types/catalogue';
-import type { SetupGraph } from '../../types/graph';
+import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { FlowDirection, Trace, TraceBranch, TraceHop } from '../../types/trace';
 import { listRouteEdges } from '../graph/routeEdges';
 import { isPassiveSocket } from '../graph/socketSignals';
@@ -22,9 +22,8 @@ const ENDPOINT_CATEGORIES: Record<FlowDirection, readonly DeviceCategory[]> = {
 };
 
 export function checkTrace(graph: SetupGraph, trace: Trace): CheckedTrace {
-  const checksByHop = new Map(
-    trace.hops.map((hop) => [hop, checkHop(graph, hop, trace.direction)]),
-  );
+  const checksByHop = new Map<TraceBranch, HopCheck>();
+  for (const hop of trace.hops) checksByHop.set(hop, checkHop(graph, hop, trace.direction));
   return { ...trace, checksByHop };
 }
 
@@ -52,13 +51,13 @@ function listDescendants(branch: TraceBranch): TraceHop[] {
 
 /** Counts what lies behind `branch`. A socket or cable that several signals reach counts once. */
 export function summarizeBranch(trace: CheckedTrace, branch: TraceBranch): BranchSummary {
-  const endpointKeys = new Set<string>();
+  const endpointNodes = new Set<SocketNode>();
   const brokenCableIds = new Set<string>();
   for (const hop of listDescendants(branch)) {
     if (trace.checksByHop.get(hop)?.status === 'error') brokenCableIds.add(hop.cable.id);
-    else if (isEndpoint(trace, hop)) endpointKeys.add(hop.node.key);
+    else if (!endpointNodes.has(hop.node) && isEndpoint(trace, hop)) endpointNodes.add(hop.node);
   }
-  return { endpointCount: endpointKeys.size, brokenHopCount: brokenCableIds.size };
+  return { endpointCount: endpointNodes.size, brokenHopCount: brokenCableIds.size };
 }
 
 /** Returns the cables from the root of the trace to `lastHop`. */

@@ -28,11 +28,11 @@ export function listTraceRows(
 
   function appendChildRows(parent: TraceBranch, parentLevels: readonly boolean[]): void {
     const nodes = parent.exitNodes.filter(({ key }) => !graph.cablesBySocketKey.has(key));
+    const innerRowLevels = parentLevels.concat(true);
+    const lastRowLevels = parentLevels.concat(false);
+    const lastRowHop = nodes.length === 0 ? parent.children.at(-1) : undefined;
     for (const hop of parent.children) {
-      const continuingLevels = [
-        ...parentLevels,
-        nodes.length > 0 || hop !== parent.children.at(-1),
-      ];
+      const continuingLevels = hop === lastRowHop ? lastRowLevels : innerRowLevels;
       const isExpanded = hop.children.length > 0 && !toggledIds.has(hop.id);
       rows.push({ kind: 'hop', id: hop.id, continuingLevels, hop, isExpanded });
       // The unused loop output of a monitor needs no row, but a router that leads nowhere does.
@@ -43,8 +43,8 @@ export function listTraceRows(
     }
     if (nodes.length === 0) return;
     const id = `${parent.id}/uncabled`;
-    const continuingLevels = [...parentLevels, false];
-    rows.push({ kind: 'uncabled', id, continuingLevels, nodes, isExpanded: toggledIds.has(id) });
+    const isExpanded = toggledIds.has(id);
+    rows.push({ kind: 'uncabled', id, continuingLevels: lastRowLevels, nodes, isExpanded });
   }
 
   appendChildRows(root, []);
