@@ -33,6 +33,7 @@ export function ConfirmDialog({
     <Sheet
       {...dismissalProps}
       isDialog
+      isTitleClamped={false}
       title={title}
       onClose={onClose}
       footer={

@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 export interface RowProps {
   title: string;
   subtitle?: string;
+  /** A chip below the texts, for a row with no width to spare at the trailing edge. */
+  badge?: ReactNode;
   /** Text at the trailing edge. */
   value?: string;
   titleColor?: ColorName;
@@ -33,6 +35,7 @@ export interface RowProps {
 export function Row({
   title,
   subtitle,
+  badge,
   value,
   titleColor,
   icon,
@@ -55,6 +58,7 @@ export function Row({
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
       {value ? (
         <AppText color="textSecondary" style={styles.value}>
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   texts: { flex: 1, paddingVertical: 6 },
+  badge: { flexDirection: 'row', paddingTop: SPACING.xs },
   value: { maxWidth: '55%', paddingVertical: 6, textAlign: 'right' },
 });

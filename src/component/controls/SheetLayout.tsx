@@ -12,6 +12,8 @@ import { IconButton } from './IconButton';
 export interface SheetLayoutProps {
   title: string;
   titleVariant?: 'headline' | 'monoHeadline';
+  /** Limits the title to two lines. Defaults to true. */
+  isTitleClamped?: boolean;
   subtitle?: string;
   /** A chip or an icon button beside the close button. */
   headerAccessory?: ReactNode;
@@ -27,6 +29,7 @@ export interface SheetLayoutProps {
 export function SheetLayout({
   title,
   titleVariant = 'headline',
+  isTitleClamped = true,
   subtitle,
   headerAccessory,
   footer,
@@ -48,7 +51,7 @@ export function SheetLayout({
           <AppText
             role="heading"
             variant={titleVariant}
-            numberOfLines={2}
+            numberOfLines={isTitleClamped ? 2 : undefined}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

@@ -3,10 +3,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
 import { ConfirmDialog } from '../../component/controls/ConfirmDialog';
 import { IconButton } from '../../component/controls/IconButton';
+import { SPACING } from '../../component/theme/tokens';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { deleteCustomDevice, readDeviceUsage } from '../../store/deviceEditor/customDeviceCommands';
 import type { RootNavigation } from '../../types/navigation';
@@ -45,22 +47,26 @@ export function DeviceEditButtons({ deviceId, onDeleted }: DeviceEditButtonsProp
           onPress={() => navigation.navigate('DeviceEditor', { mode: 'edit', deviceId })}
         />
       )}
-      <Button
-        size="compact"
-        variant="secondary"
-        icon={Copy}
-        label={translate('editor.duplicate')}
-        onPress={() => navigation.navigate('DeviceEditor', { mode: 'duplicate', deviceId })}
-      />
-      {customDevice && (
-        <IconButton
+      {/* These wrap together, so that the icon button is never alone on a line. */}
+      <View style={styles.buttonGroup}>
+        <Button
+          style={styles.duplicateButton}
+          size="compact"
           variant="secondary"
-          color="error"
-          icon={Trash2}
-          accessibilityLabel={translate('editor.delete.action')}
-          onPress={requestDeletion}
+          icon={Copy}
+          label={translate('editor.duplicate')}
+          onPress={() => navigation.navigate('DeviceEditor', { mode: 'duplicate', deviceId })}
         />
-      )}
+        {customDevice && (
+          <IconButton
+            variant="secondary"
+            color="error"
+            icon={Trash2}
+            accessibilityLabel={translate('editor.delete.action')}
+            onPress={requestDeletion}
+          />
+        )}
+      </View>
       {customDevice && isConfirming && (
         <ConfirmDialog
           isDestructive
@@ -77,3 +83,8 @@ export function DeviceEditButtons({ deviceId, onDeleted }: DeviceEditButtonsProp
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonGroup: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
+  duplicateButton: { flexShrink: 1 },
+});

@@ -23,6 +23,7 @@ export function RouterPickerCard({ router, onSelect }: RouterPickerCardProps): R
   const [isOpen, setIsOpen] = useState(false);
   const routers = listRouters(graph);
   const hasAlternatives = routers.length > 1;
+  const statusChip = <Chip {...appearance} />;
 
   function findModel({ catalogueDeviceId }: DeviceInstance): string | undefined {
     const device = graph.catalogue.findDevice(catalogueDeviceId);
@@ -35,8 +36,8 @@ export function RouterPickerCard({ router, onSelect }: RouterPickerCardProps): R
         icon={CATEGORY_ICONS.router}
         title={router.name}
         subtitle={findModel(router)}
-        trailing={<Chip {...appearance} />}
-        hasChevron={hasAlternatives}
+        badge={hasAlternatives && statusChip}
+        trailing={!hasAlternatives && statusChip}
         onPress={hasAlternatives ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (
