@@ -92,7 +92,11 @@ export class AppDriver {
   }
 
   async waitForText(key: ParseKeys): Promise<void> {
-    await this.page.getByText(this.translate(key), { exact: true }).last().waitFor();
+    await this.getText(key).waitFor();
+  }
+
+  async scrollToText(key: ParseKeys): Promise<void> {
+    await this.getText(key).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
   /** Delivers `records` as edits from another device. Reconnecting starts the sync. */
@@ -123,5 +127,9 @@ export class AppDriver {
   async captureAndCloseSheet(name: string): Promise<void> {
     await this.captureScreen(name);
     await this.closeSheet();
+  }
+
+  private getText(key: ParseKeys): Locator {
+    return this.page.getByText(this.translate(key), { exact: true }).last();
   }
 }

@@ -25,6 +25,8 @@ test('device editor', async ({ page, app, touch, content }) => {
   await app.tapButtons('editor.sockets.addRow');
   await app.getControl('radio', '16').tap();
   await app.captureScreen('editor-row');
+  await app.tapButtons('editor.row.preset');
+  await app.captureAndCloseSheet('editor-row-preset');
   await app.tapControl('button', 'editor.row.confirm', { count: 16 });
   await touch.tap(await new EditorPage(page).locatePanelPoint(0.7));
   await app.captureScreen('editor-sockets');
@@ -58,7 +60,7 @@ test('editor pickers and discard dialog', async ({ page, app }) => {
   await app.tapButtons('editor.sockets.addOne', 'editor.sockets.list');
   await app.captureAndCloseSheet('editor-socket-list');
   await app.tapControl('button', 'editor.socket.edit', { label: 'SDI IN 1' });
-  for (const field of ['connector', 'signals', 'maxRate', 'level'] as const) {
+  for (const field of ['applyPreset', 'connector', 'signals', 'maxRate', 'level'] as const) {
     await app.tapButtons(`editor.socket.${field}`);
     await app.captureAndCloseSheet(`editor-socket-${field}`);
   }
@@ -72,7 +74,7 @@ test('editor pickers and discard dialog', async ({ page, app }) => {
 });
 
 test('deleting a custom device', async ({ page, app, content }) => {
-  const device = createCustomDevice('custom', { model: content.getName('router') });
+  const device = createCustomDevice('custom', { model: content.getName('video') });
   await launchApp(page, { content: { customDevices: [device] } });
   await app.openCatalogueDevice(device.model);
   await app.captureScreen('editor-custom-detail');

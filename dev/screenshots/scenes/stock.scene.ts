@@ -25,7 +25,8 @@ test('stock', async ({ page, app }) => {
   await app.tapButtons('stock.menu');
   await app.captureAndCloseSheet('stock-menu');
 
-  await app.tapButtons('common.add');
+  await app.tapButtons('common.add', 'stock.fields.name');
+  await app.captureAndCloseSheet('stock-type');
   await app.fillField('stock.fields.length', '0');
   await app.tapButtons('common.save');
   await app.captureAndCloseSheet('stock-form');

@@ -12,7 +12,7 @@ const CLOUD_PROBLEMS = [
 ] as const;
 
 async function captureStatus(app: AppDriver, status: SyncStatus): Promise<void> {
-  await app.waitForText(`sync.status.${status}.title`);
+  await app.scrollToText(`sync.status.${status}.title`);
   await app.captureScreen(`sync-${status}`);
 }
 
@@ -20,7 +20,8 @@ async function editSlack(app: AppDriver): Promise<void> {
   await app.tapButtons('settings.slack');
   await app.fillField('settings.slackField', '35');
   await app.tapButtons('common.save');
-  await app.scrollToButton('sync.syncNow');
+  // Closing returns the focus to the row, which scrolls the screen.
+  await app.getControl('dialog', app.translate('settings.slack')).waitFor({ state: 'detached' });
 }
 
 test.beforeEach(async ({ page, app, content }) => {
