@@ -60,6 +60,7 @@ export type ConnectorFamily =
   | 'rectangularShell'
   | 'ribbonFibre'
   | 'schuko'
+  | 'springTerminal'
   | 'squareFibre'
   | 'taperedShell'
   | 'threadedCoax'

@@ -58,6 +58,7 @@ import {
   drawDvi,
   drawEuroblock,
   drawPinBlock,
+  drawSpringTerminal,
   drawThreeRowDSub,
 } from './multipin';
 
@@ -105,6 +106,7 @@ const DRAW_FUNCTIONS: Record<
   rectangularShell: drawRectangularShell,
   ribbonFibre: drawRibbonFibre,
   schuko: drawSchuko,
+  springTerminal: drawSpringTerminal,
   squareFibre: drawSquareFibre,
   taperedShell: drawTaperedShell,
   threadedCoax: drawThreadedCoax,

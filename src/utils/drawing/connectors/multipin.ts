@@ -94,6 +94,22 @@ export function drawEuroblock({
   };
 }
 
+/** Draws a release lever above each wire entry. */
+export function drawSpringTerminal({
+  widthMm,
+  heightMm,
+  pinCount,
+}: ConnectorParameters): ConnectorShapes {
+  const pitchMm = (widthMm - 1) / pinCount;
+  const lever = createRect(pitchMm * 0.65, heightMm * 0.35, 0.3);
+  return {
+    housing: [createRect(widthMm, heightMm, 0.5)],
+    insert: repeatInRow(lever, pinCount, pitchMm, -heightMm * 0.22),
+    trim: repeatInRow(createCircle(pitchMm * 0.8), pinCount, pitchMm, heightMm * 0.22),
+    holes: repeatInRow(createCircle(pitchMm * 0.6), pinCount, pitchMm, heightMm * 0.22),
+  };
+}
+
 export function drawBarrierStrip({
   widthMm,
   heightMm,
