@@ -1,4 +1,7 @@
+import { createCustomDevice } from '../../../dev/factories/devices';
 import { createRouterGraph } from '../../../dev/factories/routerGraph';
+import { DEVICE_IDS } from '../../../dev/factories/testDeviceIds';
+import { createWiredGraph } from '../../../dev/factories/wiring';
 import { getCabledPorts } from './getCabledPorts';
 
 function getPorts(wires) {
@@ -57,4 +60,28 @@ it.each([
 
 it('omits ports without a cable', () => {
   expect([...getPorts([['Router/sdi-out-6', 'Monitor/sdi-in-1']]).output.keys()]).toEqual([5]);
+});
+
+it('names a mirrored output after the destinations of both its sockets', () => {
+  const device = createCustomDevice('mirrored-router', {
+    category: 'router',
+    sockets: [
+      { id: 'in', routerPortIndex: 0 },
+      { id: 'out-a', direction: 'out', routerPortIndex: 0 },
+      { id: 'out-b', direction: 'out', routerPortIndex: 0 },
+    ],
+    routes: [{ mode: 'matrix', fromSocketIds: ['in'], toSocketIds: ['out-a', 'out-b'] }],
+  });
+  const graph = createWiredGraph(
+    { Router: device.id, Stage: DEVICE_IDS.monitor3g, Lobby: DEVICE_IDS.monitor3g },
+    [
+      ['Router/out-a', 'Stage/sdi-in-1'],
+      ['Router/out-b', 'Lobby/sdi-in-1'],
+    ],
+    { customDevices: [device] },
+  );
+
+  const ports = getCabledPorts(graph, graph.instances.get('Router'));
+
+  expect(ports.output.get(0).endNames).toEqual(['Stage', 'Lobby']);
 });

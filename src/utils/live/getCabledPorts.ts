@@ -30,12 +30,14 @@ function isDoublePatched(graph: SetupGraph, { node, previous }: TraversalStep): 
 }
 
 function tracePorts(graph: SetupGraph, router: DeviceInstance, side: PortSide): PortTrace[] {
+  const direction = side === 'input' ? 'upstream' : 'downstream';
   const traces: PortTrace[] = [];
-  for (const [portIndex, socket] of getRouterSockets(graph, router)[side]) {
-    const portNode = findSocketNode(graph, { instanceId: router.id, socketId: socket.id });
+  for (const [portIndex, sockets] of getRouterSockets(graph, router)[side]) {
+    const steps = sockets
+      .flatMap(({ id }) => findSocketNode(graph, { instanceId: router.id, socketId: id }) ?? [])
+      .flatMap((node) => traceToEndDevices(graph, node, direction));
+    const portNode = steps[0]?.previous?.node;
     if (!portNode) continue;
-    const steps = traceToEndDevices(graph, portNode, side === 'input' ? 'upstream' : 'downstream');
-    if (steps.length === 0) continue;
     traces.push({
       portIndex,
       endNodes: selectEndNodes(

@@ -8,7 +8,7 @@ import { sortNaturally } from '../format/textOrder';
 import { listSocketNodes } from '../graph/socketNodes';
 import { getSocketFamily, isEthernetSocket } from '../graph/socketSignals';
 import { isTransitNode, traceToEndDevices } from '../trace/traceToEndDevices';
-import { getRouterSockets } from './routerSockets';
+import { getPortIndicesBySocket } from './routerSockets';
 
 /** A camera that reaches no destination without the router. */
 interface DependentCamera {
@@ -38,12 +38,7 @@ function listVideoDestinations(graph: SetupGraph, camera: DeviceInstance): Socke
 
 const listDependentCameras = memoizeByPair(
   (graph: SetupGraph, router: DeviceInstance): DependentCamera[] => {
-    const inputIndicesBySocket = new Map(
-      Array.from(getRouterSockets(graph, router).input, ([inputIndex, socket]) => [
-        socket,
-        inputIndex,
-      ]),
-    );
+    const inputIndicesBySocket = getPortIndicesBySocket(graph, router, 'input');
     const cameras = [...graph.instances.values()].filter(
       ({ catalogueDeviceId }) =>
         graph.catalogue.findDevice(catalogueDeviceId)?.category === 'camera',

@@ -1,7 +1,7 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { PortSide } from '../../types/live';
 import type { DeviceInstance } from '../../types/records';
-import { getRouterSockets } from '../live/routerSockets';
+import { getPortIndicesBySocket, getRouterSockets } from '../live/routerSockets';
 
 interface RouterTransfer {
   graph: SetupGraph;
@@ -16,15 +16,17 @@ function mapPortIndices(
   { graph, instance, replacement, matches }: RouterTransfer,
   side: PortSide,
 ): Map<number, number | undefined> {
-  const newSockets = getRouterSockets(graph, replacement)[side];
-  const newIndices = new Map(Array.from(newSockets, ([portIndex, socket]) => [socket, portIndex]));
+  const newSocketsByIndex = getRouterSockets(graph, replacement)[side];
+  const newIndices = getPortIndicesBySocket(graph, replacement, side);
   const matchedSockets = new Set(Array.from(matches.values(), ({ socket }) => socket));
   return new Map(
-    Array.from(getRouterSockets(graph, instance)[side], ([portIndex, { id }]) => {
-      const match = matches.get(id);
+    Array.from(getRouterSockets(graph, instance)[side], ([portIndex, sockets]) => {
+      const match = sockets.map(({ id }) => matches.get(id)).find(Boolean);
       if (match) return [portIndex, newIndices.get(match.socket)];
-      const newSocket = newSockets.get(portIndex);
-      return [portIndex, newSocket && !matchedSockets.has(newSocket) ? portIndex : undefined];
+      const isFree = newSocketsByIndex
+        .get(portIndex)
+        ?.every((socket) => !matchedSockets.has(socket));
+      return [portIndex, isFree ? portIndex : undefined];
     }),
   );
 }
