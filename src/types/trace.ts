@@ -1,6 +1,7 @@
 import type { InternalRoute } from './catalogue';
 import type { SocketNode } from './graph';
 import type { Cable } from './records';
+import type { Socket } from './socket';
 
 export const FLOW_DIRECTIONS = ['downstream', 'upstream'] as const;
 export type FlowDirection = (typeof FLOW_DIRECTIONS)[number];
@@ -12,6 +13,8 @@ export interface RouteEdge {
   isNetworkSwitch: boolean;
   /** False when every exit originates its own signal, as on a mixer or a converter. */
   isRepeating: boolean;
+  /** Set on the edges of a tunnel route, which has a pair of them for each control socket. */
+  controlSocket?: Socket;
 }
 
 /** A socket that a traversal has reached, over either a cable or an internal route. */
@@ -24,6 +27,8 @@ export interface TraversalStep {
   originNode: SocketNode;
   /** The signal of `originNode`, where the traversal distinguishes signals. */
   signalId: string | undefined;
+  /** The control socket whose data the path carries inside another link at this point. */
+  tunnelledSocket: Socket | undefined;
 }
 
 /** A socket at which the signal enters a device, and everything that lies behind it. */
@@ -38,13 +43,12 @@ export interface TraceBranch {
 }
 
 /** A branch that is reached over a cable from `nearNode`, a socket of the parent's device. */
-export interface TraceHop extends TraceBranch {
+export interface TraceHop
+  extends TraceBranch, Pick<TraversalStep, 'originNode' | 'tunnelledSocket'> {
   /** Undefined for a hop from the root. */
   parent: TraceHop | undefined;
   cable: Cable;
   nearNode: SocketNode;
-  /** See `TraversalStep`. */
-  originNode: SocketNode;
 }
 
 export interface Trace {

@@ -12,6 +12,7 @@ import { getSocketFootprint } from '../drawing/socketGeometry';
 import { findConnectorType, findSignalType } from './cablingTypes';
 import { listPanelSockets } from './listPanelSockets';
 import { getRackPanelHeightMm, isRackPanel, RACK_PANEL_WIDTHS_MM } from './panelSize';
+import { findTunnelRole } from './tunnelRoutes';
 
 /** Connector sizes are nominal, and real panels pack some connectors more tightly. */
 const SOCKET_TOLERANCE_MM = 1.5;
@@ -103,6 +104,7 @@ function validateSocket(device: CatalogueDevice, socket: Socket): DeviceProblem[
 }
 
 function validateRoute(
+  device: CatalogueDevice,
   route: InternalRoute,
   socketsById: ReadonlyMap<string, Socket>,
 ): DeviceProblem[] {
@@ -121,9 +123,11 @@ function validateRoute(
         : [];
     });
 
+  // Control data can travel against the direction of its link, as infrared does over HDBaseT.
+  const tunnelRole = findTunnelRole(device, route);
   const problems = [
-    ...validateEnds(route.fromSocketIds, 'out'),
-    ...validateEnds(route.toSocketIds, 'in'),
+    ...validateEnds(route.fromSocketIds, tunnelRole === 'receive' ? undefined : 'out'),
+    ...validateEnds(route.toSocketIds, tunnelRole === 'send' ? undefined : 'in'),
     ...validateEnds(route.breakSocketIds ?? []),
   ];
   if (route.fromSocketIds.length === 0 || route.toSocketIds.length === 0) {
@@ -143,6 +147,6 @@ export function validateDevice(device: CatalogueDevice): DeviceProblem[] {
     ...device.panels.flatMap((panel) => validatePanelSize(device, panel)),
     ...device.sockets.flatMap((socket) => validateSocket(device, socket)),
     ...device.panels.flatMap((panel) => validateSocketPositions(device, panel)),
-    ...device.routes.flatMap((route) => validateRoute(route, socketsById)),
+    ...device.routes.flatMap((route) => validateRoute(device, route, socketsById)),
   ];
 }

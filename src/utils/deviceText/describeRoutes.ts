@@ -3,6 +3,7 @@ import type { Localization } from '../../types/localization';
 import type { Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { localizeName } from '../catalogue/localizeName';
+import { findTunnelRole } from '../catalogue/tunnelRoutes';
 import { groupBy } from '../collections/groupBy';
 import { indexById } from '../collections/indexById';
 import { formatLabelRanges } from './formatLabelRanges';
@@ -57,7 +58,8 @@ export function describeRoutes(
     const [firstRoute] = group;
     if (!firstRoute) return [];
     const kind = getRouteKind(firstRoute, socketsById);
-    const sentence = translate(`catalogue.routes.${kind}`, {
+    const tunnelRole = findTunnelRole({ sockets }, firstRoute);
+    const sentence = translate(`catalogue.routes.${tunnelRole ?? kind}`, {
       from: formatSockets(group.flatMap((route) => route.fromSocketIds)),
       to: formatSockets(group.flatMap((route) => route.toSocketIds)),
     });

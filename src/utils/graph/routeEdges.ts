@@ -1,7 +1,9 @@
 import type { CatalogueDevice, InternalRoute } from '../../types/catalogue';
 import type { SocketNode } from '../../types/graph';
 import type { DeviceInstance } from '../../types/records';
+import type { Socket } from '../../types/socket';
 import type { FlowDirection, RouteEdge } from '../../types/trace';
+import { findTunnelRole } from '../catalogue/tunnelRoutes';
 import { appendToGroup } from '../collections/groupBy';
 import { memoizeByPair } from '../collections/memoizePair';
 import { getSocketNodesById } from './socketNodes';
@@ -24,6 +26,7 @@ function addRoute(
   route: InternalRoute,
   fromNodes: readonly SocketNode[],
   toNodes: readonly SocketNode[],
+  controlSocket?: Socket,
 ): void {
   const isNetworkSwitch =
     route.mode === 'matrix' && fromNodes.every(isNetworkPort) && toNodes.every(isNetworkPort);
@@ -32,6 +35,7 @@ function addRoute(
     exitNodes,
     isNetworkSwitch,
     isRepeating: isNetworkSwitch || exitNodes.some(({ socket }) => socket.passThrough),
+    controlSocket,
   });
   const downstreamEdge = createEdge(toNodes);
   const upstreamEdge = createEdge(fromNodes);
@@ -39,28 +43,46 @@ function addRoute(
   for (const { socket } of toNodes) appendToGroup(index.upstream, socket.id, upstreamEdge);
 }
 
-const getRouteEdgeIndex = memoizeByPair(
-  (instance: DeviceInstance, device: CatalogueDevice): RouteEdgeIndex => {
+const getEdgeIndices = memoizeByPair(
+  (
+    instance: DeviceInstance,
+    device: CatalogueDevice,
+  ): Record<'routes' | 'tunnels', RouteEdgeIndex> => {
     const nodesById = getSocketNodesById(instance, device);
     const listNodes = (socketIds: readonly string[]): SocketNode[] =>
       socketIds.map((socketId) => nodesById.get(socketId)).filter((node) => node !== undefined);
 
-    const index: RouteEdgeIndex = { downstream: new Map(), upstream: new Map() };
+    const routes: RouteEdgeIndex = { downstream: new Map(), upstream: new Map() };
+    const tunnels: RouteEdgeIndex = { downstream: new Map(), upstream: new Map() };
     for (const route of device.routes) {
       const fromNodes = listNodes(route.fromSocketIds);
       const toNodes = listNodes(route.toSocketIds);
-      addRoute(index, route, fromNodes, toNodes);
-      const isReversible =
-        route.mode === 'fixed' &&
-        fromNodes.every(isBidirectional) &&
-        toNodes.every(isBidirectional);
-      if (isReversible) addRoute(index, route, toNodes, fromNodes);
+      const tunnelRole = findTunnelRole(device, route);
+      if (tunnelRole === 'send') {
+        for (const node of fromNodes) addRoute(tunnels, route, [node], toNodes, node.socket);
+      } else if (tunnelRole === 'receive') {
+        for (const node of toNodes) addRoute(tunnels, route, fromNodes, [node], node.socket);
+      } else {
+        addRoute(routes, route, fromNodes, toNodes);
+        const isReversible =
+          route.mode === 'fixed' && [...fromNodes, ...toNodes].every(isBidirectional);
+        if (isReversible) addRoute(routes, route, toNodes, fromNodes);
+      }
     }
-    return index;
+    return { routes, tunnels };
   },
 );
 
-/** Returns the internal routes that lead on from `node`, including normals that a cable breaks. */
+/**
+ * Returns the internal routes that lead on from `node`, including normals that a cable breaks.
+ * Tunnels are left out, because they do not change the signal that the rules see on a link.
+ */
 export function listRouteEdges(node: SocketNode, direction: FlowDirection): readonly RouteEdge[] {
-  return getRouteEdgeIndex(node.instance, node.device)[direction].get(node.socket.id) ?? NO_EDGES;
+  const { routes } = getEdgeIndices(node.instance, node.device);
+  return routes[direction].get(node.socket.id) ?? NO_EDGES;
+}
+
+export function listTunnelEdges(node: SocketNode, direction: FlowDirection): readonly RouteEdge[] {
+  const { tunnels } = getEdgeIndices(node.instance, node.device);
+  return tunnels[direction].get(node.socket.id) ?? NO_EDGES;
 }

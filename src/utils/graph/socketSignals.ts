@@ -50,6 +50,10 @@ export function isPowerSocket(socket: Socket): boolean {
   return getSocketFamily(socket) === 'power';
 }
 
+export function isControlSocket(socket: Socket): boolean {
+  return getSocketFamily(socket) === 'control';
+}
+
 export function isPassiveSocket({ passThrough }: Socket): boolean {
   return passThrough === 'passive';
 }

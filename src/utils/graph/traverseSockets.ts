@@ -1,4 +1,5 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Socket } from '../../types/socket';
 import type { FlowDirection, RouteEdge, TraversalStep } from '../../types/trace';
 import { listRouteEdges } from './routeEdges';
 import { findFarNode, getSocketKey } from './socketNodes';
@@ -8,6 +9,8 @@ interface TraversalOptions {
   direction?: FlowDirection;
   /** Whether the traversal leaves the start socket over its cables or through its device. */
   startsWith: 'cables' | 'routes';
+  /** Returns the internal routes to follow from `step`. The default is `listRouteEdges`. */
+  listEdges?(step: TraversalStep, direction: FlowDirection): readonly RouteEdge[];
   /** Returns the exits of `edge` to follow from `step`: `edge.exitNodes` itself, or a subset. */
   selectExitNodes(edge: RouteEdge, step: TraversalStep): readonly SocketNode[];
   /** The ends of a cable that is not in the graph yet. They break normals like any other cable. */
@@ -58,12 +61,20 @@ function followCables(traversal: Traversal, step: TraversalStep): void {
   const { graph, steps } = traversal;
   const cables = graph.cablesBySocketKey.get(step.node.key);
   if (!cables) return;
-  const { originNode, signalId } = step;
+  const { originNode, signalId, tunnelledSocket } = step;
   for (const cable of cables) {
     const node = findFarNode(graph, cable, step.node);
     if (!node) continue;
     markVisited(traversal, node, signalId);
-    steps.push({ node, previous: step, cable, edge: undefined, originNode, signalId });
+    steps.push({
+      node,
+      previous: step,
+      cable,
+      edge: undefined,
+      originNode,
+      signalId,
+      tunnelledSocket,
+    });
   }
 }
 
@@ -73,18 +84,36 @@ function canRepeat({ socket }: SocketNode, signalId: string | undefined): boolea
   return signalId === undefined || socket.signalTypeIds.includes(signalId);
 }
 
+/** A tunnel edge enters its link from the control socket, and leaves the link towards it. */
+function findTunnelledSocket(
+  step: TraversalStep,
+  { controlSocket }: RouteEdge,
+): Socket | undefined {
+  if (!controlSocket) return step.tunnelledSocket;
+  return controlSocket === step.node.socket ? controlSocket : undefined;
+}
+
 function followEdge(traversal: Traversal, step: TraversalStep, edge: RouteEdge): void {
   const { options, steps } = traversal;
   const exitNodes = options.selectExitNodes(edge, step);
   if (exitNodes.length === 0) return;
   // A matrix is expanded once for each signal that it repeats, however many inputs are reached.
   if (!markVisited(traversal, exitNodes, edge.isRepeating ? step.signalId : undefined)) return;
+  const tunnelledSocket = findTunnelledSocket(step, edge);
   for (const node of exitNodes) {
     const isOrigin = !edge.isNetworkSwitch && !canRepeat(node, step.signalId);
     const signalId = isOrigin ? options.getSignalId?.(node) : step.signalId;
     if (node === step.node || !markVisited(traversal, node, signalId)) continue;
     const originNode = isOrigin ? node : step.originNode;
-    steps.push({ node, previous: step, cable: undefined, edge, originNode, signalId });
+    steps.push({
+      node,
+      previous: step,
+      cable: undefined,
+      edge,
+      originNode,
+      signalId,
+      tunnelledSocket,
+    });
   }
 }
 
@@ -92,7 +121,9 @@ function followRoutes(traversal: Traversal, step: TraversalStep): void {
   const direction =
     traversal.options.direction ??
     (step.node.socket.direction === 'out' ? 'upstream' : 'downstream');
-  for (const edge of listRouteEdges(step.node, direction)) {
+  const edges =
+    traversal.options.listEdges?.(step, direction) ?? listRouteEdges(step.node, direction);
+  for (const edge of edges) {
     // Two routes of one device are in series only where a normal joins two patch points.
     if (step.edge && !isNormal(step.edge) && !isNormal(edge)) continue;
     if (isNormal(edge) && isBroken(traversal, edge, step.node.instance.id)) continue;
@@ -111,7 +142,15 @@ export function traverseSockets(
 ): TraversalStep[] {
   const signalId = options.getSignalId?.(node);
   const steps: TraversalStep[] = [
-    { node, previous: undefined, cable: undefined, edge: undefined, originNode: node, signalId },
+    {
+      node,
+      previous: undefined,
+      cable: undefined,
+      edge: undefined,
+      originNode: node,
+      signalId,
+      tunnelledSocket: undefined,
+    },
   ];
   const traversal: Traversal = { graph, options, steps, visitedBySignalId: new Map() };
   markVisited(traversal, node, signalId);

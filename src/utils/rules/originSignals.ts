@@ -2,6 +2,7 @@ import type { SignalType } from '../../types/cabling';
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Socket } from '../../types/socket';
+import { findTunnelRole } from '../catalogue/tunnelRoutes';
 import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
 import { findMainSignal, listSpeeds } from '../graph/socketSignals';
@@ -11,7 +12,10 @@ import { listSocketModes } from './socketModes';
 export const listOutputSignalTypeIds = memoizeByPair(
   (device: CatalogueDevice, socket: Socket): readonly string[] => {
     const prescribedIds = device.routes
-      .filter((route) => route.toSocketIds.includes(socket.id))
+      .filter(
+        (route) =>
+          route.toSocketIds.includes(socket.id) && findTunnelRole(device, route) !== 'send',
+      )
       .map((route) => route.outSignalTypeId);
     return prescribedIds.length > 0 && prescribedIds.every((id) => id !== undefined)
       ? prescribedIds

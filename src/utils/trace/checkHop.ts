@@ -58,12 +58,13 @@ function isOriginCovered(
 
 function checkHopCable(
   graph: SetupGraph,
-  { cable, originNode }: TraceHop,
+  { cable, originNode, tunnelledSocket }: TraceHop,
   direction: FlowDirection,
 ): HopCheck {
   const check = checkCable(graph, cable);
   if (!check) throw new Error(`The hop over cable ${cable.id} was not traced in this graph`);
-  const isOriginKnown = direction === 'downstream' && !originNode.socket.passThrough;
+  const isOriginKnown =
+    direction === 'downstream' && !tunnelledSocket && !originNode.socket.passThrough;
   if (!isOriginKnown || check.sourceSocket.passThrough !== 'active') return check;
 
   const { sourceSocket, destinationSocket } = check;

@@ -1,9 +1,9 @@
 import type { DeviceCategory } from '../../types/catalogue';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { FlowDirection, Trace, TraceBranch, TraceHop } from '../../types/trace';
-import { listRouteEdges } from '../graph/routeEdges';
 import { isPassiveSocket } from '../graph/socketSignals';
 import { checkHop, type HopCheck } from './checkHop';
+import { listTraceEdges } from './listTraceEdges';
 
 export interface CheckedTrace extends Trace {
   checksByHop: ReadonlyMap<TraceBranch, HopCheck>;
@@ -27,12 +27,12 @@ export function checkTrace(graph: SetupGraph, trace: Trace): CheckedTrace {
   return { ...trace, checksByHop };
 }
 
-/** Returns whether the branch re-enters a device whose exits another branch already lists. */
-export function isListedElsewhere({ direction }: Trace, { node, exitNodes }: TraceBranch): boolean {
+/** Returns whether `hop` re-enters a device whose exits another branch already lists. */
+export function isListedElsewhere({ direction }: Trace, hop: TraceHop): boolean {
   return (
-    exitNodes.length === 0 &&
-    listRouteEdges(node, direction).some((edge) =>
-      edge.exitNodes.some((exitNode) => exitNode !== node),
+    hop.exitNodes.length === 0 &&
+    listTraceEdges(hop, direction).some((edge) =>
+      edge.exitNodes.some((exitNode) => exitNode !== hop.node),
     )
   );
 }

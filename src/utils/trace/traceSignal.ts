@@ -3,6 +3,7 @@ import type { FlowDirection, Trace, TraceBranch, TraceHop, TraversalStep } from 
 import { traverseSockets } from '../graph/traverseSockets';
 import { findOriginSignal } from '../rules/originSignals';
 import { getSocketDirection } from '../rules/socketModes';
+import { listTraceEdges } from './listTraceEdges';
 import { selectTraceExits } from './selectTraceExits';
 
 /** Returns the step that entered the device of `step`, or the first step in the root's device. */
@@ -17,7 +18,7 @@ function buildTree(
 ): TraceHop[] {
   const hopsByStep = new Map<TraversalStep, TraceHop>();
   for (const step of steps) {
-    const { node, previous, cable, edge, originNode } = step;
+    const { node, previous, cable, edge, originNode, tunnelledSocket } = step;
     if (!previous) continue;
     const parent = hopsByStep.get(getEntryStep(previous));
     const branch = parent ?? root;
@@ -32,6 +33,7 @@ function buildTree(
         cable,
         nearNode: previous.node,
         originNode,
+        tunnelledSocket,
       };
       branch.children.push(hop);
       hopsByStep.set(step, hop);
@@ -58,6 +60,7 @@ export function traceSignal(
   const steps = traverseSockets(graph, startNode, {
     direction,
     startsWith: getSocketDirection(startNode.socket) === entryDirection ? 'routes' : 'cables',
+    listEdges: listTraceEdges,
     selectExitNodes: (edge, step) => selectTraceExits(graph, edge, step),
     getSignalId: isDownstream ? (originNode) => findOriginSignal(graph, originNode)?.id : undefined,
   });
