@@ -45,6 +45,7 @@ import {
   drawBs1363,
   drawCee,
   drawIecChamfered,
+  drawIecKeyed,
   drawIecLobed,
   drawIecRectangular,
   drawNema15,
@@ -53,6 +54,7 @@ import {
 } from './mains';
 import {
   drawBarrierStrip,
+  drawContactRow,
   drawDSub,
   drawDTap,
   drawDvi,
@@ -78,6 +80,7 @@ const DRAW_FUNCTIONS: Record<
   cage: drawCage,
   cee: drawCee,
   collarJack: drawCollarJack,
+  contactRow: drawContactRow,
   dSub: drawDSub,
   dTap: drawDTap,
   dcBarrel: drawDcBarrel,
@@ -86,6 +89,7 @@ const DRAW_FUNCTIONS: Record<
   ethercon: drawEthercon,
   euroblock: drawEuroblock,
   iecChamfered: drawIecChamfered,
+  iecKeyed: drawIecKeyed,
   iecLobed: drawIecLobed,
   iecRectangular: drawIecRectangular,
   keyedShell: drawKeyedShell,

@@ -35,6 +35,11 @@ export function drawIecChamfered(parameters: ConnectorParameters): ConnectorShap
   );
 }
 
+/** Draws the C16, whose ridge refuses a C13. */
+export function drawIecKeyed(parameters: ConnectorParameters): ConnectorShapes {
+  return { ...drawIecChamfered(parameters), insert: [createRect(4, 4.4, 1.4, 0, 6.4)] };
+}
+
 export function drawIecRectangular(parameters: ConnectorParameters): ConnectorShapes {
   const blade = createRect(5.4, 2.1, 0.4);
   return drawIecCoupler(parameters, createRect(29.5, 21.5, 3.5), createRect(27.5, 19.5, 2.6), [

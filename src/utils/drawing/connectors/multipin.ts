@@ -132,13 +132,28 @@ export function drawPinBlock({
   pinCount,
 }: ConnectorParameters): ConnectorShapes {
   const columnCount = pinCount / 2;
-  const pitchMm = (widthMm - 1.5) / columnCount;
+  const pitchMm = Math.min((widthMm - 1.5) / columnCount, heightMm / 2);
   const repeatInGrid = (contour: Contour): Contour[] =>
     [-pitchMm / 2, pitchMm / 2].flatMap((yMm) => repeatInRow(contour, columnCount, pitchMm, yMm));
   return {
     insert: [createRect(widthMm, heightMm, 0.8)],
     holes: repeatInGrid(createRect(pitchMm - 0.7, pitchMm - 0.7)),
     contacts: repeatInGrid(createRect(1.1, 1.1)),
+  };
+}
+
+/** Draws a shrouded row of high-current contacts, as on a battery or supply link. */
+export function drawContactRow({
+  widthMm,
+  heightMm,
+  pinCount,
+}: ConnectorParameters): ConnectorShapes {
+  const pitchMm = (widthMm - 6) / pinCount;
+  return {
+    housing: [createRect(widthMm, heightMm, 1.5)],
+    cavity: [createRect(widthMm - 3, heightMm - 3, 1)],
+    insert: repeatInRow(createRect(pitchMm - 1, heightMm - 8, 1), pinCount, pitchMm),
+    trim: repeatInRow(createCircle(3.2), pinCount, pitchMm),
   };
 }
 
