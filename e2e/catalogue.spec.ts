@@ -45,7 +45,7 @@ test.describe('in the Catalogue tab', () => {
     await expect(panels).toContainText('IN');
   });
 
-  test('"Add to setup" can create the setup in a stacked sheet', async ({ page }) => {
+  test('"Add to setup" can create the setup', async ({ page }) => {
     await openVideohub(page);
 
     await tapButtons(page, 'Add to setup', 'New setup');

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import type { TestInstance } from 'test-renderer';
 
 import { AppProviders } from '../../src/screens/root/AppProviders';
 import { type AppStore, createAppStore } from '../../src/store/core/createAppStore';
@@ -33,8 +34,15 @@ export function renderInWorkspace(
   return renderWithProviders(<OpenSetup>{element}</OpenSetup>, store);
 }
 
+function findModal(element: TestInstance | null): TestInstance | null {
+  return !element || element.type === 'Modal' ? element : findModal(element.parent);
+}
+
 /** Waits for a control with `label`, and presses the last, which is that of the top sheet. */
 export async function pressControl(label: string | RegExp): Promise<void> {
-  const controls = await screen.findAllByLabelText(label);
-  await fireEvent.press(controls.at(-1)!);
+  const control = (await screen.findAllByLabelText(label)).at(-1)!;
+  const reportDismissal = findModal(control)?.props.onDismiss;
+  await fireEvent.press(control);
+  // A closing sheet waits for this event of iOS, which the mocked `Modal` never sends.
+  if (reportDismissal) await act(reportDismissal);
 }

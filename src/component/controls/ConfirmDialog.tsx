@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { CloseSheetButton } from './CloseSheetButton';
 import { Sheet } from './Sheet';
 import { useSheetDismissal } from './useSheetDismissal';
 
@@ -43,11 +44,7 @@ export function ConfirmDialog({
             variant={isDestructive ? 'destructivePrimary' : 'primary'}
             onPress={() => dismissSheet(onConfirm)}
           />
-          <Button
-            label={cancelLabel ?? translate('common.cancel')}
-            variant="secondary"
-            onPress={onClose}
-          />
+          <CloseSheetButton label={cancelLabel ?? translate('common.cancel')} variant="secondary" />
         </>
       }
     >

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { Button } from './Button';
 import { CheckboxRow } from './CheckboxRow';
+import { CloseSheetButton } from './CloseSheetButton';
 import { type OptionListProps, OptionSheet } from './OptionSheet';
-import { useSheetDismissal } from './useSheetDismissal';
 
 interface MultiOptionPickerProps<Value> extends Omit<OptionListProps<Value>, 'footer'> {
   values: readonly Value[];
@@ -20,11 +20,10 @@ export function MultiOptionPicker<Value extends string | number>({
   ...listProps
 }: MultiOptionPickerProps<Value>): ReactElement {
   const { t: translate } = useTranslation();
-  const { dismissalProps, dismissSheet } = useSheetDismissal(listProps.onClose);
   return (
     <OptionSheet
       {...listProps}
-      {...dismissalProps}
+
       renderOption={(option) => (
         <CheckboxRow
           title={option.label}
@@ -50,11 +49,7 @@ export function MultiOptionPicker<Value extends string | number>({
             onPress={() => onChange([])}
             style={styles.button}
           />
-          <Button
-            label={translate('common.done')}
-            onPress={() => dismissSheet()}
-            style={styles.button}
-          />
+          <CloseSheetButton label={translate('common.done')} style={styles.button} />
         </View>
       }
     />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/useIsWideLayout';
+import { CloseSheetContext } from './CloseSheetButton';
 import { SheetHandle } from './SheetHandle';
 import { SheetLayout, type SheetLayoutProps } from './SheetLayout';
 import { ToastViewport } from './ToastViewport';
@@ -20,13 +21,16 @@ export interface SheetProps extends SheetLayoutProps {
   isDialog?: boolean;
   /** `onClose` asks a question instead of unmounting the sheet, which therefore stays in view. */
   isCloseGuarded?: boolean;
-  /** Hides the sheet while it stays mounted, and then calls `onHidden`. */
+  /** Hides the sheet while it stays mounted, and then calls `onHidden`. See `useSheetDismissal`. */
   isHidden?: boolean;
   onHidden?: () => void;
 }
 
 /**
- * A modal bottom sheet, or a centred dialog in the wide layout. It is open while it is mounted.
+ * A modal bottom sheet, or a centred dialog in the wide layout. It is open while it is mounted, and
+ * calls `onClose` after its closing transition. Its content therefore closes it with a
+ * `CloseSheetButton` or `useSheetDismissal`, never by calling `onClose`.
+ *
  * To stack sheets, render the upper among the children of the lower: on iOS a sibling waits.
  */
 export function Sheet({
@@ -48,7 +52,7 @@ export function Sheet({
 
   function finishClosing(): void {
     setIsCloseRequested(false);
-    if (isCloseRequested) onClose();
+    if (!isHidden) onClose();
     // iOS reports the end of its own dismissal through `onDismiss`.
     else if (Platform.OS === 'ios') setIsModalVisible(false);
     else onHidden?.();
@@ -100,7 +104,9 @@ export function Sheet({
                 ]}
               >
                 <SheetQueueContext value={childQueue}>
-                  <SheetLayout {...layoutProps} onClose={requestClose} />
+                  <CloseSheetContext value={requestClose}>
+                    <SheetLayout {...layoutProps} onClose={requestClose} />
+                  </CloseSheetContext>
                 </SheetQueueContext>
                 {!isCentered && <SheetHandle gesture={dragGesture} />}
               </Animated.View>
@@ -109,7 +115,7 @@ export function Sheet({
           {/* Takes the touches, so that a closing sheet runs no second action. */}
           {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </Animated.View>
-        <ToastViewport edge="top" />
+        {!isClosing && <ToastViewport edge="top" />}
       </GestureHandlerRootView>
     </Modal>
   );

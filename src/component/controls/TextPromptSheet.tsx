@@ -34,16 +34,16 @@ export function TextPromptSheet<Value>({
   ...fieldProps
 }: TextPromptSheetProps<Value>): ReactElement {
   const field = useFormField(initialText, parse);
-  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
+  const dismissal = useSheetDismissal(onClose);
 
   function submitText(): void {
     const value = field.submitValue();
-    if (value !== undefined) dismissSheet(() => onSubmit(value));
+    if (value !== undefined) dismissal.dismissSheet(() => onSubmit(value));
   }
 
   return (
     <FormSheet
-      {...dismissalProps}
+      dismissal={dismissal}
       isDirty={field.isDirty}
       title={title}
       onClose={onClose}

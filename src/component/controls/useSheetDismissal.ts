@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-interface SheetDismissal {
+export interface SheetDismissal {
   /** To be spread onto the `Sheet`. */
   dismissalProps: { isHidden: boolean; onHidden: () => void };
   /** Calls `onClose` and then `action`, once the sheet is off the screen. */
@@ -17,6 +17,9 @@ export function useSheetDismissal(onClose: () => void): SheetDismissal {
 
   function dismissSheet(action?: () => void): void {
     pendingCompletion.current = () => {
+      // The caller may stay mounted, and open the sheet again.
+      pendingCompletion.current = undefined;
+      setIsHidden(false);
       onClose();
       action?.();
     };

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/controls/Button';
-import { OptionPicker } from '../../component/controls/OptionPicker';
 import { selectGraph } from '../../store/core/selectors';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { addDevices } from '../../store/devices/deviceCommands';
@@ -11,8 +10,8 @@ import { createSetup, openSetupWithDevice } from '../../store/setups/setupComman
 import type { CatalogueDevice } from '../../types/catalogue';
 import type { RootNavigation } from '../../types/navigation';
 import { localizeModel } from '../../utils/catalogue/localizeName';
-import { sortNaturally } from '../../utils/format/textOrder';
 import { SetupNameSheet } from '../setups/SetupNameSheet';
+import { SetupPickerSheet } from './SetupPickerSheet';
 
 interface AddToSetupButtonProps {
   device: CatalogueDevice;
@@ -28,7 +27,6 @@ export function AddToSetupButton({ device, size }: AddToSetupButtonProps): React
   const [isNaming, setIsNaming] = useState(false);
 
   function addToSetup(setupId: string): void {
-    setIsChoosing(false);
     void openSetupWithDevice(store, setupId, device.id);
     navigation.navigate('Workspace', { setupId }, { pop: true });
   }
@@ -46,14 +44,6 @@ export function AddToSetupButton({ device, size }: AddToSetupButtonProps): React
     }
   }
 
-  const nameSheet = isNaming && (
-    <SetupNameSheet
-      title={translate('setups.newTitle')}
-      confirmLabel={translate('common.create')}
-      onSubmit={(name) => addToSetup(createSetup(store, name).id)}
-      onClose={() => setIsNaming(false)}
-    />
-  );
   return (
     <>
       <Button
@@ -62,30 +52,21 @@ export function AddToSetupButton({ device, size }: AddToSetupButtonProps): React
         label={translate('catalogue.addToSetup')}
         onPress={handlePress}
       />
-      {isChoosing ? (
-        <OptionPicker
-          title={translate('catalogue.addToSetup')}
-          subtitle={localizeModel(device, language)}
-          options={sortNaturally(setups.values(), ({ name }) => name).map(({ id, name }) => ({
-            value: id,
-            label: name,
-          }))}
+      {isChoosing && (
+        <SetupPickerSheet
+          deviceName={localizeModel(device, language)}
           onSelect={addToSetup}
+          onCreate={() => setIsNaming(true)}
           onClose={() => setIsChoosing(false)}
-          footer={
-            <>
-              <Button
-                variant="secondary"
-                icon={Plus}
-                label={translate('setups.newTitle')}
-                onPress={() => setIsNaming(true)}
-              />
-              {nameSheet}
-            </>
-          }
         />
-      ) : (
-        nameSheet
+      )}
+      {isNaming && (
+        <SetupNameSheet
+          title={translate('setups.newTitle')}
+          confirmLabel={translate('common.create')}
+          onSubmit={(name) => addToSetup(createSetup(store, name).id)}
+          onClose={() => setIsNaming(false)}
+        />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { Screen } from '../../component/controls/Screen';
 import { ScreenFooter } from '../../component/controls/ScreenFooter';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { Sheet } from '../../component/controls/Sheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { selectGraph } from '../../store/core/selectors';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { addDevices } from '../../store/devices/deviceCommands';
@@ -28,6 +29,7 @@ export function DevicePickerScreen({
   const [recentDeviceIds] = useState(store.getState().preferences.recentDeviceIds);
   const [countsByDeviceId, setCountsByDeviceId] = useState<ReadonlyMap<string, number>>(new Map());
   const [detailDevice, setDetailDevice] = useState<CatalogueDevice>();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(() => setDetailDevice(undefined));
 
   const createdDeviceId = route.params?.createdDeviceId;
   if (createdDeviceId && !countsByDeviceId.has(createdDeviceId)) {
@@ -58,7 +60,7 @@ export function DevicePickerScreen({
 
   function pickDetailDevice({ id }: CatalogueDevice): void {
     setCount(id, Math.max(1, countsByDeviceId.get(id) ?? 0));
-    setDetailDevice(undefined);
+    dismissSheet();
   }
 
   return (
@@ -102,6 +104,7 @@ export function DevicePickerScreen({
       </ScreenFooter>
       {detailDevice && (
         <Sheet
+          {...dismissalProps}
           hasList
           title={translate('catalogue.picker.detailTitle')}
           onClose={() => setDetailDevice(undefined)}

@@ -1,10 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCustomDevice } from '../../../dev/factories/devices';
 import { createCable, createInstance, createRackCase } from '../../../dev/factories/records';
-import { renderWithProviders } from '../../../dev/factories/renderWithProviders';
+import { pressControl, renderWithProviders } from '../../../dev/factories/renderWithProviders';
 import { createTestStore } from '../../../dev/factories/store';
 import { DEVICE_IDS } from '../../../dev/factories/testDeviceIds';
 import { DeviceEditButtons } from './DeviceEditButtons';
@@ -45,14 +45,7 @@ async function renderEditor(source = { mode: 'new' }, services = {}) {
 }
 
 async function pressControls(...labels) {
-  for (const label of labels) await fireEvent.press(screen.getByLabelText(label));
-}
-
-/** A sheet runs its action once iOS reports the dismissal, which the mocked `Modal` never does. */
-async function pressSheetControl(sheetTitle, label) {
-  await pressControls(label);
-  const modal = screen.getByLabelText(sheetTitle);
-  await act(modal.props.onDismiss);
+  for (const label of labels) await pressControl(label);
 }
 
 it('returns to the form and names each missing field on save', async () => {
@@ -70,7 +63,7 @@ it('saves the typed fields and the added socket', async () => {
   await fireEvent.changeText(screen.getByLabelText('Weight'), '2,5');
 
   await pressControls(/^Category/);
-  await pressSheetControl('Category', 'Camera');
+  await pressControls('Camera');
   await pressControls('Sockets', 'XLR mic in', 'Add one', 'Save');
 
   await waitFor(() =>
@@ -110,7 +103,7 @@ it('leaves with unsaved changes only after a confirmation', async () => {
 
   await pressControls('Increase Height', 'Back');
   expect(screen.getByText('New device')).toBeOnTheScreen();
-  await pressSheetControl(/^Discard .*\?$/, 'Discard');
+  await pressControls('Discard');
 
   await waitFor(() => expect(screen.queryByText('New device')).toBeNull());
 });
@@ -119,7 +112,7 @@ it('names the cable of a socket that cannot be deleted', async () => {
   await renderEditor(EDIT_SOURCE);
 
   await pressControls('Sockets', /^All sockets/);
-  await pressSheetControl('All sockets', /^IN,/);
+  await pressControls(/^IN,/);
   await pressControls('Delete socket');
 
   expect(await screen.findByText('V007')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../component/controls/Button';
+import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { CommitTextField } from '../../component/controls/CommitTextField';
 import { PickerRow } from '../../component/controls/PickerRow';
 import { RowGroup } from '../../component/controls/RowGroup';
@@ -38,7 +38,7 @@ export function SocketSheet({ socket, onClose }: SocketSheetProps): ReactElement
     <Sheet
       title={socket.label}
       onClose={onClose}
-      footer={<Button label={translate('common.done')} onPress={onClose} />}
+      footer={<CloseSheetButton label={translate('common.done')} />}
     >
       <CommitTextField
         label={translate('editor.socket.label')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../component/controls/AppText';
-import { Button } from '../../component/controls/Button';
+import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { Sheet } from '../../component/controls/Sheet';
@@ -26,7 +26,7 @@ export function UsageConflictDialog({
       isDialog
       title={translate(`editor.usage.${kind}.title`)}
       onClose={clearConflicts}
-      footer={<Button label={translate('common.ok')} onPress={clearConflicts} />}
+      footer={<CloseSheetButton label={translate('common.ok')} />}
     >
       <AppText color="textSecondary">{translate(`editor.usage.${kind}.message`)}</AppText>
       <RowGroup

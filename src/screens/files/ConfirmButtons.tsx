@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/controls/Button';
+import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { useToast } from '../../component/controls/toastContext';
 import { useLocalization } from '../../store/core/storeContext';
 
@@ -8,10 +9,9 @@ interface ConfirmButtonsProps {
   label: string;
   /** A rejection must mean that nothing was written. */
   onConfirm: () => Promise<void>;
-  onCancel: () => void;
 }
 
-export function ConfirmButtons({ label, onConfirm, onCancel }: ConfirmButtonsProps): ReactElement {
+export function ConfirmButtons({ label, onConfirm }: ConfirmButtonsProps): ReactElement {
   const showToast = useToast();
   const { translate } = useLocalization();
   const [isBusy, setIsBusy] = useState(false);
@@ -27,11 +27,10 @@ export function ConfirmButtons({ label, onConfirm, onCancel }: ConfirmButtonsPro
   return (
     <>
       <Button label={label} isBusy={isBusy} onPress={handleConfirm} />
-      <Button
+      <CloseSheetButton
         label={translate('common.cancel')}
         variant="secondary"
         isDisabled={isBusy}
-        onPress={onCancel}
       />
     </>
   );

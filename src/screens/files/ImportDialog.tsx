@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../component/controls/Banner';
-import { Button } from '../../component/controls/Button';
+import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { Sheet } from '../../component/controls/Sheet';
 import { useLocalization } from '../../store/core/storeContext';
 import { ImportSetupDialog } from './ImportSetupDialog';
@@ -20,7 +20,7 @@ export function ImportDialog({ fileImport }: { fileImport: FileImport }): ReactE
       title={translate('files.refused.title')}
       subtitle={file.fileName}
       onClose={closeImport}
-      footer={<Button label={translate('common.ok')} onPress={closeImport} />}
+      footer={<CloseSheetButton label={translate('common.ok')} />}
     >
       <Banner
         tone="error"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../component/controls/Banner';
 import { Sheet } from '../../component/controls/Sheet';
 import { useToast } from '../../component/controls/toastContext';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { importSetup } from '../../store/files/setupFileCommands';
 import type { SetupFile } from '../../types/files';
@@ -27,6 +28,7 @@ export function ImportSetupDialog({ file, onClose }: ImportSetupDialogProps): Re
   const store = useAppStore();
   const showToast = useToast();
   const { translate } = useLocalization();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const unknownDeviceCount = countUnknownDevices(file);
   const childCounts = (['instance', 'cable', 'rackCase'] as const).map((type) => ({
     type,
@@ -35,23 +37,18 @@ export function ImportSetupDialog({ file, onClose }: ImportSetupDialogProps): Re
 
   async function handleImport(): Promise<void> {
     const { name } = await importSetup(store, file);
-    onClose();
+    dismissSheet();
     showToast({ tone: 'success', message: translate('files.import.done', { name }) });
   }
 
   return (
     <Sheet
+      {...dismissalProps}
       isDialog
       title={translate('files.import.title')}
       subtitle={[file.setup.name, file.setup.author].filter(Boolean).join(' · ')}
       onClose={onClose}
-      footer={
-        <ConfirmButtons
-          label={translate('files.import.confirm')}
-          onConfirm={handleImport}
-          onCancel={onClose}
-        />
-      }
+      footer={<ConfirmButtons label={translate('files.import.confirm')} onConfirm={handleImport} />}
     >
       {unknownDeviceCount > 0 && (
         <Banner

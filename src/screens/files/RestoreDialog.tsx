@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '../../component/controls/Banner';
-import { Button } from '../../component/controls/Button';
+import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { Sheet } from '../../component/controls/Sheet';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { restoreBackup } from '../../store/files/backupCommands';
@@ -30,12 +30,11 @@ export function RestoreDialog({ backup, onClose }: RestoreDialogProps): ReactEle
   const time = formatEditTime(new Date(backup.createdAt), new Date(), localization);
 
   const footer = summary ? (
-    <Button label={translate('common.done')} onPress={onClose} />
+    <CloseSheetButton label={translate('common.done')} />
   ) : (
     <ConfirmButtons
       label={translate('files.restore.confirm')}
       onConfirm={() => restoreBackup(store, backup).then(setSummary)}
-      onCancel={onClose}
     />
   );
   return (

@@ -6,6 +6,7 @@ import { Banner } from '../../component/controls/Banner';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { OptionSheet } from '../../component/controls/OptionSheet';
 import { Sheet } from '../../component/controls/Sheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { connectSockets } from '../../store/cables/cableCommands';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
@@ -30,6 +31,7 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
   const graph = useSetupGraph();
   const navigation = useNavigation<RootNavigation>();
   const { translate } = useLocalization();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const deviceOptions = useMemo(
     () =>
       listTargetInstances(graph, originNode).map(({ id, name }) => ({ value: id, label: name })),
@@ -42,7 +44,6 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
     const secondSocketRef = getSocketRef(targetNode);
     const { cable } = connectSockets(store, firstSocketRef, secondSocketRef, options);
     store.services.triggerHaptic(cable ? 'success' : 'error');
-    onClose();
     openInspector(
       store,
       cable
@@ -52,11 +53,11 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
   }
 
   function openDevicePicker(): void {
-    onClose();
-    navigation.navigate('DevicePicker');
+    dismissSheet(() => navigation.navigate('DevicePicker'));
   }
 
   const sheetProps = {
+    ...dismissalProps,
     title: movedCable
       ? translate('inspector.connect.moveTitle', { number: movedCable.cableNumber })
       : translate('inspector.connect.title'),
@@ -98,7 +99,7 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
           instanceId={value}
           originNode={originNode}
           options={options}
-          onSelect={connectTarget}
+          onSelect={(targetNode) => dismissSheet(() => connectTarget(targetNode))}
         />
       )}
     />

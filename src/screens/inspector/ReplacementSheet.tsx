@@ -7,6 +7,7 @@ import { Button } from '../../component/controls/Button';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { Sheet } from '../../component/controls/Sheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { commitChanges } from '../../store/core/commitChanges';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import type { CatalogueDevice } from '../../types/catalogue';
@@ -36,6 +37,7 @@ export function ReplacementSheet({
   const store = useAppStore();
   const { translate, language } = useLocalization();
   const showUndoToast = useUndoToast();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const { transfers, isUnracked, changes } = useMemo(
     () => planReplacement(graph, instance, device),
     [graph, instance, device],
@@ -45,13 +47,13 @@ export function ReplacementSheet({
 
   function replaceDevice(): void {
     commitChanges(store, changes);
-    onClose();
     onReplaced();
     showUndoToast(translate('inspector.replace.done', { name: instance.name }));
   }
 
   return (
     <Sheet
+      {...dismissalProps}
       title={localizeModel(device, language)}
       subtitle={translate('inspector.replace.subtitle', { name: instance.name })}
       onClose={onClose}
@@ -62,7 +64,7 @@ export function ReplacementSheet({
               ? translate('inspector.replace.confirmAndDelete', { count })
               : translate('inspector.replace.confirm')
           }
-          onPress={replaceDevice}
+          onPress={() => dismissSheet(replaceDevice)}
         />
       }
     >

@@ -9,6 +9,7 @@ import { Chip } from '../../component/controls/Chip';
 import { IconButton } from '../../component/controls/IconButton';
 import { Sheet } from '../../component/controls/Sheet';
 import { useIsRecent } from '../../component/controls/useIsRecent';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { setCableInstalled } from '../../store/lists/setCableInstalled';
@@ -34,6 +35,7 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
   const graph = useSetupGraph();
   const localization = useLocalization();
   const { translate } = localization;
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const [sequenceIndex, setSequenceIndex] = useState(sequence.startIndex);
   const [confirmedAt, setConfirmedAt] = useState<number>();
   const hasJustConfirmed = useIsRecent(confirmedAt, DOUBLE_TAP_GUARD_MS);
@@ -54,7 +56,7 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
   }
 
   function showNextCable(): void {
-    if (isLast) onClose();
+    if (isLast) dismissSheet();
     else showCableAt(index + 1);
   }
 
@@ -101,6 +103,7 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
   const step = translate('lists.fraction', { part: index + 1, total: cables.length });
   return (
     <Sheet
+      {...dismissalProps}
       title={cable.cableNumber}
       titleVariant="monoHeadline"
       subtitle={[step, formatPatchCableName(row, localization), cable.label]

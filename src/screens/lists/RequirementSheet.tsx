@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
 import { Sheet } from '../../component/controls/Sheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { createListGroup, GroupedList } from '../../component/lists/GroupedList';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { highlightCablesOnCanvas, openInspector } from '../../store/core/workspaceCommands';
@@ -19,11 +20,11 @@ export function RequirementSheet({ row, onClose }: RequirementSheetProps): React
   const store = useAppStore();
   const localization = useLocalization();
   const { translate } = localization;
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const cableIds = row.patchRows.map(({ id }) => id);
 
   function openCable(cableId: string): void {
-    onClose();
-    openInspector(store, { kind: 'cable', cableId });
+    dismissSheet(() => openInspector(store, { kind: 'cable', cableId }));
   }
 
   const group = createListGroup(
@@ -34,6 +35,7 @@ export function RequirementSheet({ row, onClose }: RequirementSheetProps): React
   );
   return (
     <Sheet
+      {...dismissalProps}
       hasList
       title={formatCableName(row, localization)}
       subtitle={translate('common.cableCount', { count: cableIds.length })}
@@ -41,7 +43,7 @@ export function RequirementSheet({ row, onClose }: RequirementSheetProps): React
         <Button
           variant="secondary"
           label={translate('signalPath.showOnCanvas')}
-          onPress={() => highlightCablesOnCanvas(store, cableIds)}
+          onPress={() => dismissSheet(() => highlightCablesOnCanvas(store, cableIds))}
         />
       }
       onClose={onClose}

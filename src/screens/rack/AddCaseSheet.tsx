@@ -5,6 +5,7 @@ import { FieldPair } from '../../component/controls/FieldPair';
 import { FormSheet } from '../../component/controls/FormSheet';
 import { TextField } from '../../component/controls/TextField';
 import { useFormField } from '../../component/controls/useFormField';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { addCase } from '../../store/rack/caseCommands';
 import { showRackPage } from '../../store/rack/rackViewCommands';
@@ -20,6 +21,7 @@ export function AddCaseSheet({ onClose }: { onClose: () => void }): ReactElement
   const { rackCases } = useSetupGraph();
   const localization = useLocalization();
   const { translate } = localization;
+  const dismissal = useSheetDismissal(onClose);
   const size = sortCases(rackCases).at(-1) ?? DEFAULT_CASE_SIZE;
   const defaultName = translate('rack.case.defaultName', { number: rackCases.size + 1 });
   const nameField = useFormField(defaultName, (text) => parseName(text, localization));
@@ -35,12 +37,14 @@ export function AddCaseSheet({ onClose }: { onClose: () => void }): ReactElement
     const heightRU = heightField.submitValue();
     const depthMm = depthField.submitValue();
     if (name === undefined || heightRU === undefined || depthMm === undefined) return;
-    onClose();
-    showRackPage(store, addCase(store, { name, heightRU, depthMm }).id);
+    dismissal.dismissSheet(() =>
+      showRackPage(store, addCase(store, { name, heightRU, depthMm }).id),
+    );
   }
 
   return (
     <FormSheet
+      dismissal={dismissal}
       isDirty={nameField.isDirty || heightField.isDirty || depthField.isDirty}
       title={translate('rack.case.new')}
       onClose={onClose}

@@ -4,6 +4,7 @@ import { Button } from '../../component/controls/Button';
 import { FormSheet } from '../../component/controls/FormSheet';
 import { TextField } from '../../component/controls/TextField';
 import { useFormField } from '../../component/controls/useFormField';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { addLocation } from '../../store/rack/locationCommands';
 import { showRackPage } from '../../store/rack/rackViewCommands';
@@ -16,6 +17,7 @@ export function AddLocationSheet({ onClose }: { onClose: () => void }): ReactEle
   const store = useAppStore();
   const localization = useLocalization();
   const { translate } = localization;
+  const dismissal = useSheetDismissal(onClose);
   const nameField = useFormField('', (text) => parseName(text, localization));
   const distanceField = useFormField('', (text) => parseLengthM(text, localization));
   const localRunField = useFormField(formatLengthValue(DEFAULT_LOCAL_RUN_M, localization), (text) =>
@@ -27,12 +29,14 @@ export function AddLocationSheet({ onClose }: { onClose: () => void }): ReactEle
     const distanceM = distanceField.submitValue();
     const localRunM = localRunField.submitValue();
     if (name === undefined || distanceM === undefined || localRunM === undefined) return;
-    onClose();
-    showRackPage(store, addLocation(store, { name, distanceM, localRunM }).id);
+    dismissal.dismissSheet(() =>
+      showRackPage(store, addLocation(store, { name, distanceM, localRunM }).id),
+    );
   }
 
   return (
     <FormSheet
+      dismissal={dismissal}
       isDirty={nameField.isDirty || distanceField.isDirty || localRunField.isDirty}
       title={translate('rack.location.new')}
       onClose={onClose}

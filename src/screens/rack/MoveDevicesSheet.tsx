@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../component/controls/Button';
 import { CheckboxRow } from '../../component/controls/CheckboxRow';
 import { OptionSheet } from '../../component/controls/OptionSheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { moveToLocation } from '../../store/rack/locationCommands';
 import type { DeviceInstance, Location } from '../../types/records';
@@ -24,6 +25,7 @@ export function MoveDevicesSheet({
   const graph = useSetupGraph();
   const localization = useLocalization();
   const { translate } = localization;
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const [checkedIds, setCheckedIds] = useState<readonly string[]>([]);
   const options = useMemo(
     () =>
@@ -42,12 +44,12 @@ export function MoveDevicesSheet({
   }
 
   function moveDevices(): void {
-    moveToLocation(store, location.id, checkedIds);
-    onClose();
+    dismissSheet(() => moveToLocation(store, location.id, checkedIds));
   }
 
   return (
     <OptionSheet
+      {...dismissalProps}
       title={translate('rack.location.chooseDevices')}
       subtitle={location.name}
       options={options}

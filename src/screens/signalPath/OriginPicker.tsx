@@ -7,6 +7,7 @@ import { Card } from '../../component/controls/Card';
 import { Icon } from '../../component/controls/Icon';
 import { Sheet } from '../../component/controls/Sheet';
 import { Touchable } from '../../component/controls/Touchable';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { formatSocketName } from '../../utils/graph/socketNodes';
@@ -16,6 +17,7 @@ import { OriginList, type OriginListProps } from './OriginList';
 export function OriginPicker({ direction, selectedNode, onSelect }: OriginListProps): ReactElement {
   const { translate } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
+  const { dismissalProps, dismissSheet } = useSheetDismissal(() => setIsOpen(false));
   const label = translate(`signalPath.${direction}.origin`);
   const socketName = formatSocketName(selectedNode);
   return (
@@ -33,6 +35,7 @@ export function OriginPicker({ direction, selectedNode, onSelect }: OriginListPr
       </Touchable>
       {isOpen && (
         <Sheet
+          {...dismissalProps}
           title={translate(`signalPath.${direction}.chooseOrigin`)}
           onClose={() => setIsOpen(false)}
           hasList
@@ -40,10 +43,7 @@ export function OriginPicker({ direction, selectedNode, onSelect }: OriginListPr
           <OriginList
             direction={direction}
             selectedNode={selectedNode}
-            onSelect={(node) => {
-              setIsOpen(false);
-              onSelect(node);
-            }}
+            onSelect={(node) => dismissSheet(() => onSelect(node))}
           />
         </Sheet>
       )}

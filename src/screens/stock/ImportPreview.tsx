@@ -5,6 +5,7 @@ import { Section } from '../../component/controls/Section';
 import { SectionHeading } from '../../component/controls/SectionHeading';
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { Sheet } from '../../component/controls/Sheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { createListGroup, GroupedList, type ListGroup } from '../../component/lists/GroupedList';
 import type { Tone } from '../../component/theme/colors';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
@@ -33,6 +34,7 @@ export function ImportPreview({ fileName, file, onClose }: ImportPreviewProps): 
   const { translate } = useLocalization();
   const stockItems = useAppState((state) => state.tables.stockItem);
   const showUndoToast = useStockUndoToast();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const [chosenTypeIds, setChosenTypeIds] = useState(new Map<string, string | undefined>());
   const [editedName, setEditedName] = useState<UnmatchedName>();
   const [mergeMode, setMergeMode] = useState<StockMergeMode>('replace');
@@ -42,7 +44,6 @@ export function ImportPreview({ fileName, file, onClose }: ImportPreviewProps): 
   );
 
   function importRows(): void {
-    onClose();
     const undo = addToStock(store, rows, mergeMode);
     showUndoToast(translate('stock.import.done', { count: cableCount }), undo);
   }
@@ -89,6 +90,7 @@ export function ImportPreview({ fileName, file, onClose }: ImportPreviewProps): 
   );
   return (
     <Sheet
+      {...dismissalProps}
       hasList
       title={translate('stock.import.title')}
       subtitle={fileName}
@@ -96,7 +98,7 @@ export function ImportPreview({ fileName, file, onClose }: ImportPreviewProps): 
         <Button
           label={translate('stock.import.confirm', { count: cableCount })}
           isDisabled={rows.length === 0}
-          onPress={importRows}
+          onPress={() => dismissSheet(importRows)}
         />
       }
       onClose={onClose}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../component/controls/AppText';
 import { Banner } from '../../component/controls/Banner';
-import { Button } from '../../component/controls/Button';
 import { Card } from '../../component/controls/Card';
+import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { Section } from '../../component/controls/Section';
 import { Sheet } from '../../component/controls/Sheet';
 import { useLocalization } from '../../store/core/storeContext';
@@ -23,7 +23,7 @@ export function ImportSheet({ fileName, result, onClose }: ImportSheetProps): Re
     <Sheet
       title={translate('stock.import.refused')}
       subtitle={fileName}
-      footer={<Button label={translate('common.ok')} onPress={onClose} />}
+      footer={<CloseSheetButton label={translate('common.ok')} />}
       onClose={onClose}
     >
       <Banner tone="error" title={result.message} />

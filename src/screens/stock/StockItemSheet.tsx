@@ -7,10 +7,12 @@ import { Card } from '../../component/controls/Card';
 import { FormSheet } from '../../component/controls/FormSheet';
 import { PickerRow } from '../../component/controls/PickerRow';
 import { TextField } from '../../component/controls/TextField';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { addToStock, deleteStockItem, updateStockItem } from '../../store/stock/stockCommands';
 import type { StockItem } from '../../types/records';
+import type { StockFields } from '../../types/stock';
 import { formatCableName } from '../../utils/lists/describeRows';
 import { useCableTypeOptions } from './useCableTypeOptions';
 import { useStockItemForm } from './useStockItemForm';
@@ -29,11 +31,14 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
   const cableTypeOptions = useCableTypeOptions();
   const showUndoToast = useStockUndoToast();
   const form = useStockItemForm(item);
+  const dismissal = useSheetDismissal(onClose);
 
-  function saveItem(): void {
+  function submitForm(): void {
     const fields = form.validateFields();
-    if (!fields) return;
-    onClose();
+    if (fields) dismissal.dismissSheet(() => saveItem(fields));
+  }
+
+  function saveItem(fields: StockFields): void {
     // A row that a sync has deleted during the edit is added again.
     if (item && store.getState().tables.stockItem.has(item.id)) {
       updateStockItem(store, item.id, fields);
@@ -45,7 +50,6 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
   }
 
   function deleteItem(deletedItem: StockItem): void {
-    onClose();
     const cable = formatCableName(deletedItem, localization);
     const undo = deleteStockItem(store, deletedItem.id);
     showUndoToast(translate('stock.deleted', { cable }), undo);
@@ -53,6 +57,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
 
   return (
     <FormSheet
+      dismissal={dismissal}
       isDirty={form.isDirty}
       title={item ? formatCableName(item, localization) : translate('stock.addCables')}
       footer={
@@ -62,11 +67,11 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
               variant="destructive"
               icon={Trash2}
               label={translate('common.delete')}
-              onPress={() => deleteItem(item)}
+              onPress={() => dismissal.dismissSheet(() => deleteItem(item))}
               style={styles.column}
             />
           )}
-          <Button label={translate('common.save')} onPress={saveItem} style={styles.column} />
+          <Button label={translate('common.save')} onPress={submitForm} style={styles.column} />
         </View>
       }
       onClose={onClose}
@@ -88,7 +93,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           value={form.values.lengthText}
           errorMessage={form.lengthError}
           onChangeText={(lengthText) => form.updateValues({ lengthText })}
-          onSubmitEditing={saveItem}
+          onSubmitEditing={submitForm}
           style={styles.column}
         />
         <TextField
@@ -98,7 +103,7 @@ export function StockItemSheet({ item, onClose }: StockItemSheetProps): ReactEle
           value={form.values.quantityText}
           errorMessage={form.quantityError}
           onChangeText={(quantityText) => form.updateValues({ quantityText })}
-          onSubmitEditing={saveItem}
+          onSubmitEditing={submitForm}
           style={styles.column}
         />
       </View>

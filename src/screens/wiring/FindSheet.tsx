@@ -2,6 +2,7 @@ import { type ReactElement, useCallback } from 'react';
 
 import { SearchableList } from '../../component/controls/SearchableList';
 import { Sheet } from '../../component/controls/Sheet';
+import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector, revealOnCanvas } from '../../store/core/workspaceCommands';
 import type { Selection } from '../../types/workspace';
@@ -14,16 +15,18 @@ export function FindSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useAppStore();
   const layout = layoutCanvas(useSetupGraph());
   const { translate } = useLocalization();
+  const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const findMatches = useCallback((query: string) => searchCanvas(layout, query), [layout]);
 
   function revealMatch(selection: Selection): void {
-    onClose();
-    revealOnCanvas(store, selection);
-    openInspector(store, selection);
+    dismissSheet(() => {
+      revealOnCanvas(store, selection);
+      openInspector(store, selection);
+    });
   }
 
   return (
-    <Sheet title={translate('wiring.find.title')} onClose={onClose} hasList>
+    <Sheet {...dismissalProps} title={translate('wiring.find.title')} onClose={onClose} hasList>
       <SearchableList
         autoFocus
         placeholder={translate('wiring.find.placeholder')}
