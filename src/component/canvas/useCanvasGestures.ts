@@ -5,6 +5,7 @@ import {
   PointerType,
   useCompetingGestures,
   useExclusiveGestures,
+  useLongPressGesture,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -27,6 +28,8 @@ import { convertToCanvas, panViewport, zoomViewport } from '../../utils/canvas/v
 import type { ViewportController } from './useViewport';
 
 const LONG_PRESS_MS = 300;
+/** Most taps have ended and most pans have begun by then. */
+const REST_MS = 120;
 /** Exceeds the movement at which a long press fails, so that only its timer can activate it. */
 const LONG_PRESS_MIN_DISTANCE = 50;
 const DOUBLE_TAP_MAX_DELAY_MS = 220;
@@ -50,6 +53,8 @@ export interface ItemDrag {
   isActive: SharedValue<boolean>;
   /** Where a finger drags an item without a long press. */
   handleRects: readonly RectMm[];
+  /** Called early in what may become a long press. */
+  onRest?: PointHandler;
   onStart: (point: ScreenPoint, viewport: Viewport, isOnHandle: boolean) => void;
   onMove: PointHandler;
   onEnd: (isCancelled: boolean) => void;
@@ -57,7 +62,7 @@ export interface ItemDrag {
 
 export function useCanvasGestures(
   { liveViewport, redrawAt }: Pick<ViewportController, 'liveViewport' | 'redrawAt'>,
-  { pointer, isActive, handleRects, onStart, onMove, onEnd }: ItemDrag,
+  { pointer, isActive, handleRects, onRest, onStart, onMove, onEnd }: ItemDrag,
   { onTap, onDoubleTap }: TapHandlers,
 ): ComposedGesture {
   const pressPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
@@ -181,9 +186,20 @@ export function useCanvasGestures(
     },
   });
 
-  return useCompetingGestures(
-    longPressDrag,
-    useSimultaneousGestures(pan, pinch),
-    useExclusiveGestures(doubleTap, tap),
+  const rest = useLongPressGesture({
+    minDuration: REST_MS,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      if (onRest) scheduleOnRN(onRest, { x, y }, liveViewport.get());
+    },
+  });
+
+  return useSimultaneousGestures(
+    rest,
+    useCompetingGestures(
+      longPressDrag,
+      useSimultaneousGestures(pan, pinch),
+      useExclusiveGestures(doubleTap, tap),
+    ),
   );
 }

@@ -15,11 +15,10 @@ import { openInspector } from '../../store/core/workspaceCommands';
 import type { CanvasDrag } from '../../store/devices/canvasDrag';
 import type { ScreenPoint, Viewport } from '../../types/canvas';
 import type { Highlight, Scene } from '../../types/scene';
-import { listLitSockets } from '../../utils/canvas/cableDrag';
+import { getDragHighlight } from '../../utils/canvas/cableDrag';
 import type { DragSubject } from '../../utils/canvas/resolveDrag';
 import type { SceneInput } from '../../utils/canvas/scene/createScene';
 import { createSelectionHighlight } from '../../utils/canvas/scene/selectionHighlight';
-import { createSocketHighlight } from '../../utils/canvas/scene/socketHighlight';
 import { CustomPanelPicture } from './CustomPanelPicture';
 import { DraggedDevice } from './DraggedDevice';
 
@@ -43,11 +42,7 @@ function useHighlight(
   const highlightedCableIds = useAppState(({ workspace }) => workspace.highlightedCableIds);
   return useMemo(() => {
     if (subject?.kind === 'device') return undefined;
-    if (subject?.kind === 'cable') {
-      const { frame, palette } = sceneInput;
-      const litSockets = listLitSockets(graph, subject, frame, palette.cable);
-      return createSocketHighlight(litSockets, frame.pointsPerMm);
-    }
+    if (subject?.kind === 'cable') return getDragHighlight(graph, sceneInput, subject);
     return createSelectionHighlight({ selection, highlightedCableIds }, scene, sceneInput);
   }, [graph, scene, sceneInput, subject, selection, highlightedCableIds]);
 }

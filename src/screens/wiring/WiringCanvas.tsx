@@ -20,7 +20,7 @@ export function WiringCanvas({ size }: { size: ScreenSize }): ReactElement {
 
   const [connectionResult, setConnectionResult] = useState<ConnectionResult>();
   const dismissResult = useCallback(() => setConnectionResult(undefined), []);
-  const { drag, itemDrag } = useItemDrag(frame.pointsPerMm, setConnectionResult);
+  const { drag, itemDrag } = useItemDrag(sceneInput, setConnectionResult);
   const { pointer } = itemDrag;
   useEdgePan(liveViewport, size, itemDrag, drag?.startScreenPoint);
 

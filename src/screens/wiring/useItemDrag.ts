@@ -14,18 +14,19 @@ import {
 } from '../../store/devices/canvasDrag';
 import type { ScreenPoint } from '../../types/canvas';
 import type { PointMm } from '../../types/drawing';
-import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
-import { listHandleRects } from '../../utils/canvas/resolveDrag';
+import { getDragHighlight } from '../../utils/canvas/cableDrag';
+import { findPressSubject, listHandleRects } from '../../utils/canvas/resolveDrag';
+import type { SceneInput } from '../../utils/canvas/scene/createScene';
 import { convertToCanvas } from '../../utils/canvas/viewport';
 
 /** `drag` changes when a drag starts, finds another target or ends, and not with every movement. */
 export function useItemDrag(
-  pointsPerMm: number,
+  sceneInput: SceneInput,
   onResult: (result: ConnectionResult | undefined) => void,
 ): { drag: CanvasDrag | undefined; itemDrag: ItemDrag } {
   const store = useAppStore();
   const isWide = useIsWideLayout();
-  const layout = layoutCanvas(useSetupGraph());
+  const graph = useSetupGraph();
   const selection = useAppState(({ workspace }) => workspace.selection);
   const pointer = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
   const isActive = useSharedValue(false);
@@ -40,11 +41,21 @@ export function useItemDrag(
     [],
   );
 
-  const itemDrag = useMemo<ItemDrag>(
-    () => ({
+  const itemDrag = useMemo<ItemDrag>(() => {
+    const context = {
+      layout: sceneInput.layout,
+      selection,
+      pointsPerMm: sceneInput.frame.pointsPerMm,
+    };
+    return {
       pointer,
       isActive,
-      handleRects: listHandleRects({ layout, selection, pointsPerMm }),
+      handleRects: listHandleRects(context),
+      onRest: (screenPoint, viewport) => {
+        const subject = findPressSubject(context, convertToCanvas(screenPoint, viewport));
+        // Fills the cache, so that the sockets light up as soon as the long press completes.
+        if (subject?.kind === 'cable') getDragHighlight(graph, sceneInput, subject);
+      },
       onStart: (screenPoint, viewport, isOnHandle) => {
         const startedDrag = startDrag(store, { screenPoint, viewport, isOnHandle });
         latest.current = startedDrag && { drag: startedDrag, point: startedDrag.startPoint };
@@ -66,8 +77,7 @@ export function useItemDrag(
         setDrag(undefined);
         if (ended && !isCancelled) onResult(finishDrag(store, ended.drag, ended.point));
       },
-    }),
-    [store, isWide, layout, selection, pointsPerMm, pointer, isActive, onResult],
-  );
+    };
+  }, [store, isWide, graph, sceneInput, selection, pointer, isActive, onResult]);
   return { drag, itemDrag };
 }

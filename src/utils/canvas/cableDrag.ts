@@ -1,7 +1,7 @@
 import type { SignalFamily } from '../../types/cabling';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { ConnectionCheck } from '../../types/rules';
-import type { CanvasPalette, RenderFrame } from '../../types/scene';
+import type { CanvasPalette, Highlight, RenderFrame } from '../../types/scene';
 import { getMoveOptions } from '../cables/planConnection';
 import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
@@ -11,7 +11,8 @@ import { checkConnection } from '../rules/checkConnection';
 import { listSocketsInRegion } from './hitTesting';
 import { layoutCanvas } from './layoutCanvas';
 import type { DragSubject } from './resolveDrag';
-import type { LitSocket } from './scene/socketHighlight';
+import type { SceneInput } from './scene/createScene';
+import { createSocketHighlight, type LitSocket } from './scene/socketHighlight';
 
 /** With more sockets in a frame, those in its off-screen margin are not checked. */
 const MAX_CHECKED_SOCKET_COUNT = 500;
@@ -19,7 +20,7 @@ const MAX_CHECKED_SOCKET_COUNT = 500;
 export type CableDragSubject = Extract<DragSubject, { kind: 'cable' }>;
 
 const getTargetChecker = memoizeByPair(
-  ({ origin, movedCable }: CableDragSubject, graph: SetupGraph) =>
+  (graph: SetupGraph, { origin, movedCable }: CableDragSubject) =>
     memoizeByObject((target: SocketNode): ConnectionCheck =>
       checkConnection(graph, origin.node, target, getMoveOptions(movedCable)),
     ),
@@ -31,7 +32,7 @@ export function checkDragTarget(
   subject: CableDragSubject,
   target: SocketNode,
 ): ConnectionCheck {
-  return getTargetChecker(subject, graph)(target);
+  return getTargetChecker(graph, subject)(target);
 }
 
 /** Returns undefined when `target` refuses the cable. Most do so because no cable type mates. */
@@ -71,4 +72,19 @@ export function listLitSockets(
       return [{ socket, ringColor: colors.warning, isRingOnly: true }];
     return check ? [{ socket, ringColor: colors[check.family] }] : [];
   });
+}
+
+const getHighlighter = memoizeByPair(({ frame, palette }: SceneInput, graph: SetupGraph) =>
+  memoizeByObject((subject: CableDragSubject): Highlight =>
+    createSocketHighlight(listLitSockets(graph, subject, frame, palette.cable), frame.pointsPerMm),
+  ),
+);
+
+/** The result is cached for as long as `sceneInput` is shown. */
+export function getDragHighlight(
+  graph: SetupGraph,
+  sceneInput: SceneInput,
+  subject: CableDragSubject,
+): Highlight {
+  return getHighlighter(sceneInput, graph)(subject);
 }

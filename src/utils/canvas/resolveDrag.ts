@@ -2,6 +2,7 @@ import type { DeviceLayout, SocketAnchor } from '../../types/canvas';
 import type { PointMm, RectMm } from '../../types/drawing';
 import type { Cable } from '../../types/records';
 import type { Selection } from '../../types/workspace';
+import { memoizeByObject } from '../collections/memoize';
 import { findDeviceAt, findSocketAt, TOUCH_RADIUS } from './hitTesting';
 import type { CanvasLayout } from './layoutCanvas';
 import { containsPoint, createSquare, expandRect, measureDistanceMm } from './rects';
@@ -20,6 +21,12 @@ interface DragContext {
   selection: Selection | undefined;
   pointsPerMm: number;
 }
+
+/** One subject for each socket, so that a drag reuses what was prepared during its long press. */
+const getNewCableSubject = memoizeByObject((origin: SocketAnchor): DragSubject => ({
+  kind: 'cable',
+  origin,
+}));
 
 function getDeviceMarginMm(pointsPerMm: number): number {
   return Math.min(TOUCH_RADIUS / pointsPerMm, MAX_DEVICE_MARGIN_MM);
@@ -64,7 +71,7 @@ export function findPressSubject(context: DragContext, point: PointMm): DragSubj
     const cable = layout.cablesById.get(handleSubject.movedCable?.id ?? '');
     if (!socket || [cable?.from.node, cable?.to.node].includes(socket.node)) return handleSubject;
   }
-  if (socket) return { kind: 'cable', origin: socket };
+  if (socket) return getNewCableSubject(socket);
   const device = findDeviceAt(layout, point, getDeviceMarginMm(pointsPerMm));
   return device && { kind: 'device', device };
 }
