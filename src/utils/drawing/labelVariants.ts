@@ -1,8 +1,8 @@
 /** The lines of a label, from top to bottom. */
 export type LabelLines = readonly string[];
 
-/** Matches a channel number or letter, such as `12`, `1/2`, `9-16`, `A1` or `L`. */
-const CHANNEL_PATTERN = /^([A-Z]?\d+([-–/]\d+)?[A-Z]?|[A-Z])$/;
+/** Matches a channel number or letter, such as `12`, `1/2`, `9-16`, `A1`, `CH1` or `L`. */
+const CHANNEL_PATTERN = /^((CH|[A-Z])?\d+([-–/]\d+)?[A-Z]?|[A-Z])$/;
 
 function splitWords(label: string): string[] {
   return label.split(/\s+/).filter((word) => word !== '');
