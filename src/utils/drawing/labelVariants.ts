@@ -3,6 +3,7 @@ export type LabelLines = readonly string[];
 
 /** Matches a channel number or letter, such as `12`, `1/2`, `9-16`, `A1`, `CH1` or `L`. */
 const CHANNEL_PATTERN = /^((CH|[A-Z])?\d+([-–/]\d+)?[A-Z]?|[A-Z])$/;
+const DIRECTION_PATTERN = /^((in|out)(puts?)?|i\/o)$/i;
 
 function splitWords(label: string): string[] {
   return label.split(/\s+/).filter((word) => word !== '');
@@ -39,6 +40,7 @@ export function listLabelVariants(label: string): LabelLines[] {
   }
   const channels = words.filter((word) => CHANNEL_PATTERN.test(word));
   const lastTwoWords = words.length > 2 ? [[words.slice(-2).join(' ')]] : [];
-  const shortest = channels.length > 0 ? channels.slice(-1) : words.slice(0, 1);
+  const names = words.filter((word, index) => index === 0 || !DIRECTION_PATTERN.test(word));
+  const shortest = (channels.length > 0 ? channels : names).slice(-1);
   return [[words.join(' ')], wrapWords(words), ...lastTwoWords, shortest];
 }
