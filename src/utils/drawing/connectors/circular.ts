@@ -83,7 +83,7 @@ export function drawDin({ widthMm, pinCount }: ConnectorParameters): ConnectorSh
 
 export function drawMiniDin({ widthMm, pinCount }: ConnectorParameters): ConnectorShapes {
   const keyways = repeatOnArc(createRect(1.3, 1.2, 0, 0, -widthMm * 0.35), 3, 130);
-  const pins = repeatOnArc(createCircle(widthMm * 0.1, 0, widthMm * 0.21), pinCount);
+  const pins = repeatOnArc(createCircle(widthMm * 0.1, 0, -widthMm * 0.21), pinCount);
   return {
     flange: [createCircle(widthMm)],
     shell: [createCircle(widthMm * 0.92)],
@@ -93,9 +93,9 @@ export function drawMiniDin({ widthMm, pinCount }: ConnectorParameters): Connect
   };
 }
 
-/** Draws LEMO, Hirose and SMPTE 304. Above eight pins, the remainder forms an inner ring. */
+/** Draws LEMO, Hirose and SMPTE 304. Above eight pins, some form an inner ring. */
 export function drawPushPull({ widthMm, pinCount, isMale }: ConnectorParameters): ConnectorShapes {
-  const innerPinCount = pinCount > 8 ? 3 : 0;
+  const innerPinCount = pinCount > 8 ? Math.floor(pinCount * 0.3) : 0;
   const pinDiameterMm = widthMm * (pinCount > 6 ? 0.07 : 0.1);
   const keyway = createRect(widthMm * 0.12, widthMm * 0.14, 0, 0, -widthMm * 0.35);
   const pins = [
