@@ -1,4 +1,5 @@
 import type { SqlDriver } from '../../types/services';
+import { UnreadableDataError } from '../../utils/records/UnreadableDataError';
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
 const MIGRATIONS: readonly (readonly string[])[] = [
@@ -37,7 +38,8 @@ export async function migrateDatabase(driver: SqlDriver): Promise<void> {
   const [row] = await driver.queryRows<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > MIGRATIONS.length) {
-    throw new Error(
+    throw new UnreadableDataError(
+      'newerVersion',
       `Database version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
     );
   }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { STATUS_ICONS } from '../theme/icons';
-import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { EmptyState } from './EmptyState';
+import { TechnicalDetails } from './TechnicalDetails';
 
 interface ErrorStateProps {
   title: string;
@@ -25,13 +25,11 @@ export function ErrorState({ detail, onRetry, ...stateProps }: ErrorStateProps):
       tone="error"
       action={{ label: translate('common.retry'), onPress: onRetry }}
     >
-      {detail ? (
-        <AppText selectable variant="mono" color="textSecondary" style={styles.detail}>
-          {detail}
-        </AppText>
-      ) : null}
+      {detail ? <TechnicalDetails text={detail} style={styles.detail} /> : null}
     </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ detail: { width: '100%', maxWidth: 420, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  detail: { width: '100%', maxWidth: 420, alignItems: 'center' },
+});

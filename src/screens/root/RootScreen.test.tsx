@@ -75,10 +75,25 @@ it('renders the licence of the fonts', async () => {
   expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
 });
 
-it('explains a library that fails to load', async () => {
+it('asks for an update when a newer version has written the database', async () => {
   await renderRootScreen('PRAGMA user_version = 999');
 
-  expect(screen.getByText('Your setups could not be loaded')).toBeOnTheScreen();
+  expect(screen.getByText(/^A newer version of Loomplan/)).toBeOnTheScreen();
+});
+
+it('shows the untranslated error only on request', async () => {
+  await renderRootScreen('PRAGMA user_version = 999');
+  expect(screen.queryByText(/version 999/)).toBeNull();
+
+  await pressControl('Technical details');
+
+  expect(screen.getByText(/version 999/)).toBeOnTheScreen();
+});
+
+it('names the storage as the cause of a failed query', async () => {
+  await renderRootScreen('DROP TABLE record');
+
+  expect(screen.getByText(/storage could not be read/)).toBeOnTheScreen();
 });
 
 it('counts unreadable library records in a banner', async () => {
@@ -87,12 +102,12 @@ it('counts unreadable library records in a banner', async () => {
   expect(await screen.findByText('1 item could not be read')).toBeOnTheScreen();
 });
 
-it('explains a setup that fails to open', async () => {
+it('names damage as the cause of a setup with an invalid record', async () => {
   await renderRootScreen("UPDATE record SET payload = '{}' WHERE type = 'location'");
 
   await pressControl(/^Studio A/);
 
-  expect(await screen.findByText('This setup could not be opened')).toBeOnTheScreen();
+  expect(await screen.findByText(/saved data is damaged/)).toBeOnTheScreen();
 });
 
 it('shows a failed save until its retry succeeds', async () => {

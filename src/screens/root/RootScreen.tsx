@@ -31,7 +31,7 @@ export function RootScreen(): ReactElement {
       ) : (
         <ErrorState
           title={translate('common.app.loadFailed')}
-          message={translate('common.app.loadFailedHint')}
+          message={translate(`common.app.loadProblems.${libraryLoad.problem}`)}
           detail={libraryLoad.detail}
           onRetry={() => void loadLibrary(store)}
         />

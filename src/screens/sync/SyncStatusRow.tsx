@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { Icon } from '../../component/controls/Icon';
+import { TechnicalDetails } from '../../component/controls/TechnicalDetails';
 import { TintedView } from '../../component/controls/TintedView';
 import { getToneColorName, type Tone } from '../../component/theme/colors';
 import type { IconComponent } from '../../component/theme/icons';
@@ -53,10 +54,12 @@ export function SyncStatusRow({ status, detail }: SyncStatusRowProps): ReactElem
       <TintedView tone={tone} style={styles.iconTile}>
         <Icon icon={icon} color={getToneColorName(tone)} size={22} />
       </TintedView>
-      <View accessible style={styles.texts}>
-        <AppText variant="bodyStrong">{translate(`sync.status.${status}.title`)}</AppText>
-        <AppText variant="secondary">{translate(`sync.status.${status}.message`)}</AppText>
-        {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+      <View style={styles.content}>
+        <View accessible style={styles.texts}>
+          <AppText variant="bodyStrong">{translate(`sync.status.${status}.title`)}</AppText>
+          <AppText variant="secondary">{translate(`sync.status.${status}.message`)}</AppText>
+        </View>
+        {detail ? <TechnicalDetails text={detail} style={styles.detail} /> : null}
       </View>
     </View>
   );
@@ -65,5 +68,7 @@ export function SyncStatusRow({ status, detail }: SyncStatusRowProps): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, padding: SPACING.lg },
   iconTile: { padding: 10, borderRadius: RADIUS.control },
-  texts: { flex: 1, gap: 2 },
+  content: { flex: 1 },
+  texts: { gap: 2 },
+  detail: { alignItems: 'flex-start', marginBottom: -SPACING.xs },
 });

@@ -63,7 +63,7 @@ export function WorkspaceScreen({ navigation, route }: RootScreenProps<'Workspac
       {setup && setupLoad.status === 'failed' && (
         <ErrorState
           title={translate('workspace.loadFailed')}
-          message={translate('common.app.loadFailedHint')}
+          message={translate(`common.app.loadProblems.${setupLoad.problem}`)}
           detail={setupLoad.detail}
           onRetry={() => void openSetup(store, setupId)}
           secondaryAction={backAction}

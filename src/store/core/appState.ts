@@ -2,10 +2,13 @@ import type { Preferences } from '../../types/preferences';
 import type { RecordTables } from '../../types/records';
 import type { WorkspaceState } from '../../types/workspace';
 import type { RecordEdit } from '../../utils/records/recordEdits';
+import { type DataProblem, UnreadableDataError } from '../../utils/records/UnreadableDataError';
 
-/** `detail` is the technical cause, shown below the translated explanation. */
+/** The screen translates `problem`. `detail` is the untranslated error message. */
 export type LoadState =
-  { status: 'loading' } | { status: 'ready' } | { status: 'failed'; detail: string };
+  | { status: 'loading' }
+  | { status: 'ready' }
+  | { status: 'failed'; problem: DataProblem | 'storage'; detail: string };
 
 export interface AppState {
   /** The library is everything outside a setup: the setup list, settings, custom devices and stock. */
@@ -34,5 +37,9 @@ export const CLOSED_SETUP_STATE = {
 } satisfies Partial<AppState>;
 
 export function createFailedLoad(error: unknown): LoadState {
-  return { status: 'failed', detail: error instanceof Error ? error.message : String(error) };
+  return {
+    status: 'failed',
+    problem: error instanceof UnreadableDataError ? error.problem : 'storage',
+    detail: error instanceof Error ? error.message : String(error),
+  };
 }

@@ -9,6 +9,7 @@ import {
 } from '../../types/records';
 import { listRecordsOfType } from './recordChanges';
 import { PURGED_PAYLOAD } from './purgedRecords';
+import { UnreadableDataError } from './UnreadableDataError';
 
 /** The version of the record payloads. Adding an optional field does not raise it. */
 const RECORD_SCHEMA_VERSION = 1;
@@ -80,6 +81,10 @@ export function decodeRecordsOfType<Type extends RecordType>(
   return listRecordsOfType(changes, type);
 }
 
-export function createUnreadableRecordError({ type, id, schemaVersion }: StoredRecord): Error {
-  return new Error(`Invalid payload in ${type} record ${id} with schemaVersion ${schemaVersion}`);
+export function createUnreadableRecordError(record: StoredRecord): Error {
+  const { type, id, schemaVersion } = record;
+  return new UnreadableDataError(
+    isFromNewerApp(record) ? 'newerVersion' : 'damaged',
+    `Invalid payload in ${type} record ${id} with schemaVersion ${schemaVersion}`,
+  );
 }
