@@ -134,6 +134,31 @@ test('a device held at the edge of the screen turns the pages up to a location',
   await expect(rack.getPage('Stage').getByRole('button', { name: /^Router/ })).toBeVisible();
 });
 
+test('a drag between enlarged units ends on the unit under the finger', async ({ page, touch }) => {
+  const rack = await RackPage.openSetup(page, createFlypack());
+  await page.getByRole('button', { name: 'Enlarge the units' }).tap();
+
+  await touch.longPressAndDrag(
+    rack.getItem('Router, U 10'),
+    await rack.locateUnit('Video case', 7),
+  );
+  await touch.release();
+
+  await expect(rack.getItem('Router, U 7')).toBeVisible();
+});
+
+test('a tap placement scrolls to the only free slot', async ({ page }) => {
+  const mountedInstances = Array.from({ length: 11 }, (_, index) =>
+    createMountedInstance(`Device ${index}`, 'one-unit', index + 2),
+  );
+  const instances = [...mountedInstances, createInstance('Router', router)];
+  const rack = await RackPage.openSetup(page, createRackContent({ instances }));
+
+  await rack.getTrayCard('Router').tap();
+
+  await expect(rack.getSlot('U 1')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a device dropped on the tray leaves its case', async ({ page, touch }) => {
   const rack = await RackPage.openSetup(page, createFlypack());
 

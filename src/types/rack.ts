@@ -106,6 +106,8 @@ export interface CaseLayout {
   rackCase: RackCase;
   /** The side of the case that shows: the opposite of the viewed side when it is flipped. */
   caseSide: RackSide;
+  /** The drawn height of one unit. Above 44.45, the units are enlarged and the panels are not. */
+  unitPitchMm: number;
   widthMm: number;
   heightMm: number;
   /**
@@ -178,6 +180,7 @@ export interface CaseTotals {
 export interface RackViewState {
   viewSide?: RackSide;
   areCablesVisible?: boolean;
+  areUnitsEnlarged?: boolean;
   /** The id of the case or location in view. */
   pageId?: string;
   /** Set while the view waits for a tap on a highlighted slot. */

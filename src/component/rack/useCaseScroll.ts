@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutRectangle, ScrollViewInstance, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -23,10 +23,11 @@ interface CaseScroll {
 }
 
 /**
- * Tracks the vertical scroll view of a case, for culling and for drags. Whenever the content
- * coordinate `revealY` changes to one that is out of view, the view scrolls to it.
+ * Tracks the vertical scroll view of a case, for culling and for drags. The top unit stays in view
+ * when `unitHeight` changes. When the first of the content coordinates `revealYs` changes and none
+ * of them is in view, the view scrolls to it.
  */
-export function useCaseScroll(revealY: number | undefined): CaseScroll {
+export function useCaseScroll(unitHeight: number, revealYs: readonly number[]): CaseScroll {
   const isMotionReduced = useReducedMotion();
   const ref = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
@@ -34,14 +35,28 @@ export function useCaseScroll(revealY: number | undefined): CaseScroll {
   const [frame, setFrame] = useState<Pick<LayoutRectangle, 'y' | 'height'>>({ y: 0, height: 0 });
   const [steppedOffset, setSteppedOffset] = useState(0);
 
+  const previousUnitHeight = useRef(unitHeight);
   useEffect(() => {
-    if (revealY === undefined || frame.height === 0) return;
-    if (revealY >= offset.current && revealY <= offset.current + frame.height) return;
+    offset.current *= unitHeight / previousUnitHeight.current;
+    previousUnitHeight.current = unitHeight;
+    ref.current?.scrollTo({ y: offset.current, animated: false });
+  }, [unitHeight]);
+
+  const [firstRevealY] = revealYs;
+  const revealFirstY = useEffectEvent(() => {
+    if (firstRevealY === undefined || frame.height === 0) return;
+    if (
+      revealYs.some(
+        (y) => y >= offset.current && y <= offset.current + frame.height - unitHeight / 2,
+      )
+    )
+      return;
     ref.current?.scrollTo({
-      y: Math.max(0, revealY - frame.height / 4),
+      y: Math.max(0, firstRevealY - frame.height / 4),
       animated: !isMotionReduced,
     });
-  }, [revealY, frame.height, isMotionReduced]);
+  });
+  useEffect(() => revealFirstY(), [firstRevealY, frame.height]);
 
   function scrollAtEdge(point: ScreenPoint, elapsedMs: number): void {
     const proximity = getEdgeProximity(point.y - frame.y, frame.height, EDGE_ZONE_HEIGHT);

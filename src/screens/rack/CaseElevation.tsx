@@ -10,7 +10,7 @@ import { RADIUS } from '../../component/theme/tokens';
 import { useAppState, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { ScreenPoint } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
-import type { CaseDrop, CaseLayout, CaseLayoutItem } from '../../types/rack';
+import type { CaseDrop, CaseLayout, CaseLayoutItem, SlotCell } from '../../types/rack';
 import { intersectsRect } from '../../utils/canvas/rects';
 import { drawCaseCables } from '../../utils/drawing/drawCaseCables';
 import { drawCaseFrame } from '../../utils/drawing/drawCaseFrame';
@@ -18,7 +18,6 @@ import { RACK_COLORS } from '../../utils/drawing/rackStyle';
 import { findDragItem } from '../../utils/rack/dragItems';
 import { findRackIssue } from '../../utils/rack/listRackIssues';
 import { listContainedInstances } from '../../utils/rack/rackIndex';
-import { listSlotCells } from '../../utils/rack/resolveDrop';
 import { CaseItem } from './CaseItem';
 import { useRackActions } from './rackContext';
 import { usePendingPlacement } from './usePendingPlacement';
@@ -26,16 +25,19 @@ import { usePendingPlacement } from './usePendingPlacement';
 interface CaseElevationProps {
   layout: CaseLayout;
   pointsPerMm: number;
+  /** Set during a tap placement. */
+  cells: readonly SlotCell[] | undefined;
   /** Only what intersects this part of the case is drawn. */
   region: RectMm;
   /** False on a page beside the screen, which saves the bitmaps of its cables. */
   isVisible: boolean;
 }
 
-/** A case with its contents and cables, true to scale. */
+/** A case with its contents and cables. */
 export const CaseElevation = memo(function CaseElevation({
   layout,
   pointsPerMm,
+  cells,
   region,
   isVisible,
 }: CaseElevationProps): ReactElement {
@@ -45,17 +47,16 @@ export const CaseElevation = memo(function CaseElevation({
   const { tracker, startDrag, applyDrop } = useRackActions();
   const placement = usePendingPlacement();
   const areCablesVisible = useAppState((state) => state.workspace.rackView?.areCablesVisible);
-  const { heightRU } = layout.rackCase;
+  const { rackCase, unitPitchMm } = layout;
 
-  const frame = useMemo(() => drawCaseFrame(heightRU, 'color'), [heightRU]);
+  const frame = useMemo(
+    () => drawCaseFrame(rackCase.heightRU, 'color', unitPitchMm),
+    [rackCase.heightRU, unitPitchMm],
+  );
   const cables = useMemo(
     () =>
       areCablesVisible && isVisible ? drawCaseCables(graph, layout, palette.cable) : undefined,
     [areCablesVisible, isVisible, graph, layout, palette],
-  );
-  const cells = useMemo(
-    () => placement && listSlotCells(graph, layout, placement.content),
-    [graph, layout, placement],
   );
   const selectSlot = useCallback(
     (drop: CaseDrop) => placement && applyDrop(placement.subject, drop),

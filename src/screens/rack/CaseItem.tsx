@@ -14,7 +14,7 @@ import { describeUnits, getContentName } from '../../utils/rack/describePosition
 import { getContentRef } from '../../utils/rack/occupants';
 import { DevicePanel } from '../catalogue/DevicePanel';
 
-/** A panel within this margin of its slot's width hides the mounting plate. */
+/** A panel within this margin of its slot's size hides the mounting plate. */
 const PLATE_TOLERANCE_MM = 2;
 /** Bounds the number of native views on a crowded shelf. */
 const MIN_DETAILED_WIDTH = 20;
@@ -46,7 +46,10 @@ export const CaseItem = memo(function CaseItem({
     shallow(workspace.rackView?.placementSubject ?? workspace.inspectorTarget, target),
   );
   const { rect, visiblePanel } = item;
-  const isPlateVisible = (visiblePanel?.rect.widthMm ?? 0) < rect.widthMm - PLATE_TOLERANCE_MM;
+  const isPlateVisible =
+    !visiblePanel ||
+    rect.widthMm - visiblePanel.rect.widthMm > PLATE_TOLERANCE_MM ||
+    rect.heightMm - visiblePanel.rect.heightMm > PLATE_TOLERANCE_MM;
   const labelParts = [
     getContentName(item, localization),
     describeUnits(item, localization),

@@ -1,3 +1,5 @@
+import { usePendingPlacement } from './usePendingPlacement';
+import { useUnitPitchMm } from './useUnitPitchMm';
 import { memo, type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -10,7 +12,7 @@ import type { CaseDrop } from '../../types/rack';
 import type { RackCase } from '../../types/records';
 import { getRectCenter } from '../../utils/canvas/rects';
 import { layoutCase } from '../../utils/rack/layoutCase';
-import { resolveCaseDrop } from '../../utils/rack/resolveDrop';
+import { listSlotCells, resolveCaseDrop } from '../../utils/rack/resolveDrop';
 import { CaseElevation } from './CaseElevation';
 import { CaseHeader } from './CaseHeader';
 import { useDropZone } from './rackContext';
@@ -40,13 +42,28 @@ export const CasePage = memo(function CasePage({
 }: CasePageProps): ReactElement {
   const graph = useSetupGraph();
   const viewSide = useAppState(selectViewSide);
-  const layout = useMemo(() => layoutCase(graph, rackCase, viewSide), [graph, rackCase, viewSide]);
+  const unitPitchMm = useUnitPitchMm(pointsPerMm);
+  const layout = useMemo(
+    () => layoutCase(graph, rackCase, viewSide, unitPitchMm),
+    [graph, rackCase, viewSide, unitPitchMm],
+  );
+  const placement = usePendingPlacement();
+  const cells = useMemo(
+    () => placement && listSlotCells(graph, layout, placement.content),
+    [graph, layout, placement],
+  );
+
   const selectedId = useAppState(({ workspace: { selection } }) =>
     selection?.kind === 'device' ? selection.instanceId : undefined,
   );
-  const selectedItem = layout.items.find(({ id }) => id === selectedId);
+  const revealedItems =
+    cells?.filter((cell) => !cell.drop.conflict) ??
+    layout.items.filter(({ id }) => id === selectedId);
   const { scrollViewProps, steppedOffset, viewportHeight, getContentY, scrollAtEdge } =
-    useCaseScroll(selectedItem && getRectCenter(selectedItem.rect).yMm * pointsPerMm);
+    useCaseScroll(
+      unitPitchMm * pointsPerMm,
+      revealedItems.map(({ rect }) => getRectCenter(rect).yMm * pointsPerMm),
+    );
   const { widthMm, heightMm } = layout;
   const margin = (width - widthMm * pointsPerMm) / 2;
 
@@ -86,6 +103,7 @@ export const CasePage = memo(function CasePage({
           <CaseElevation
             layout={layout}
             pointsPerMm={pointsPerMm}
+            cells={cells}
             region={region}
             isVisible={isVisible}
           />

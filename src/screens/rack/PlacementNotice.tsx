@@ -78,8 +78,9 @@ export function PlacementNotice({
     const areCasesFull = visiblePages.every(
       (page) =>
         page.kind === 'case' &&
-        listSlotCells(graph, layoutCase(graph, page.rackCase, viewSide), placement.content)
-          .length === 0,
+        listSlotCells(graph, layoutCase(graph, page.rackCase, viewSide), placement.content).every(
+          ({ drop }) => drop.conflict,
+        ),
     );
     return {
       tone: 'neutral',

@@ -1,10 +1,12 @@
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
+import { RACK_UNIT_MM } from '../../utils/length/listRouteLegs';
 import Cable from 'lucide-react-native/icons/cable';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../component/controls/IconButton';
 import { PageChips } from '../../component/rack/PageChips';
-import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import {
   useAppState,
   useAppStore,
@@ -19,18 +21,22 @@ import { ViewSideSwitch } from './ViewSideSwitch';
 interface RackToolbarProps {
   firstIndex: number;
   visibleCount: number;
+  pointsPerMm: number;
   hasSideSwitch: boolean;
 }
 
 export const RackToolbar = memo(function RackToolbar({
   firstIndex,
   visibleCount,
+  pointsPerMm,
   hasSideSwitch,
 }: RackToolbarProps): ReactElement {
   const store = useAppStore();
   const graph = useSetupGraph();
   const { translate } = useLocalization();
   const areCablesVisible = useAppState((state) => state.workspace.rackView?.areCablesVisible);
+  const areUnitsEnlarged = useAppState((state) => state.workspace.rackView?.areUnitsEnlarged);
+  const hasSmallUnits = RACK_UNIT_MM * pointsPerMm < MIN_TOUCH_SIZE;
   const pages = listRackPages(graph);
   const hasCases = graph.rackCases.size > 0;
   return (
@@ -41,6 +47,16 @@ export const RackToolbar = memo(function RackToolbar({
         onSelect={(pageId) => showRackPage(store, pageId)}
       />
       {hasCases && hasSideSwitch && <ViewSideSwitch />}
+      {hasCases && hasSmallUnits && (
+        <IconButton
+          icon={UnfoldVertical}
+          variant={areUnitsEnlarged ? 'primary' : 'plain'}
+          accessibilityLabel={translate(
+            areUnitsEnlarged ? 'rack.showTrueScale' : 'rack.enlargeUnits',
+          )}
+          onPress={() => updateRackView(store, { areUnitsEnlarged: !areUnitsEnlarged })}
+        />
+      )}
       {hasCases && (
         <IconButton
           icon={Cable}
@@ -58,8 +74,8 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingRight: SCREEN_MARGIN,
+    gap: SPACING.xs,
+    paddingRight: SPACING.xs,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },

@@ -42,6 +42,10 @@ function measureSvgArea({ props, parent }) {
   return width * height;
 }
 
+function getHeight(label: string) {
+  return StyleSheet.flatten(screen.getByLabelText(label).props.style).height;
+}
+
 describe('the sheet for a new case', () => {
   beforeEach(async () => {
     await renderOnPhone({});
@@ -69,6 +73,34 @@ it('racks a device with two taps', async () => {
   await pressControl('Place at U 9');
 
   expect(screen.getByLabelText('Patch panel, U 9')).toBeOnTheScreen();
+});
+
+it('makes a slot 44 points high during a tap placement', async () => {
+  await renderOnPhone(createFlypack());
+
+  await pressControl(/^Place Patch panel/);
+
+  expect(getHeight('Place at U 9')).toBeCloseTo(44);
+});
+
+it('makes a 1 U device 44 points high on request', async () => {
+  await renderOnPhone(createFlypack());
+
+  await pressControl('Enlarge the units');
+
+  expect(getHeight('Router, U 10')).toBeCloseTo(44);
+});
+
+it('says that a full case has no free slot', async () => {
+  await renderOnPhone({
+    rackCases: [createRackCase({ id: 'case', heightRU: 1 })],
+    instances: [createMountedInstance('Router', RACK_DEVICE_IDS.router, 1)],
+  });
+  await pressControl('Shelves & blanks');
+
+  await pressControl(/^Place Drawer/);
+
+  expect(screen.getByText('No free slot here')).toBeOnTheScreen();
 });
 
 it('shows a refusal until the setup changes', async () => {

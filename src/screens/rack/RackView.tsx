@@ -109,6 +109,7 @@ export function RackView(): ReactElement {
           <RackToolbar
             firstIndex={paging.firstIndex}
             visibleCount={paging.visiblePages.length}
+            pointsPerMm={pointsPerMm}
             hasSideSwitch={hasWideToolbar}
           />
           <View

@@ -11,7 +11,7 @@ import {
   useLocalization,
   useSetupGraph,
 } from '../../store/core/storeContext';
-import { closeInspector } from '../../store/core/workspaceCommands';
+import { clearSelection } from '../../store/core/workspaceCommands';
 import { updateRackView } from '../../store/rack/rackViewCommands';
 import type { DragItem } from '../../types/rack';
 import { describeContentSize } from '../../utils/rack/describeDrop';
@@ -49,7 +49,7 @@ export const TrayEntry = memo(function TrayEntry({
   }
 
   function togglePlacement(): void {
-    closeInspector(store);
+    clearSelection(store);
     updateRackView(store, { placementSubject: isSelected ? undefined : subject });
   }
 

@@ -29,12 +29,13 @@ function listMirroredXMm(spanMm: number): number[] {
   return [CENTER_X_MM - spanMm / 2, CENTER_X_MM + spanMm / 2];
 }
 
-function listLayers(heightRU: number): RackLayer[] {
-  const heightMm = getCaseHeightMm(heightRU);
+function listLayers(heightRU: number, unitPitchMm: number): RackLayer[] {
+  const heightMm = getCaseHeightMm(heightRU, unitPitchMm);
   const centerYMm = heightMm / 2;
-  const railHeightMm = heightRU * RACK_UNIT_MM;
+  const railHeightMm = heightRU * unitPitchMm;
+  const pitchScale = unitPitchMm / RACK_UNIT_MM;
   const unitTopsMm = listUnits({ rackUnitTop: heightRU, heightRU }).map((unit) =>
-    getUnitTopMm(heightRU, unit),
+    getUnitTopMm(heightRU, unit, unitPitchMm),
   );
 
   const shell = createRect(
@@ -60,7 +61,7 @@ function listLayers(heightRU: number): RackLayer[] {
   const holes = listMirroredXMm(HOLE_SPAN_MM).flatMap((xMm) =>
     unitTopsMm.flatMap((topMm) =>
       HOLE_OFFSETS_MM.map((offsetMm) =>
-        createRect(HOLE_SIZE_MM, HOLE_SIZE_MM, 0, xMm, topMm + offsetMm),
+        createRect(HOLE_SIZE_MM, HOLE_SIZE_MM, 0, xMm, topMm + offsetMm * pitchScale),
       ),
     ),
   );
@@ -80,11 +81,11 @@ function listLayers(heightRU: number): RackLayer[] {
   ];
 }
 
-function listUnitNumbers(heightRU: number, color: string): TextShape[] {
+function listUnitNumbers(heightRU: number, unitPitchMm: number, color: string): TextShape[] {
   return listUnits({ rackUnitTop: heightRU, heightRU }).map((unit) => ({
     text: String(unit),
     xMm: SIDE_WALL_MM / 2,
-    yMm: getUnitTopMm(heightRU, unit) + RACK_UNIT_MM / 2,
+    yMm: getUnitTopMm(heightRU, unit, unitPitchMm) + unitPitchMm / 2,
     fontSizeMm: UNIT_NUMBER_SIZE_MM,
     maxWidthMm: SIDE_WALL_MM,
     color,
@@ -92,12 +93,16 @@ function listUnitNumbers(heightRU: number, color: string): TextShape[] {
 }
 
 /** Draws an empty case with its rails and unit numbers, in the coordinates of `CaseLayout`. */
-export function drawCaseFrame(heightRU: number, style: RackDrawingStyle): Drawing {
+export function drawCaseFrame(
+  heightRU: number,
+  style: RackDrawingStyle,
+  unitPitchMm = RACK_UNIT_MM,
+): Drawing {
   const textColor = style === 'color' ? RACK_COLORS.unitNumber : MATERIAL_COLORS.black;
   return {
     widthMm: CASE_WIDTH_MM,
-    heightMm: getCaseHeightMm(heightRU),
-    paths: paintLayers(listLayers(heightRU), style),
-    texts: listUnitNumbers(heightRU, textColor),
+    heightMm: getCaseHeightMm(heightRU, unitPitchMm),
+    paths: paintLayers(listLayers(heightRU, unitPitchMm), style),
+    texts: listUnitNumbers(heightRU, unitPitchMm, textColor),
   };
 }

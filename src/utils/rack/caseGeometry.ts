@@ -12,22 +12,26 @@ export const SIDE_WALL_MM = 26;
 export const END_WALL_MM = 18;
 export const CASE_WIDTH_MM = RACK_WIDTH_MM + 2 * SIDE_WALL_MM;
 
-type CaseView = Pick<CaseLayout, 'rackCase' | 'caseSide'>;
+type CaseView = Pick<CaseLayout, 'rackCase' | 'caseSide' | 'unitPitchMm'>;
 type Column = Pick<RackFootprint, 'widthFraction' | 'columnIndex'>;
 
-export function getCaseHeightMm(heightRU: number): number {
-  return heightRU * RACK_UNIT_MM + 2 * END_WALL_MM;
+export function getCaseHeightMm(heightRU: number, unitPitchMm: number): number {
+  return heightRU * unitPitchMm + 2 * END_WALL_MM;
 }
 
 /** Returns the y coordinate of the upper edge of `unit`. */
-export function getUnitTopMm(caseHeightRU: number, unit: number): number {
-  return END_WALL_MM + (caseHeightRU - unit) * RACK_UNIT_MM;
+export function getUnitTopMm(
+  caseHeightRU: number,
+  unit: number,
+  unitPitchMm = RACK_UNIT_MM,
+): number {
+  return END_WALL_MM + (caseHeightRU - unit) * unitPitchMm;
 }
 
 /** Returns the unit at `yMm`. The walls above and below count as the nearest unit. */
-export function getUnitAt(caseHeightRU: number, yMm: number): number {
-  const unit = caseHeightRU - Math.floor((yMm - END_WALL_MM) / RACK_UNIT_MM);
-  return clampValue(unit, 1, caseHeightRU);
+export function getUnitAt({ rackCase, unitPitchMm }: CaseView, yMm: number): number {
+  const unit = rackCase.heightRU - Math.floor((yMm - END_WALL_MM) / unitPitchMm);
+  return clampValue(unit, 1, rackCase.heightRU);
 }
 
 /** Converts between a stored column and its position from the viewer's left, in either direction. */
@@ -42,8 +46,8 @@ export function getFootprintRect(view: CaseView, footprint: UnitRange & Column):
   const widthMm = RACK_WIDTH_MM / COLUMN_COUNTS[footprint.widthFraction];
   return {
     xMm: SIDE_WALL_MM + mirrorColumnIndex(view, footprint) * widthMm,
-    yMm: getUnitTopMm(view.rackCase.heightRU, footprint.rackUnitTop),
+    yMm: getUnitTopMm(view.rackCase.heightRU, footprint.rackUnitTop, view.unitPitchMm),
     widthMm,
-    heightMm: footprint.heightRU * RACK_UNIT_MM,
+    heightMm: footprint.heightRU * view.unitPitchMm,
   };
 }

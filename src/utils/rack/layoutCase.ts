@@ -1,3 +1,4 @@
+import { RACK_UNIT_MM } from '../length/listRouteLegs';
 import type { RectMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
 import type { CaseLayout, CaseLayoutItem, RackOccupant, VisiblePanel } from '../../types/rack';
@@ -23,18 +24,23 @@ function findVisiblePanel(
 }
 
 /** `viewSide` is the side of the row of cases on which the viewer stands. */
-export function layoutCase(graph: SetupGraph, rackCase: RackCase, viewSide: RackSide): CaseLayout {
+export function layoutCase(
+  graph: SetupGraph,
+  rackCase: RackCase,
+  viewSide: RackSide,
+  unitPitchMm = RACK_UNIT_MM,
+): CaseLayout {
   const caseSide = rackCase.flipped ? getOppositeSide(viewSide) : viewSide;
   const occupants = listOccupants(graph, rackCase.id);
   const items = [
     ...occupants.filter(({ side }) => side !== caseSide),
     ...occupants.filter(({ side }) => side === caseSide),
   ].flatMap((occupant): CaseLayoutItem[] => {
-    const rect = getFootprintRect({ rackCase, caseSide }, occupant);
+    const rect = getFootprintRect({ rackCase, caseSide, unitPitchMm }, occupant);
     const item = { ...occupant, rect, visiblePanel: findVisiblePanel(occupant, rect, caseSide) };
     const isShelf = occupant.kind === 'rackItem' && occupant.rackItem.kind === 'shelf';
     return isShelf ? [item, ...layoutShelf(graph, occupant.rackItem, rect, caseSide)] : [item];
   });
-  const heightMm = getCaseHeightMm(rackCase.heightRU);
-  return { rackCase, caseSide, widthMm: CASE_WIDTH_MM, heightMm, items };
+  const heightMm = getCaseHeightMm(rackCase.heightRU, unitPitchMm);
+  return { rackCase, caseSide, unitPitchMm, widthMm: CASE_WIDTH_MM, heightMm, items };
 }

@@ -88,7 +88,7 @@ export function resolveCaseDrop(
   grabFraction = 0,
 ): CaseDrop {
   const { rackCase } = layout;
-  const unit = getUnitAt(rackCase.heightRU, point.yMm);
+  const unit = getUnitAt(layout, point.yMm);
   const shelf = listOccupants(graph, rackCase.id).find(
     (occupant) => canHoldDevices(occupant) && listUnits(occupant).includes(unit),
   );
