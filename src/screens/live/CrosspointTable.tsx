@@ -102,7 +102,7 @@ export function CrosspointTable({
       footer={
         isReceiving && (
           <>
-            <SaveRoutingButton router={router} />
+            <SaveRoutingButton router={router} crosspoints={snapshot.crosspoints} />
             <AppText variant="secondary">{translate('live.planned.saveHint')}</AppText>
           </>
         )

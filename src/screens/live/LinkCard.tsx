@@ -37,7 +37,7 @@ export const LinkCard = memo(function LinkCard({ router, endpoint }: LinkCardPro
   const details = [`${endpoint.host}:${endpoint.port}`, translate('live.link.readOnly'), ageText];
 
   return (
-    <Card style={styles.card}>
+    <Card style={hasSnapshot ? styles.aboveTable : styles.standalone}>
       <View style={styles.summary}>
         <View style={styles.titleRow}>
           <View style={styles.titles}>
@@ -82,7 +82,9 @@ export const LinkCard = memo(function LinkCard({ router, endpoint }: LinkCardPro
 });
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.sm },
+  // The two parents have different top paddings, and the card must not move between them.
+  aboveTable: { marginTop: SPACING.sm },
+  standalone: { marginTop: SPACING.xs },
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   titles: { flex: 1 },

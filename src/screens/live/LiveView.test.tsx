@@ -75,6 +75,15 @@ it('flags an output without a cable once those are expanded', async () => {
   ).toBeOnTheScreen();
 });
 
+it('lists the warnings of unused outputs only once their entry is expanded', async () => {
+  await renderConnectedView();
+  expect(screen.queryByText(/Output 5 has no cable/)).toBeNull();
+
+  await fireEvent.press(screen.getByRole('button', { name: '1 unused output has a source' }));
+
+  expect(screen.getByText(/Output 5 has no cable/)).toBeOnTheScreen();
+});
+
 it('warns when a switch at the router leaves a camera on no output', async () => {
   const { socket } = await renderConnectedView();
 

@@ -1,3 +1,4 @@
+import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
 import { FlashList } from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -28,6 +29,11 @@ export function PlannedRoutingSheet({ router, onClose }: PlannedRoutingSheetProp
   const { translate } = localization;
   const showUndoToast = useUndoToast();
   const [editedOutputIndex, setEditedOutputIndex] = useState<number>();
+  const liveCrosspoints = useLinkState((state) =>
+    selectIsReceiving(state) && state.target?.instanceId === router.id
+      ? state.snapshot?.crosspoints
+      : undefined,
+  );
   const plannedCrosspoints = new Map(router.plannedCrosspoints);
   const outputs = useMemo(
     () => listPortOptions(graph, router, 'output', localization),
@@ -60,7 +66,9 @@ export function PlannedRoutingSheet({ router, onClose }: PlannedRoutingSheetProp
           />
         )
       }
-      footer={<SaveRoutingButton router={router} />}
+      footer={
+        liveCrosspoints && <SaveRoutingButton router={router} crosspoints={liveCrosspoints} />
+      }
       onClose={onClose}
     >
       <FlashList

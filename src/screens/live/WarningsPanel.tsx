@@ -1,3 +1,4 @@
+import { isUnusedOutputsWarning, UnusedOutputsNote } from './UnusedOutputsNote';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,36 +25,40 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
   const { translate } = useLocalization();
   const isReceiving = useLinkState(selectIsReceiving);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const urgentWarnings = warnings.filter((warning) => !isUnusedOutputsWarning(warning));
+  const minorWarnings = warnings.filter(isUnusedOutputsWarning);
+  const hasMinorWarnings = minorWarnings.length > 0;
   return (
     <View style={styles.panel}>
       <SectionHeading title={translate('live.warning.title')} />
       <View style={styles.banners}>
-        {warnings.length === 0 && (
+        {urgentWarnings.length === 0 && (
           <Banner
             tone={isReceiving ? 'success' : 'neutral'}
-            title={translate('live.warning.none')}
+            title={translate(hasMinorWarnings ? 'live.warning.noneUrgent' : 'live.warning.none')}
           />
         )}
-        {warnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
+        {urgentWarnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
           <WarningBanner key={warning.id} warning={warning} ports={ports} />
         ))}
-        {warnings.length > MAX_INLINE_WARNING_COUNT && (
+        {urgentWarnings.length > MAX_INLINE_WARNING_COUNT && (
           <Button
             variant="secondary"
             size="compact"
-            label={translate('live.warning.showAll', { count: warnings.length })}
+            label={translate('live.warning.showAll', { count: urgentWarnings.length })}
             onPress={() => setIsSheetOpen(true)}
           />
         )}
+        {hasMinorWarnings && <UnusedOutputsNote warnings={minorWarnings} ports={ports} />}
       </View>
       {isSheetOpen && (
         <Sheet
           hasList
-          title={translate('common.warningCount', { count: warnings.length })}
+          title={translate('common.warningCount', { count: urgentWarnings.length })}
           onClose={() => setIsSheetOpen(false)}
         >
           <FlashList
-            data={warnings}
+            data={urgentWarnings}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <View style={styles.listItem}>

@@ -25,7 +25,7 @@ import { HopActions } from './HopActions';
 import { HopCard } from './HopCard';
 import { RootCard } from './RootCard';
 import { TreeLines } from './TreeLines';
-import { UncabledSummary } from './UncabledSummary';
+import { DisclosureNote } from '../../component/lists/DisclosureNote';
 
 interface TraceTreeProps {
   startNode: SocketNode;
@@ -64,15 +64,25 @@ export function TraceTree({ startNode, direction, children }: TraceTreeProps): R
 
   function renderContent(row: TraceRow): ReactElement {
     if (row.kind === 'root') return <RootCard trace={trace} />;
-    const toggleProps = { isExpanded: row.isExpanded, onToggle: () => toggleRow(row.id) };
-    if (row.kind === 'uncabled')
-      return <UncabledSummary nodes={row.nodes} direction={direction} {...toggleProps} />;
+    if (row.kind === 'uncabled') {
+      const labels = row.nodes.map(({ socket }) => socket.label);
+      return (
+        <DisclosureNote
+          title={localization.translate(`signalPath.${direction}.uncabledCount`, {
+            count: labels.length,
+          })}
+          detail={row.isExpanded ? labels.join(', ') : undefined}
+          onToggle={() => toggleRow(row.id)}
+        />
+      );
+    }
     return (
       <HopCard
         trace={trace}
         hop={row.hop}
         onPress={() => setSelectedHopId(row.id)}
-        {...toggleProps}
+        isExpanded={row.isExpanded}
+        onToggle={() => toggleRow(row.id)}
       />
     );
   }
