@@ -7,6 +7,9 @@ import { createTestStore } from '../../../dev/factories/store';
 import { deleteCable } from '../../store/cables/cableCommands';
 import { ListsView } from './ListsView';
 
+// With real timers, list layouts would finish outside `act`.
+jest.useFakeTimers();
+
 async function renderLists(content, services) {
   const store = await createTestStore(content, services);
   await renderInWorkspace(<ListsView />, store);

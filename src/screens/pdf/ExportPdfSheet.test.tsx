@@ -28,6 +28,17 @@ it('opens the share sheet only after iOS has dismissed the modal', async () => {
   expect(shareFile).toHaveBeenCalledWith(FILE);
 });
 
+it('starts no export while no document is checked', async () => {
+  await renderInWorkspace(<ExportPdfSheet />, await createTestStore());
+  for (const checkbox of screen.getAllByRole('checkbox', { checked: true })) {
+    await fireEvent.press(checkbox);
+  }
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Choose a document', disabled: true }));
+
+  expect(generatePdf).not.toHaveBeenCalled();
+});
+
 it('reports an export that fails', async () => {
   generatePdf.mockRejectedValue(new Error('Out of memory'));
 

@@ -7,6 +7,9 @@ import { createWiredStudio } from '../../../dev/factories/studio';
 import { updateWorkspace } from '../../store/core/workspaceCommands';
 import { WiringView } from './WiringView';
 
+// With real timers, viewport transitions would finish outside `act`.
+jest.useFakeTimers();
+
 async function renderWiringView(content: SetupContent) {
   const store = await createTestStore(content);
   await renderInWorkspace(<WiringView />, store);

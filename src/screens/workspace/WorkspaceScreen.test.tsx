@@ -12,6 +12,9 @@ import { updateSetup } from '../../store/setups/setupCommands';
 import { deleteRecord } from '../../utils/records/recordChanges';
 import { RootScreen } from '../root/RootScreen';
 
+// With real timers, list layouts and viewport transitions would finish outside `act`.
+jest.useFakeTimers();
+
 const ROUTER_TARGET = { kind: 'device', instanceId: 'Router' };
 
 async function openWorkspace(inspectorTarget) {
