@@ -6,6 +6,8 @@ const FAILING_SQL = 'SELECT * FROM injectedFailure';
 export class FaultySqlDriver implements SqlDriver {
   /** While true, every transaction fails and queries succeed. */
   isStorageFull = false;
+  /** While true, a query never settles. */
+  isStalled = false;
   /** After this many executions, every query and statement fails, as if the process had ended. */
   remainingExecutionCount = Infinity;
 
@@ -16,6 +18,7 @@ export class FaultySqlDriver implements SqlDriver {
   }
 
   queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    if (this.isStalled) return new Promise(() => undefined);
     return this.consumeExecution()
       ? this.driver.queryRows(sql, parameters)
       : this.driver.queryRows(FAILING_SQL);

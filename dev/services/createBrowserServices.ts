@@ -17,6 +17,8 @@ declare global {
   interface Window {
     /** While the storage is full, every write fails. */
     setStorageFull(isFull: boolean): void;
+    /** No later read of the database finishes. */
+    stallQueries(): void;
     /** True while a reload would lose the last transaction. */
     isSavingDatabase?: boolean;
   }
@@ -44,6 +46,9 @@ function createPreviewSqlDriver(): FaultySqlDriver {
   );
   window.setStorageFull = (isFull) => {
     driver.isStorageFull = isFull;
+  };
+  window.stallQueries = () => {
+    driver.isStalled = true;
   };
   return driver;
 }
