@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
-import { Button } from '../../component/controls/Button';
+import { Chip } from '../../component/controls/Chip';
 import { Touchable } from '../../component/controls/Touchable';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
@@ -38,9 +38,7 @@ export function CableEndRow({ cable, end }: CableEndRowProps): ReactElement {
         <AppText variant="bodyStrong">{name}</AppText>
       </Touchable>
       {farNode && (
-        <Button
-          variant="secondary"
-          size="compact"
+        <Chip
           label={translate('inspector.cable.move')}
           accessibilityLabel={translate('inspector.cable.moveEnd', { name })}
           onPress={() => setIsMoving(true)}

@@ -1,3 +1,4 @@
+import { describeTypeAndLength } from '../wiring/describeCheck';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -52,7 +53,9 @@ export function CableInspector({ cableId }: { cableId: string }): ReactElement {
     <InspectorPage
       title={cableNumber}
       titleVariant="monoHeadline"
-      subtitle={cable.label}
+      subtitle={[check && describeTypeAndLength(check, localization), cable.label]
+        .filter(Boolean)
+        .join(' · ')}
       headerAccessory={
         <>
           {check?.signal && (
