@@ -1,5 +1,5 @@
 import { createGraph } from '../../../dev/factories/graph';
-import { createWiredStudio } from '../../../dev/factories/studio';
+import { createStudioInstances, createWiredStudio } from '../../../dev/factories/studio';
 import { layoutCanvas } from './layoutCanvas';
 import { searchCanvas } from './searchCanvas';
 
@@ -23,6 +23,17 @@ it('finds a device by its model', () => {
 
 it('ranks the exact socket first', () => {
   expect(listMatchIds('router in 1')).toEqual(['Router/sdi-in-1', 'Router/sdi-in-10']);
+});
+
+it('ranks a device above the sockets that match equally well', () => {
+  const instances = createStudioInstances().map((instance, index) => ({
+    ...instance,
+    name: `Device ${index + 1}`,
+  }));
+
+  const [firstMatch] = searchCanvas(layoutCanvas(createGraph({ instances })), '3');
+
+  expect(firstMatch?.kind).toBe('device');
 });
 
 it('finds a cable number without its leading zeros', () => {

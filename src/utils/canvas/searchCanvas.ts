@@ -20,6 +20,9 @@ export type CanvasMatch =
 
 type ScoredMatch = CanvasMatch & { score: number };
 
+/** Orders matches of equal score. Sockets are last, because many share one label. */
+const KIND_RANKS = { device: 0, cable: 1, socket: 2 };
+
 const getDeviceText = memoizeByObject(({ instance, device }: DeviceLayout) =>
   createSearchText([instance.name, device.maker, device.model, device.modelDe ?? '']),
 );
@@ -71,6 +74,7 @@ export function searchCanvas(layout: CanvasLayout, query: string): CanvasMatch[]
     return isMatch ? [{ kind: 'cable', cable, score: sumScores(text, terms) }] : [];
   });
   return [...devices.flatMap((device) => matchDevice(device, terms)), ...cableMatches].sort(
-    (first, second) => second.score - first.score,
+    (first, second) =>
+      second.score - first.score || KIND_RANKS[first.kind] - KIND_RANKS[second.kind],
   );
 }
