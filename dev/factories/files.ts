@@ -1,8 +1,11 @@
 import { commitChanges } from '../../src/store/core/commitChanges';
 import type { AppStore } from '../../src/store/core/createAppStore';
+import { prepareBackup } from '../../src/store/files/backupCommands';
 import { shareSetup } from '../../src/store/files/setupFileCommands';
+import type { ParsedFile } from '../../src/types/files';
 import type { PanelImage } from '../../src/types/records';
 import type { Services, SharedFile } from '../../src/types/services';
+import { parseFile } from '../../src/utils/files/parseFile';
 import { createRecordMeta, putRecord } from '../../src/utils/records/recordChanges';
 import { createCustomDevice } from './devices';
 import {
@@ -55,4 +58,9 @@ export async function captureSetupFile(store: AppStore): Promise<SharedFile> {
   store.services.files.shareFile = async (file) => void sharedFiles.push(file);
   await shareSetup(store, store.getState().tables.setup.get(TEST_SETUP_ID)!);
   return sharedFiles[0]!;
+}
+
+/** Backs up `store` and reads the file back. */
+export async function captureBackup(store: AppStore): Promise<ParsedFile> {
+  return parseFile((await prepareBackup(store)).files[0]!.bytes);
 }

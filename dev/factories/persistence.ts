@@ -1,6 +1,8 @@
 import { commitChanges } from '../../src/store/core/commitChanges';
 import type { AppStore } from '../../src/store/core/createAppStore';
 import { openSetup } from '../../src/store/core/openSetup';
+import { getOpenGraph } from '../../src/store/core/selectors';
+import { deleteSetup } from '../../src/store/setups/setupCommands';
 import { runSync } from '../../src/store/sync/runSync';
 import type { Cable, StoredRecord } from '../../src/types/records';
 import type { Services } from '../../src/types/services';
@@ -9,7 +11,7 @@ import { putRecord } from '../../src/utils/records/recordChanges';
 import { FaultySqlDriver } from '../services/FaultySqlDriver';
 import { FakeSyncStore } from '../sync/FakeSyncStore';
 import type { SetupContent } from './graph';
-import { TEST_SETUP_ID } from './records';
+import { createCable, TEST_SETUP_ID } from './records';
 import { createLoadedStore, createTestServices, createTestStore } from './store';
 import { createWiredStudio } from './studio';
 
@@ -32,6 +34,14 @@ export function findVideoCable(store: AppStore): Cable | undefined {
 
 export function editVideoCable(store: AppStore, fields: Partial<Cable>): void {
   commitChanges(store, [putRecord('cable', { ...findVideoCable(store)!, ...fields })]);
+}
+
+export function addMonitorCable(store: AppStore): void {
+  commitChanges(store, [putRecord('cable', createCable('Router/sdi-out-1', 'Monitor/sdi-in-1'))]);
+}
+
+export function deleteOpenSetup(store: AppStore): Promise<void> {
+  return deleteSetup(store, getOpenGraph(store).setup);
 }
 
 /** Syncs each store in turn. Returns the last one's account problem. */

@@ -93,6 +93,15 @@ export class FakeSyncStore implements SyncStore {
     return Array.from(zone.changesByKey.values(), ({ record }) => record);
   }
 
+  /** Runs `callback` once, while the next request to `expectedMethodName` is in flight. */
+  runDuringNextRequest(expectedMethodName: keyof SyncStore, callback: () => unknown): void {
+    this.onRequest = (methodName) => {
+      if (methodName !== expectedMethodName) return undefined;
+      this.onRequest = undefined;
+      return callback();
+    };
+  }
+
   expireTokens(): void {
     this.getZone().generationId = createUuid();
   }

@@ -1,4 +1,4 @@
-import { captureSetupFile, createLibraryStore } from '../../../dev/factories/files';
+import { captureBackup, captureSetupFile, createLibraryStore } from '../../../dev/factories/files';
 import {
   createFaultyDriver,
   createPeerStore,
@@ -7,7 +7,7 @@ import {
 } from '../../../dev/factories/persistence';
 import { createLoadedStore } from '../../../dev/factories/store';
 import { deleteInstance } from '../../store/devices/deviceCommands';
-import { prepareBackup, restoreBackup } from '../../store/files/backupCommands';
+import { restoreBackup } from '../../store/files/backupCommands';
 import { importSetup } from '../../store/files/setupFileCommands';
 import { parseFile } from '../../utils/files/parseFile';
 import { queryOutboxCount } from './outboxRepository';
@@ -25,9 +25,9 @@ const SCENARIOS = {
     return { store, runOperation: () => importSetup(store, file) };
   },
   restore: async (sqlDriver) => {
-    const { files } = await prepareBackup(await createLibraryStore());
+    const backup = await captureBackup(await createLibraryStore());
     const store = await createLoadedStore({ sqlDriver });
-    return { store, runOperation: () => restoreBackup(store, parseFile(files[0].bytes)) };
+    return { store, runOperation: () => restoreBackup(store, backup) };
   },
   pull: async (sqlDriver) => {
     const { cloud, tablet } = await createSyncedStores();

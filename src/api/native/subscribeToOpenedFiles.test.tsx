@@ -15,6 +15,7 @@ jest.mock('@react-native-documents/picker', () => ({ keepLocalCopy: jest.fn() })
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const FILE_NAME = 'Ü-Wagen #2.loomplan';
+const INBOX_DIRECTORY = 'Containers/Data/Application/1/Documents/Inbox';
 
 function writeFile(directory) {
   const filePath = path.join(CachesDirectoryPath, directory, FILE_NAME);
@@ -31,14 +32,21 @@ async function launchWithUri(uri) {
 
 afterEach(() => rmSync(CachesDirectoryPath, { recursive: true }));
 
-it('reads and deletes the copy in the inbox on iOS', async () => {
-  const url = writeFile('Containers/Data/Application/1/Documents/Inbox');
+it('reads the file that launched the app on iOS', async () => {
+  const url = writeFile(INBOX_DIRECTORY);
 
   expect(await launchWithUri(url.href)).toEqual({
     status: 'picked',
     fileName: FILE_NAME,
     bytes: BYTES,
   });
+});
+
+it('deletes the copy in the inbox on iOS', async () => {
+  const url = writeFile(INBOX_DIRECTORY);
+
+  await launchWithUri(url.href);
+
   expect(existsSync(url)).toBe(false);
 });
 

@@ -1,33 +1,23 @@
-import { createLibraryStore, PANEL_IMAGE } from '../../../dev/factories/files';
+import { captureBackup, createLibraryStore, PANEL_IMAGE } from '../../../dev/factories/files';
 import {
   createPeerStore,
+  deleteOpenSetup,
   editVideoCable,
   restartStore,
   syncStores,
 } from '../../../dev/factories/persistence';
 import { createLoadedStore } from '../../../dev/factories/store';
+import { setClock } from '../../../dev/jest/setClock';
 import { FakeSyncStore } from '../../../dev/sync/FakeSyncStore';
-import { parseFile } from '../../utils/files/parseFile';
 import { deleteRecord, putRecord } from '../../utils/records/recordChanges';
-import { prepareBackup, restoreBackup } from '../files/backupCommands';
-import { deleteSetup } from '../setups/setupCommands';
+import { restoreBackup } from '../files/backupCommands';
 import { commitChanges } from './commitChanges';
 import { readRecords } from './readRecords';
 import { getOpenGraph } from './selectors';
 
-const START_TIME = Date.UTC(2030, 0, 1);
-
 let cloud;
 let tablet;
 let phone;
-
-function setClock(offsetDays) {
-  jest.spyOn(Date, 'now').mockReturnValue(START_TIME + offsetDays * 86_400_000);
-}
-
-function deleteOpenSetup(store) {
-  return deleteSetup(store, getOpenGraph(store).setup);
-}
 
 function getCustomDevice(store) {
   return store.getState().tables.customDevice.get('tally-box');
@@ -42,10 +32,6 @@ function deleteDeviceAndPicture(store) {
 
 function listChildPayloads(records) {
   return [...new Set(records.filter(({ setupId }) => setupId).map(({ payload }) => payload))];
-}
-
-async function readBackup(store) {
-  return parseFile((await prepareBackup(store)).files[0].bytes);
 }
 
 async function readPictureData(store) {
@@ -63,12 +49,12 @@ async function pullPartially(store, type) {
 }
 
 beforeEach(async () => {
-  setClock(0);
+  setClock({ days: 0 });
   cloud = new FakeSyncStore();
   tablet = await createLibraryStore({ syncStore: cloud });
   await syncStores(tablet);
   phone = await createPeerStore(cloud);
-  setClock(1);
+  setClock({ days: 1 });
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -77,7 +63,7 @@ describe('the contents of a deleted setup', () => {
   it('are left out of a backup before they are purged', async () => {
     await deleteOpenSetup(tablet);
 
-    const { changes } = await readBackup(tablet);
+    const { changes } = await captureBackup(tablet);
 
     expect(changes.map(({ type }) => type).sort()).toEqual([
       'customDevice',
@@ -114,7 +100,7 @@ describe('the contents of a deleted setup', () => {
     { ageDays: 31, isPurged: true },
   ])('have isPurged $isPurged after $ageDays days without a sync', async (row) => {
     await deleteOpenSetup(tablet);
-    setClock(1 + row.ageDays);
+    setClock({ days: 1 + row.ageDays });
 
     const records = await (await restartStore(tablet)).database.readAllRecords();
 
@@ -124,7 +110,7 @@ describe('the contents of a deleted setup', () => {
   it('return from a device that went on editing offline for a year', async () => {
     await deleteOpenSetup(tablet);
     await syncStores(tablet);
-    setClock(365);
+    setClock({ days: 365 });
     editVideoCable(phone, { label: 'Still in use' });
     cloud.pageRecordCount = 2;
 
@@ -137,7 +123,7 @@ describe('the contents of a deleted setup', () => {
   it('survive a launch during an interrupted pull, on a device that has edited them', async () => {
     await deleteOpenSetup(tablet);
     await syncStores(tablet);
-    setClock(365);
+    setClock({ days: 365 });
     editVideoCable(phone, { label: 'Still in use' });
     await pullPartially(phone, 'setup');
 
@@ -149,7 +135,7 @@ describe('the contents of a deleted setup', () => {
   it('do not return because another device has later deleted a cable', async () => {
     const laptop = await createPeerStore(cloud);
     await deleteOpenSetup(tablet);
-    setClock(2);
+    setClock({ days: 2 });
     editVideoCable(phone, { isDeleted: true });
 
     await syncStores(tablet, phone, laptop, tablet);
@@ -158,7 +144,7 @@ describe('the contents of a deleted setup', () => {
   });
 
   it('return from a backup without a copy of the setup', async () => {
-    const backup = await readBackup(tablet);
+    const backup = await captureBackup(tablet);
     await deleteOpenSetup(tablet);
     await syncStores(tablet);
 
@@ -172,7 +158,7 @@ describe('a deleted picture', () => {
   it('returns with a custom device that sync restores', async () => {
     await deleteOpenSetup(tablet);
     deleteDeviceAndPicture(tablet);
-    setClock(2);
+    setClock({ days: 2 });
     editVideoCable(phone, { label: 'Still in use' });
 
     await syncStores(tablet, phone, tablet);
@@ -183,7 +169,7 @@ describe('a deleted picture', () => {
   it('returns when a later edit of its device still shows it', async () => {
     await deleteOpenSetup(tablet);
     deleteDeviceAndPicture(tablet);
-    setClock(2);
+    setClock({ days: 2 });
     commitChanges(phone, [putRecord('customDevice', { ...getCustomDevice(phone), model: 'Mk 2' })]);
 
     await syncStores(tablet, phone, tablet);

@@ -1,6 +1,7 @@
-import { createLibraryStore, PANEL_IMAGE } from '../../../dev/factories/files';
+import { captureBackup, createLibraryStore, PANEL_IMAGE } from '../../../dev/factories/files';
 import {
   createPeerStore,
+  deleteOpenSetup,
   editVideoCable,
   findVideoCable,
   restartStore,
@@ -9,22 +10,17 @@ import {
 import { createStockItem } from '../../../dev/factories/records';
 import { createLoadedStore } from '../../../dev/factories/store';
 import { FakeSyncStore } from '../../../dev/sync/FakeSyncStore';
-import { parseFile } from '../../utils/files/parseFile';
 import { deleteRecord, putRecord } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import { readRecords, readSetupGraph } from '../core/readRecords';
 import { getOpenGraph } from '../core/selectors';
 import { deleteSetup, duplicateSetup } from '../setups/setupCommands';
 import { addToStock, updateStockItem } from '../stock/stockCommands';
-import { prepareBackup, restoreBackup } from './backupCommands';
+import { restoreBackup } from './backupCommands';
 
 let syncStore;
 let store;
 let backup;
-
-async function readBackup() {
-  return parseFile((await prepareBackup(store)).files[0].bytes);
-}
 
 function deleteLibraryRecord(type, id) {
   commitChanges(store, [deleteRecord(type, store.getState().tables[type].get(id))]);
@@ -37,7 +33,7 @@ function listStockQuantities() {
 beforeEach(async () => {
   syncStore = new FakeSyncStore();
   store = await createLibraryStore({ syncStore });
-  backup = await readBackup();
+  backup = await captureBackup(store);
 });
 
 it('restores every record on an empty device', async () => {
@@ -66,7 +62,7 @@ it('updates a record that is newer in the backup', async () => {
   await restoreBackup(otherStore, backup);
   editVideoCable(store, { label: 'Newer' });
 
-  await restoreBackup(otherStore, await readBackup());
+  await restoreBackup(otherStore, await captureBackup(store));
 
   expect(findVideoCable(await restartStore(otherStore)).label).toBe('Newer');
 });
@@ -82,7 +78,7 @@ it('does not overwrite newer work in iCloud from a device that has not synced ye
 });
 
 it('restores a deleted setup on every device', async () => {
-  await deleteSetup(store, getOpenGraph(store).setup);
+  await deleteOpenSetup(store);
   await syncStores(store);
 
   await restoreBackup(store, backup);
@@ -130,7 +126,7 @@ it('does not double a stock row whose length was corrected', async () => {
 
 it('does not double a stock row that was merged into another', async () => {
   addToStock(store, [{ cableTypeId: 'bnc', lengthM: 3, quantity: 1 }]);
-  const twoRowBackup = await readBackup();
+  const twoRowBackup = await captureBackup(store);
   updateStockItem(store, 'stock', { lengthM: 3 });
 
   await restoreBackup(store, twoRowBackup);
@@ -176,7 +172,7 @@ it.each(["payload = '{'", 'schemaVersion = 2'])(
     await store.database.executeTransaction([
       { sql: `UPDATE record SET ${assignment} WHERE id = 'V001'` },
     ]);
-    const partialBackup = await readBackup();
+    const partialBackup = await captureBackup(store);
     const emptyStore = await createLoadedStore();
 
     await restoreBackup(emptyStore, partialBackup);

@@ -72,7 +72,7 @@ describe('duplicateSetup', () => {
 });
 
 describe('deleteSetup', () => {
-  it('deletes the child records', async () => {
+  it('hides the child records', async () => {
     const { store, setup } = await createClosedSetup();
 
     await deleteSetup(store, setup);

@@ -108,14 +108,23 @@ it('retries a full iCloud after 15 minutes, whatever is edited meanwhile', async
   expect(getState()).toMatchObject({ problem: 'quotaExceeded', pendingCount: 1 });
 });
 
-it('reports a slow sync until it finishes', async () => {
-  cloud.delayMs = 10_000;
-  void controller.syncNow();
+describe('a sync that takes 20 s', () => {
+  beforeEach(() => {
+    cloud.delayMs = 10_000;
+    void controller.syncNow();
+  });
 
-  await advanceSeconds(16);
-  expect(getState().problem).toBe('slow');
-  await advanceSeconds(5);
-  expect(getState().problem).toBeUndefined();
+  it('is reported as slow after 15 s', async () => {
+    await advanceSeconds(16);
+
+    expect(getState().problem).toBe('slow');
+  });
+
+  it('leaves no problem once it has finished', async () => {
+    await advanceSeconds(21);
+
+    expect(getState().problem).toBeUndefined();
+  });
 });
 
 it('runs one sync at a time', async () => {

@@ -10,18 +10,41 @@ import {
 import { AppStoreContext } from '../core/storeContext';
 import { useAutomaticSync } from './syncHooks';
 
-it('pulls at launch and on each return to the foreground', async () => {
-  const { tablet, phone } = await createSyncedStores();
+let tablet;
+let phone;
+
+function launchPhone() {
   const wrapper = ({ children }) => <AppStoreContext value={phone}>{children}</AppStoreContext>;
+  return renderHook(useAutomaticSync, { wrapper });
+}
 
-  editVideoCable(tablet, { label: 'Before launch' });
-  await syncStores(tablet);
-  await renderHook(useAutomaticSync, { wrapper });
-  await waitFor(() => expect(findVideoCable(phone).label).toBe('Before launch'));
+function uploadLabel(label) {
+  editVideoCable(tablet, { label });
+  return syncStores(tablet);
+}
 
-  editVideoCable(tablet, { label: 'In the background' });
-  await syncStores(tablet);
+function expectPulledLabel(label) {
+  return waitFor(() => expect(findVideoCable(phone).label).toBe(label));
+}
+
+beforeEach(async () => {
+  ({ tablet, phone } = await createSyncedStores());
+  await uploadLabel('Before launch');
+});
+
+it('pulls at launch', async () => {
+  await launchPhone();
+
+  await expectPulledLabel('Before launch');
+});
+
+it('pulls on a return to the foreground', async () => {
+  await launchPhone();
+  await expectPulledLabel('Before launch');
+  await uploadLabel('In the background');
   const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
   handleAppStateChange('active');
-  await waitFor(() => expect(findVideoCable(phone).label).toBe('In the background'));
+
+  await expectPulledLabel('In the background');
 });
