@@ -176,6 +176,15 @@ describe('networks and supplies', () => {
     expect(check.violations).toMatchObject([{ parameters: { load: 150, capacity: 125 } }]);
   });
 
+  it('refuses 230 V on a 120 V power strip that feeds a wide-range device', () => {
+    const check = checkCandidate(
+      ['generic-mains-outlet-schuko/out', 'furman-pl-8c/in'],
+      [['furman-pl-8c/out-1', 'router/power']],
+    );
+
+    expect(listRuleIds(check)).toEqual(['mains-voltage-mismatch']);
+  });
+
   it('counts a device with two inlets on one supply once', () => {
     const wires: Wire[] = [
       ['ups/out-1', 'crown-cdi-4-1200/power'],

@@ -1,5 +1,6 @@
 import type { Finding, Link } from '../../../types/rules';
 import type { Socket } from '../../../types/socket';
+import { isPassiveSocket } from '../../graph/socketSignals';
 import { MAINS_VOLTAGE_V } from '../../records/mainsRegion';
 import { findOverload, hasCabledPowerInlet } from '../powerLoads';
 
@@ -22,9 +23,12 @@ function compareVoltages(
 export function checkMainsVoltage(link: Link): Finding | undefined {
   if (link.signal?.id !== 'mains') return undefined;
   const regionVoltageV = MAINS_VOLTAGE_V[link.graph.setup.mainsRegion];
-  return compareVoltages(
-    link.sourceSocket.voltageRangeV ?? [regionVoltageV, regionVoltageV],
-    link.destinationSocket.voltageRangeV,
+  const supplyRangeV = link.sourceSocket.voltageRangeV ?? [regionVoltageV, regionVoltageV];
+  // The run continues through a power strip, whose inlet has a rating of its own.
+  const inlet = link.segment.toNode.socket;
+  return (
+    compareVoltages(supplyRangeV, link.destinationSocket.voltageRangeV) ??
+    (isPassiveSocket(inlet) ? compareVoltages(supplyRangeV, inlet.voltageRangeV) : undefined)
   );
 }
 
