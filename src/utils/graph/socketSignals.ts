@@ -24,26 +24,46 @@ export const findMainSignal = memoizeByObject(
   },
 );
 
-/** The shorter list sets the order, so a Dante port on a network switch carries Dante. */
+/**
+ * The shorter list sets the order, so a Dante port on a network switch carries Dante. The alphabet
+ * breaks a tie, so that the result does not depend on the direction of a drag.
+ */
 export const intersectSignalTypeIds = memoizeByPair(
-  (first: SignalTypeIds, second: SignalTypeIds): SignalTypeIds =>
-    first.length <= second.length
+  (first: SignalTypeIds, second: SignalTypeIds): SignalTypeIds => {
+    const isFirstLeading =
+      first.length === second.length ? first.join() < second.join() : first.length < second.length;
+    return isFirstLeading
       ? first.filter((id) => second.includes(id))
-      : second.filter((id) => first.includes(id)),
+      : second.filter((id) => first.includes(id));
+  },
 );
 
+function includesEthernet(signalTypeIds: SignalTypeIds): boolean {
+  return listSpeeds(signalTypeIds, 'ethernet').length > 0;
+}
+
+/** Two network ports without a common Ethernet speed have no link, whatever protocols they share. */
 export const findCommonSignal = memoizeByPair(
-  (first: SignalTypeIds, second: SignalTypeIds): SignalType | undefined =>
-    findMainSignal(intersectSignalTypeIds(first, second)),
+  (first: SignalTypeIds, second: SignalTypeIds): SignalType | undefined => {
+    const commonIds = intersectSignalTypeIds(first, second);
+    const needsEthernet = includesEthernet(first) && includesEthernet(second);
+    return needsEthernet && !includesEthernet(commonIds) ? undefined : findMainSignal(commonIds);
+  },
 );
 
 export function isEthernetSocket({ signalTypeIds }: Socket): boolean {
-  return listSpeeds(signalTypeIds, 'ethernet').length > 0;
+  return includesEthernet(signalTypeIds);
+}
+
+/** An IP stream shares the ordinary network with control traffic, so its cable counts as data. */
+export function getCableFamily({ id, family }: SignalType): SignalFamily {
+  return id === 'ip-stream' ? 'data' : family;
 }
 
 /** A socket whose signals this version does not know counts as data. */
 export function getSocketFamily({ signalTypeIds }: Pick<Socket, 'signalTypeIds'>): SignalFamily {
-  return findMainSignal(signalTypeIds)?.family ?? 'data';
+  const signal = findMainSignal(signalTypeIds);
+  return signal ? getCableFamily(signal) : 'data';
 }
 
 export function isPowerSocket(socket: Socket): boolean {

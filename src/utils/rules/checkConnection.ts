@@ -6,7 +6,7 @@ import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
 import { previewChanges } from '../graph/createSetupGraph';
 import { findSocketNode } from '../graph/socketNodes';
-import { getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
+import { getCableFamily, getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
 import { estimateCableLength } from '../length/estimateCableLength';
 import { deleteRecord } from '../records/recordChanges';
 import { evaluateCableType } from './evaluateCableType';
@@ -56,7 +56,7 @@ function checkNodes(
     destinationSocket,
     cableType: segment.cableType,
     signal: isOpenRun ? undefined : signal,
-    family: signal?.family ?? getSocketFamily(sourceSocket),
+    family: signal ? getCableFamily(signal) : getSocketFamily(sourceSocket),
     estimate,
     lengthM,
     isLengthOverridden: overrideLengthM !== undefined,
