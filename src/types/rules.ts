@@ -86,7 +86,7 @@ export interface SignalOrigin {
 }
 
 export interface LinkSignals {
-  /** The active signal where it is known, or else the one that the link is expected to carry. */
+  /** The active signal, or else the expected one; undefined when the ends share no signal. */
   signal: SignalType | undefined;
   /** Undefined behind a matrix, an unfed output or an open patch point. */
   activeOrigin: SignalOrigin | undefined;

@@ -16,6 +16,15 @@ export const listSpeeds = memoizeByPair(
       .sort((first, second) => (second.rateGbps ?? 0) - (first.rateGbps ?? 0)),
 );
 
+/** Returns the fastest speed of `standard` that the socket lists within its `maxRateGbps`. */
+export function findFastestSpeed(
+  { signalTypeIds, maxRateGbps = Infinity }: { signalTypeIds: SignalTypeIds; maxRateGbps?: number },
+  standard: string | undefined,
+): SignalType | undefined {
+  if (!standard) return undefined;
+  return listSpeeds(signalTypeIds, standard).find(({ rateGbps = 0 }) => rateGbps <= maxRateGbps);
+}
+
 /** Returns the first listed signal, at the fastest listed speed of its standard. */
 export const findMainSignal = memoizeByObject(
   (signalTypeIds: SignalTypeIds): SignalType | undefined => {
@@ -76,4 +85,9 @@ export function isControlSocket(socket: Socket): boolean {
 
 export function isPassiveSocket({ passThrough }: Socket): boolean {
   return passThrough === 'passive';
+}
+
+/** Unlike the sockets of a power strip, a patch point passes both ways. */
+export function isPatchPoint(socket: Socket): boolean {
+  return isPassiveSocket(socket) && socket.direction === 'bidi';
 }

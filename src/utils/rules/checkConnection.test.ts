@@ -12,6 +12,8 @@ import {
 } from '../../../dev/factories/wiring';
 import { checkCable } from './checkConnection';
 
+const CAPPED_AT_3G = { setup: { maxSdiRateGbps: 2.97 } };
+
 describe.each([
   ['camera12g/sdi-out', 'monitor12g/sdi-in-1', 'bnc', 'sdi-12g'],
   ['camera3g/sdi-out', 'monitor12g/sdi-in-1', 'bnc', 'sdi-3g'],
@@ -80,6 +82,12 @@ describe('repeating outputs', () => {
     );
 
     expect(check.status).toBe('ok');
+  });
+
+  it("assumes the setup's SDI rate on an output that is not fed yet", () => {
+    const check = checkCandidate(['router/sdi-out-1', 'monitor12g/sdi-in-1'], [], CAPPED_AT_3G);
+
+    expect(check.signal?.id).toBe('sdi-3g');
   });
 
   it('takes the limit of the fastest cabled source', () => {
@@ -231,6 +239,31 @@ describe('reasons', () => {
       'direction-mismatch',
       'level-mismatch',
     ]);
+  });
+
+  it('names the signal that a router carries, not the fastest that it could', () => {
+    const { violations } = checkCandidate(
+      ['router/sdi-out-1', 'display/hdmi-in-1'],
+      [['camera3g/sdi-out', 'router/sdi-in-1']],
+    );
+
+    expect(violations).toMatchObject([{ parameters: { source: { name: '3G-SDI' } } }]);
+  });
+
+  it('names the rate at which a capped camera runs', () => {
+    const { violations } = checkCandidate(
+      ['camera12g/sdi-out', 'display/hdmi-in-1'],
+      [],
+      CAPPED_AT_3G,
+    );
+
+    expect(violations).toMatchObject([{ parameters: { source: { name: '3G-SDI' } } }]);
+  });
+
+  it('names an open patch point by its connector', () => {
+    const { violations } = checkCandidate(['microphone/out', 'bncPanel/front-1']);
+
+    expect(violations).toMatchObject([{ parameters: { destination: { id: 'bnc' } } }]);
   });
 
   it('states nothing further after a signal mismatch', () => {

@@ -4,9 +4,8 @@ import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { localizeName } from '../catalogue/localizeName';
 import { formatLength } from '../format/formatNumber';
-import { findMainSignal, isPassiveSocket } from '../graph/socketSignals';
+import { findFastestSpeed, findMainSignal, isPatchPoint } from '../graph/socketSignals';
 import { isAnalogLevel } from './checks/levelChecks';
-import { findFastestSpeed } from './checks/signalChecks';
 
 function describeEnd(
   socket: Socket,
@@ -14,8 +13,7 @@ function describeEnd(
   { translate, language }: Localization,
 ): string {
   const { direction, level, signalTypeIds, label } = socket;
-  if (isPassiveSocket(socket) && direction === 'bidi')
-    return translate('rules.connection.patchPoint');
+  if (isPatchPoint(socket)) return translate('rules.connection.patchPoint');
   const signal = linkSignal ?? findMainSignal(signalTypeIds);
   if (!signal) return label;
   const name =

@@ -4,10 +4,12 @@ import type { LinkSignals, SignalOrigin } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import {
   findCommonSignal,
+  findFastestSpeed,
   findMainSignal,
   intersectSignalTypeIds,
   isPassiveSocket,
 } from '../graph/socketSignals';
+import { isAbove } from './checks/compareValues';
 import { findRunningSdiSignal, listOutputSignalTypeIds } from './originSignals';
 import { getFeed } from './signalFeeds';
 
@@ -51,22 +53,38 @@ function findFastestAcceptedSignal(
 }
 
 function createUnroutedSignals(
-  commonSignal?: SignalType,
+  defaultSignal: SignalType | undefined,
   activeOrigin?: SignalOrigin,
 ): LinkSignals {
-  return { signal: activeOrigin?.signal ?? commonSignal, activeOrigin, routableOrigins: [] };
+  const signal = defaultSignal && (activeOrigin?.signal ?? defaultSignal);
+  return { signal, activeOrigin, routableOrigins: [] };
+}
+
+/** Returns the signal to assume while the origin is unknown; undefined when the ends share none. */
+function findDefaultSignal({
+  graph,
+  sourceSocket,
+  destinationSocket,
+}: SignalQuery): SignalType | undefined {
+  const signal = findCommonSignal(sourceSocket.signalTypeIds, destinationSocket.signalTypeIds);
+  const { maxSdiRateGbps } = graph.setup;
+  if (signal?.standard !== 'sdi' || !isAbove(signal.rateGbps, maxSdiRateGbps)) return signal;
+  const commonIds = intersectSignalTypeIds(
+    sourceSocket.signalTypeIds,
+    destinationSocket.signalTypeIds,
+  );
+  return (
+    findFastestSpeed({ signalTypeIds: commonIds, maxRateGbps: maxSdiRateGbps }, 'sdi') ?? signal
+  );
 }
 
 /** A socket's capability is not its signal: a repeating output carries what is fed to it. */
 export function resolveLinkSignals(query: SignalQuery): LinkSignals {
   const { graph, sourceNode, sourceSocket, destinationSocket, tracedOriginNode } = query;
-  const commonSignal = findCommonSignal(
-    sourceSocket.signalTypeIds,
-    destinationSocket.signalTypeIds,
-  );
-  if (!commonSignal || isPassiveSocket(sourceSocket)) return createUnroutedSignals(commonSignal);
+  const defaultSignal = findDefaultSignal(query);
+  if (isPassiveSocket(sourceSocket)) return createUnroutedSignals(defaultSignal);
   if (!sourceSocket.passThrough) {
-    return createUnroutedSignals(commonSignal, findOrigin(query, sourceNode, sourceSocket));
+    return createUnroutedSignals(defaultSignal, findOrigin(query, sourceNode, sourceSocket));
   }
 
   const { originNodes, hasMatrix } = tracedOriginNode
@@ -75,9 +93,9 @@ export function resolveLinkSignals(query: SignalQuery): LinkSignals {
   const origins = originNodes
     .map((node) => findOrigin(query, node, node.socket))
     .filter((origin) => origin !== undefined);
-  if (!hasMatrix && origins.length <= 1) return createUnroutedSignals(commonSignal, origins[0]);
+  if (!hasMatrix && origins.length <= 1) return createUnroutedSignals(defaultSignal, origins[0]);
   return {
-    signal: findFastestAcceptedSignal(origins, destinationSocket) ?? commonSignal,
+    signal: findFastestAcceptedSignal(origins, destinationSocket) ?? defaultSignal,
     activeOrigin: undefined,
     routableOrigins: origins,
   };

@@ -2,7 +2,9 @@ import type { SetupGraph } from '../../types/graph';
 import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { memoizeByObject } from '../collections/memoize';
+import { listSpeeds } from '../graph/socketSignals';
 import { getCableCheckCache } from './checkConnection';
+import { isAbove } from './checks/compareValues';
 import { listAffectedCables } from './listAffectedCables';
 import { reuseRouteResults } from './routeCache';
 
@@ -33,6 +35,19 @@ function isReusable(check: ConnectionCheck): boolean {
   );
 }
 
+/** A repeating output without a known origin is assumed to run at the setup's SDI cap. */
+function isAffectedByCap(
+  { sourceSocket }: ConnectionCheck,
+  { setup: previousSetup }: SetupGraph,
+  { setup }: SetupGraph,
+): boolean {
+  if (previousSetup.maxSdiRateGbps === setup.maxSdiRateGbps || !sourceSocket.passThrough) {
+    return false;
+  }
+  const rateGbps = listSpeeds(sourceSocket.signalTypeIds, 'sdi')[0]?.rateGbps;
+  return isAbove(rateGbps, previousSetup.maxSdiRateGbps) || isAbove(rateGbps, setup.maxSdiRateGbps);
+}
+
 /**
  * Copies the results that an edit cannot have changed from the setup's previous graph into the cache
  * of `checkCable`. This only saves time: every result equals a fresh check.
@@ -53,6 +68,7 @@ export const reuseCableChecks = memoizeByObject((graph: SetupGraph): void => {
   const checks = getCableCheckCache(graph);
   for (const cable of graph.cables.values()) {
     const check = previousChecks.get(cable);
-    if (check && !affectedCables.has(cable) && isReusable(check)) checks.set(cable, check);
+    if (!check || affectedCables.has(cable) || !isReusable(check)) continue;
+    if (!isAffectedByCap(check, previousGraph, graph)) checks.set(cable, check);
   }
 });

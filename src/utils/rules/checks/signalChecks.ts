@@ -1,22 +1,21 @@
 import type { SignalType } from '../../../types/cabling';
 import type { Finding, Link, ReasonParameter } from '../../../types/rules';
 import type { Socket } from '../../../types/socket';
-import { findMainSignal, isPassiveSocket, listSpeeds } from '../../graph/socketSignals';
+import { findConnectorType } from '../../catalogue/cablingTypes';
+import {
+  findFastestSpeed,
+  findMainSignal,
+  isPassiveSocket,
+  isPatchPoint,
+} from '../../graph/socketSignals';
 import { areDisjoint, isAbove } from './compareValues';
 
-function getSignalName({ signalTypeIds }: Socket): ReasonParameter {
-  return findMainSignal(signalTypeIds) ?? signalTypeIds.join(', ');
-}
-
-/** Returns the fastest speed of `standard` that `socket` lists within its `maxRateGbps`. */
-export function findFastestSpeed(
-  socket: Socket,
-  standard: string | undefined,
-): SignalType | undefined {
-  if (!standard) return undefined;
-  return listSpeeds(socket.signalTypeIds, standard).find(
-    ({ rateGbps }) => !isAbove(rateGbps, socket.maxRateGbps),
-  );
+/** An open patch point has no signal of its own, so its connector names it. */
+function getSignalName(socket: Socket): ReasonParameter {
+  const name = isPatchPoint(socket)
+    ? findConnectorType(socket.connectorTypeId)
+    : findMainSignal(socket.signalTypeIds);
+  return name ?? socket.signalTypeIds.join(', ');
 }
 
 /** The rating of a passive point is not a hard limit; `cable-rating-exceeded` covers it. */
@@ -25,16 +24,14 @@ function isTooFast({ rateGbps, standard }: SignalType, socket: Socket): boolean 
   return isAbove(rateGbps, findFastestSpeed(socket, standard)?.rateGbps ?? socket.maxRateGbps);
 }
 
-export function checkSignalType({
-  signal,
-  sourceSocket,
-  destinationSocket,
-}: Link): Finding | undefined {
+export function checkSignalType(link: Link): Finding | undefined {
+  const { signal, destinationSocket } = link;
   if (signal && destinationSocket.signalTypeIds.includes(signal.id)) return undefined;
   if (signal && isTooFast(signal, destinationSocket)) return undefined;
+  const origin = link.activeOrigin ?? link.routableOrigins[0];
   return {
     parameters: {
-      source: signal ?? getSignalName(sourceSocket),
+      source: origin?.signal ?? getSignalName(link.sourceSocket),
       destination: getSignalName(destinationSocket),
     },
   };
