@@ -61,3 +61,12 @@ export function listSocketNodes(graph: SetupGraph, instance: DeviceInstance): So
   const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
   return device ? [...getSocketNodesById(instance, device).values()] : [];
 }
+
+/** A transmitter reaches any number of receivers, and an antenna receives any number of transmitters. */
+export function isRadioNode({ socket }: SocketNode): boolean {
+  return socket.connectorTypeId === 'radio';
+}
+
+export function isDoublePatched(graph: SetupGraph, node: SocketNode): boolean {
+  return (graph.cablesBySocketKey.get(node.key)?.length ?? 0) > 1 && !isRadioNode(node);
+}

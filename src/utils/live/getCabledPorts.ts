@@ -4,7 +4,7 @@ import type { DeviceInstance } from '../../types/records';
 import type { TraversalStep } from '../../types/trace';
 import { groupBy } from '../collections/groupBy';
 import { memoizeByPair } from '../collections/memoizePair';
-import { findSocketNode, formatSocketName } from '../graph/socketNodes';
+import { findSocketNode, formatSocketName, isDoublePatched } from '../graph/socketNodes';
 import { getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
 import { isTransitNode, traceToEndDevices } from '../trace/traceToEndDevices';
 import { getRouterSockets } from './routerSockets';
@@ -24,9 +24,9 @@ function selectEndNodes(portNode: SocketNode, reachedNodes: readonly SocketNode[
   return sameFamilyNodes.length > 0 ? sameFamilyNodes : endNodes;
 }
 
-function isDoublePatched(graph: SetupGraph, { node, previous }: TraversalStep): boolean {
-  const socketKeys = previous ? [node.key, previous.node.key] : [node.key];
-  return socketKeys.some((key) => (graph.cablesBySocketKey.get(key)?.length ?? 0) > 1);
+function hasDoublePatchedEnd(graph: SetupGraph, { node, previous }: TraversalStep): boolean {
+  const endNodes = previous ? [node, previous.node] : [node];
+  return endNodes.some((endNode) => isDoublePatched(graph, endNode));
 }
 
 function tracePorts(graph: SetupGraph, router: DeviceInstance, side: PortSide): PortTrace[] {
@@ -45,7 +45,7 @@ function tracePorts(graph: SetupGraph, router: DeviceInstance, side: PortSide): 
         steps.map(({ node }) => node),
       ),
       cableIds: steps.flatMap(({ cable }) => cable?.id ?? []),
-      hasDoublePatch: steps.some((step) => isDoublePatched(graph, step)),
+      hasDoublePatch: steps.some((step) => hasDoublePatchedEnd(graph, step)),
     });
   }
   return traces;

@@ -3,7 +3,7 @@ import type { LiveRow, LiveWarning } from '../../types/live';
 import type { DeviceInstance } from '../../types/records';
 import { groupBy } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
-import { listSocketNodes } from '../graph/socketNodes';
+import { isDoublePatched, listSocketNodes } from '../graph/socketNodes';
 import { listUnroutedCameras } from './listUnroutedCameras';
 
 const listDoublePatches = memoizeByObject((graph: SetupGraph): LiveWarning[] => {
@@ -11,8 +11,9 @@ const listDoublePatches = memoizeByObject((graph: SetupGraph): LiveWarning[] => 
   for (const instance of graph.instances.values()) {
     for (const node of listSocketNodes(graph, instance)) {
       const cables = graph.cablesBySocketKey.get(node.key);
-      if (cables && cables.length > 1)
+      if (cables && isDoublePatched(graph, node)) {
         warnings.push({ id: node.key, kind: 'doublePatch', node, cables });
+      }
     }
   }
   return warnings;

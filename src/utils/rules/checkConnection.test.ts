@@ -317,6 +317,15 @@ describe('options', () => {
   });
 });
 
+it('accepts a second receiver on one transmitter', () => {
+  const check = checkCandidate(
+    ['sennheiser-sr-iem-g4/radio', 'sennheiser-em-100-g4/radio'],
+    [['sennheiser-sr-iem-g4/radio', 'sennheiser-ek-iem-g4/radio']],
+  );
+
+  expect(check.status).toBe('ok');
+});
+
 it("prefers a device's SDI rate to the setup's", () => {
   const content = {
     setup: { maxSdiRateGbps: 1.485 },

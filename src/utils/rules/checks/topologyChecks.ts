@@ -3,7 +3,7 @@ import type { Finding, Link, Segment } from '../../../types/rules';
 import type { RouteEdge } from '../../../types/trace';
 import { memoizeByPair } from '../../collections/memoizePair';
 import { listRouteEdges } from '../../graph/routeEdges';
-import { getFarSocketRef, getSocketRef } from '../../graph/socketNodes';
+import { getFarSocketRef, getSocketRef, isRadioNode } from '../../graph/socketNodes';
 import { isPassiveSocket } from '../../graph/socketSignals';
 import { traverseSockets } from '../../graph/traverseSockets';
 import { canCarryNetworkRole, findSwitchSegment } from '../networkSegments';
@@ -59,8 +59,9 @@ export function checkPortRole({ sourceSocket, destinationSocket }: Link): Findin
 
 function findOccupancy({ graph, storedCable }: Link, node: SocketNode): Finding | undefined {
   const cables = graph.cablesBySocketKey.get(node.key);
-  const cable = cables?.[0]?.id === storedCable?.id ? cables?.[1] : cables?.[0];
-  if (!cable) return undefined;
+  if (!cables) return undefined;
+  const cable = cables[0]?.id === storedCable?.id ? cables[1] : cables[0];
+  if (!cable || isRadioNode(node)) return undefined;
   const instance = graph.instances.get(getFarSocketRef(cable, getSocketRef(node)).instanceId);
   return { parameters: { device: instance?.name ?? cable.cableNumber }, causeKey: node.key };
 }
