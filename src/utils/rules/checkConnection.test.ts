@@ -214,6 +214,12 @@ describe('networks and supplies', () => {
     expect(listRuleIds(check)).toEqual(['mains-voltage-mismatch']);
   });
 
+  it('refuses a USB power supply on a USB-A host port', () => {
+    const check = checkCandidate(['generic-power-supply-usb-c/out', 'laptop/usb-a-1']);
+
+    expect(listRuleIds(check)).toEqual(['direction-mismatch']);
+  });
+
   it('counts a device with two inlets on one supply once', () => {
     const wires: Wire[] = [
       ['ups/out-1', 'crown-cdi-4-1200/power'],

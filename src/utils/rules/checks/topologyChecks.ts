@@ -1,5 +1,6 @@
 import type { SetupGraph, SocketNode } from '../../../types/graph';
 import type { Finding, Link, Segment } from '../../../types/rules';
+import type { Socket } from '../../../types/socket';
 import type { RouteEdge } from '../../../types/trace';
 import { memoizeByPair } from '../../collections/memoizePair';
 import { listRouteEdges } from '../../graph/routeEdges';
@@ -9,7 +10,17 @@ import { traverseSockets } from '../../graph/traverseSockets';
 import { canCarryNetworkRole, findSwitchSegment } from '../networkSegments';
 import { areDifferent } from './compareValues';
 
-export function checkDirection({ sourceSocket, destinationSocket }: Link): Finding | undefined {
+function isUsbAHost({ connectorTypeId, portRole }: Socket): boolean {
+  return connectorTypeId === 'usb-a' && portRole === 'host';
+}
+
+export function checkDirection({
+  signal,
+  sourceSocket,
+  destinationSocket,
+}: Link): Finding | undefined {
+  // A USB-A host port exchanges data both ways, but power only leaves it.
+  if (signal?.id === 'usb-power' && isUsbAHost(destinationSocket)) return {};
   const { direction } = sourceSocket;
   if (direction === 'bidi' || direction !== destinationSocket.direction) return undefined;
   return direction === 'in' ? { variant: 'inputs' } : {};
