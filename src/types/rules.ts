@@ -60,7 +60,7 @@ export interface Finding {
   variant?: string;
   /** Identifies a cause that several cables share, such as one overloaded supply. */
   causeKey?: string;
-  /** For a rate rule: the originating device, and the fastest signal that the input takes. */
+  /** The originating device, and the fastest signal that the input takes or the run allows. */
   rateCap?: { instance: DeviceInstance; signal: SignalType };
 }
 

@@ -69,6 +69,18 @@ it('caps the camera, not the amplifier that repeats it', () => {
   );
 });
 
+it('caps a 12G camera at 3G for a run of 100 m', () => {
+  const subject = createRefusal([
+    'camera12g/sdi-out',
+    'monitor12g/sdi-in-1',
+    { overrideLengthM: 100 },
+  ]);
+
+  const { graph } = applyFix(subject, 'capDeviceRate');
+
+  expect(graph.instances.get('camera12g')?.maxSdiRateGbps).toBe(2.97);
+});
+
 it('changes a long passive HDMI cable to an optical one', () => {
   const subject = createStoredSubject([
     'laptop/hdmi-out',

@@ -272,6 +272,16 @@ describe('reasons', () => {
     expect(violations).toMatchObject([{ parameters: { destination: { id: 'bnc' } } }]);
   });
 
+  it('states the limit of an optical cable for an HDMI run that no type covers', () => {
+    const check = checkCandidate([
+      'laptop/hdmi-out',
+      'display/hdmi-in-1',
+      { overrideLengthM: 150 },
+    ]);
+
+    expect(check.violations).toMatchObject([{ parameters: { limit: { lengthM: 100 } } }]);
+  });
+
   it('states nothing further after a signal mismatch', () => {
     expect(listRuleIds(checkCandidate(['laptop/hdmi-out', 'router/sdi-in-1']))).toEqual([
       'signal-mismatch',

@@ -2,6 +2,7 @@ import type { CableType, SignalType } from '../../types/cabling';
 import type { Socket } from '../../types/socket';
 import { findCommonSignal } from '../graph/socketSignals';
 import { listMatingCableTypes } from './cableMating';
+import { isAbove } from './checks/compareValues';
 import {
   evaluateCableType,
   selectBetterEvaluation,
@@ -55,6 +56,16 @@ function listCandidateCableTypes({
   ];
 }
 
+/** When no cable type covers a run, the refusal should state the longest limit. */
+function isCloserToLimit(evaluation: Evaluation, other: Evaluation): boolean {
+  const { runLengthM, runLimit } = evaluation.link;
+  return (
+    evaluation.violations.length <= other.violations.length &&
+    isAbove(runLengthM, runLimit.errorAboveM) &&
+    isAbove(runLimit.errorAboveM, other.link.runLimit.errorAboveM)
+  );
+}
+
 /** Selects the cable type with the fewest errors, then the fewest warnings, then by catalogue order. */
 export function evaluateBestCableType(connection: Connection): Evaluation {
   const cableTypes = listCandidateCableTypes(connection.sides);
@@ -62,10 +73,10 @@ export function evaluateBestCableType(connection: Connection): Evaluation {
   for (const cableType of cableTypes.slice(1)) {
     const firstViolation = bestEvaluation.violations[0];
     if (!firstViolation || firstViolation.ruleId === 'direction-mismatch') break;
-    bestEvaluation = selectBetterEvaluation(
-      bestEvaluation,
-      evaluateCableType(connection, cableType),
-    );
+    const evaluation = evaluateCableType(connection, cableType);
+    bestEvaluation = isCloserToLimit(evaluation, bestEvaluation)
+      ? evaluation
+      : selectBetterEvaluation(bestEvaluation, evaluation);
   }
   return bestEvaluation;
 }

@@ -3,7 +3,8 @@ import type { SocketNode } from '../../../types/graph';
 import type { Finding, Link, ReasonParameter } from '../../../types/rules';
 import type { Socket } from '../../../types/socket';
 import { findConnectorType } from '../../catalogue/cablingTypes';
-import { isPassiveSocket } from '../../graph/socketSignals';
+import { isPassiveSocket, listSpeeds } from '../../graph/socketSignals';
+import { getRunLimit } from '../cableMating';
 import { areDifferent, isAbove } from './compareValues';
 
 /** Returns the socket of a node on the run, in the mode that `link` tests. */
@@ -55,13 +56,29 @@ export function checkPinout(link: Link): Finding | undefined {
   return { parameters: { source: capitalize(source), destination: capitalize(destination) } };
 }
 
+/** Returns the fastest SDI rate that covers the run, where the originating device is known. */
+function findRateCapForRun(link: Link): Finding['rateCap'] {
+  const { activeOrigin, segment, sourceSocket, runLengthM } = link;
+  if (activeOrigin?.signal.standard !== 'sdi') return undefined;
+  const { instance, socket } = activeOrigin.node;
+  const signal = listSpeeds(socket.signalTypeIds, 'sdi').find(
+    (speed) =>
+      !isAbove(runLengthM, getRunLimit(speed, segment.cableType, sourceSocket.level).errorAboveM),
+  );
+  // Nobody falls back to standard definition for the sake of a cable.
+  return signal && signal.id !== 'sdi-sd' ? { instance, signal } : undefined;
+}
+
 export function checkRunLength(link: Link): Finding | undefined {
   const { signal, runLengthM } = link;
   const limitM = link.runLimit.errorAboveM;
   if (!signal || limitM === undefined || runLengthM <= limitM) return undefined;
   // Behind an open patch point the source, and with it the rate, is unknown.
   if (isPassiveSocket(link.sourceSocket)) return undefined;
-  return { parameters: { signal, length: { lengthM: runLengthM }, limit: { lengthM: limitM } } };
+  return {
+    parameters: { signal, length: { lengthM: runLengthM }, limit: { lengthM: limitM } },
+    rateCap: findRateCapForRun(link),
+  };
 }
 
 function findMarginalComponent(
