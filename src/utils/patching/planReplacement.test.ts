@@ -87,7 +87,7 @@ it('moves both ends of a patch cord', () => {
   expect(transfers[0].result.socketLabels).toEqual(transfers[0].oldSocketLabels);
 });
 
-it('keeps a cable whose far end is on an unknown device', () => {
+describe('a cable whose far end is on an unknown device', () => {
   const graph = createGraph({
     instances: [
       createInstance('future', 'future-model'),
@@ -96,9 +96,17 @@ it('keeps a cable whose far end is on an unknown device', () => {
     cables: [createCable('future/out', 'router/sdi-in-15')],
   });
 
-  const { nextGraph } = replaceDevice(graph, 'router', 'blackmagic-videohub-10x10-12g');
+  it('moves to a free socket', () => {
+    const { nextGraph } = replaceDevice(graph, 'router', 'blackmagic-videohub-10x10-12g');
 
-  expect(getCable(nextGraph, 'V001').toSocketRef.socketId).toBe('sdi-in-1');
+    expect(getCable(nextGraph, 'V001').toSocketRef.socketId).toBe('sdi-in-1');
+  });
+
+  it('is listed as moved', () => {
+    const { transfers } = replaceDevice(graph, 'router', 'blackmagic-videohub-10x10-12g');
+
+    expect(transfers).toMatchObject([{ result: { socketLabels: ['SDI IN 1'] } }]);
+  });
 });
 
 describe('a router', () => {

@@ -23,7 +23,7 @@ interface CableTransfer {
   result?: { check: ConnectionCheck | undefined; socketLabels: string[] };
 }
 
-export interface ReplacementPlan {
+interface ReplacementPlan {
   transfers: CableTransfer[];
   /** True when the new model does not fit the old one's slot and moves to the default location. */
   isUnracked: boolean;
@@ -135,12 +135,11 @@ export function planReplacement(
   const transfers = sortNaturally(cables, ({ cableNumber }) => cableNumber).map(
     (cable): CableTransfer => {
       const movedCable = movedCables.get(cable.id);
-      const check = movedCable && checkCable(nextGraph, movedCable);
       return {
         cable,
         oldSocketLabels: listSocketLabels(graph, cable, instance.id),
-        result: check && {
-          check,
+        result: movedCable && {
+          check: checkCable(nextGraph, movedCable),
           socketLabels: listSocketLabels(nextGraph, movedCable, instance.id),
         },
       };
