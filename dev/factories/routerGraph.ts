@@ -12,6 +12,9 @@ const DEVICE_IDS_BY_NAME = {
   Switcher: 'blackmagic-atem-1-me-constellation-hd',
   Patch: 'generic-bnc-patch-panel-24',
   DA: 'blackmagic-mini-converter-sdi-distribution',
+  PTZ: 'sony-brc-x400',
+  Network: 'netgear-m4250-10g2f-poe-plus',
+  Encoder: 'blackmagic-web-presenter-hd',
   Converter: 'blackmagic-micro-converter-sdi-to-hdmi-3g',
 };
 

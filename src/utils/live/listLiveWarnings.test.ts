@@ -36,6 +36,15 @@ describe('a camera', () => {
     expect(listTitles([['Camera/sdi-out', 'Patch/front-1']], [])).toEqual([UNROUTED_CAMERA]);
   });
 
+  it('is unrouted although it shares a network with an encoder', () => {
+    const wires = [
+      ['Network/port-1', 'PTZ/ethernet'],
+      ['Network/port-2', 'Encoder/ethernet'],
+    ];
+
+    expect(listTitles(wires, [])).toEqual(['PTZ is routed to no output']);
+  });
+
   it('is routed when it reaches a destination without the router', () => {
     const wires = [
       ['Camera/sdi-out', 'DA/sdi-in'],

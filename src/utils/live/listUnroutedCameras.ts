@@ -5,6 +5,7 @@ import type { Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { memoizeByPair } from '../collections/memoizePair';
 import { sortNaturally } from '../format/textOrder';
+import { listRouteEdges } from '../graph/routeEdges';
 import { listSocketNodes } from '../graph/socketNodes';
 import { getSocketFamily, isEthernetSocket } from '../graph/socketSignals';
 import { isTransitNode, traceToEndDevices } from '../trace/traceToEndDevices';
@@ -21,10 +22,19 @@ function carriesVideo({ signalTypeIds }: Socket): boolean {
   return signalTypeIds.some((id) => findSignalType(id)?.family === 'video');
 }
 
+/** An encoder's network port only sends, although a camera's stream reaches it over the switch. */
+function isSendOnlyPort(node: SocketNode): boolean {
+  return (
+    isEthernetSocket(node.socket) &&
+    listRouteEdges(node, 'upstream').length > 0 &&
+    listRouteEdges(node, 'downstream').length === 0
+  );
+}
+
 /** De-embedded audio, a control network and another camera are no destinations for the picture. */
 function isVideoDestination(node: SocketNode): boolean {
   const { socket, device } = node;
-  if (isTransitNode(node) || device.category === 'camera') return false;
+  if (isTransitNode(node) || device.category === 'camera' || isSendOnlyPort(node)) return false;
   return carriesVideo(socket) || (getSocketFamily(socket) === 'data' && !isEthernetSocket(socket));
 }
 
