@@ -21,6 +21,7 @@ const INLINE_CATEGORIES: readonly DeviceCategory[] = [
   'distributionAmplifier',
   'videoProcessor',
   'streaming',
+  'stageBox',
   'audioInterface',
   'audioProcessor',
   'amplifier',
@@ -50,6 +51,13 @@ function listDeviceConversions(device: CatalogueDevice): Conversion[] {
   });
 }
 
+/** Nobody adds a power amplifier for its Dante output, or an encoder for its monitor output. */
+function isIntendedUse({ device, inputSocket, outputSocket }: Conversion): boolean {
+  if (device.category === 'amplifier') return outputSocket.level === 'speaker';
+  if (device.category !== 'streaming') return true;
+  return inputSocket.direction === 'bidi' || outputSocket.direction === 'bidi';
+}
+
 function compareComplexity(first: Conversion, second: Conversion): number {
   return (
     Number(first.route.mode === 'matrix') - Number(second.route.mode === 'matrix') ||
@@ -65,5 +73,6 @@ export const listConversions = memoizeByObject((catalogue: Catalogue): readonly 
     .filter(({ isCustom, category }) => isCustom || INLINE_CATEGORIES.includes(category))
     .flatMap(({ id }) => catalogue.findDevice(id) ?? [])
     .flatMap(listDeviceConversions)
+    .filter(isIntendedUse)
     .sort(compareComplexity),
 );

@@ -10,7 +10,7 @@ import { planConnection } from '../cables/planConnection';
 import { createInstances } from '../canvas/createInstances';
 import { previewChanges } from '../graph/createSetupGraph';
 import { getSocketNodesById } from '../graph/socketNodes';
-import { findCommonSignal, findMainSignal } from '../graph/socketSignals';
+import { findCommonSignal, findMainSignal, isEthernetSocket } from '../graph/socketSignals';
 import { findDevicePosition } from '../length/cableEndpoints';
 import { MAINS_VOLTAGE_V } from '../records/mainsRegion';
 import { createRecordMeta, putRecord } from '../records/recordChanges';
@@ -20,14 +20,16 @@ import { listConversions, type Conversion } from './listConversions';
 
 const MAX_CONVERTER_COUNT = 3;
 
-/** These describe a wiring mistake, which a further device would only hide. */
-const WIRING_RULE_IDS: readonly RuleId[] = [
+/** A further device would only hide a wiring mistake, and beside one end it shortens no run. */
+const UNCONVERTIBLE_RULE_IDS: readonly RuleId[] = [
   'direction-mismatch',
   'self-loop',
   'port-role-mismatch',
+  'max-run-exceeded',
   'socket-occupied',
   'supply-overload',
   'redundant-network-bridged',
+  'cable-rating-exceeded',
   'hdcp-unsupported',
   'channel-count-exceeded',
 ];
@@ -36,7 +38,6 @@ const WIRING_RULE_IDS: readonly RuleId[] = [
 const TRANSPORT_RULE_IDS: readonly RuleId[] = [
   'fibre-mode-mismatch',
   'no-matching-cable',
-  'max-run-exceeded',
   'poe-class-exceeded',
   'impedance-mismatch',
 ];
@@ -56,17 +57,40 @@ function isRatedForMainsRegion({ sockets }: CatalogueDevice, { mainsRegion }: Se
     );
 }
 
+/** A device may clear a warning without curing its cause, since an unset value never fires a rule. */
+function canResolveRule(
+  ruleId: RuleId,
+  { device, inputSocket, outputSocket }: Conversion,
+): boolean {
+  if (outputSocket.passThrough && !TRANSPORT_RULE_IDS.includes(ruleId)) return false;
+  switch (ruleId) {
+    case 'poe-class-exceeded':
+      return outputSocket.poeSupplyClass !== undefined;
+    case 'phantom-missing':
+      return inputSocket.phantomSupply !== undefined;
+    case 'balance-mismatch':
+      return device.isCustom || device.category === 'accessory';
+    default:
+      return true;
+  }
+}
+
 function isCandidate(
   { graph, check }: FixSubject,
   ruleId: RuleId,
   conversion: Conversion,
 ): boolean {
   const { device, inputSocket, outputSocket } = conversion;
+  // Plain Ethernet carries no picture or sound, so it suits only a device between two network ports.
+  const isNetworkPath = isEthernetSocket(inputSocket) && isEthernetSocket(outputSocket);
+  const canCarrySignal = (first: Socket, second: Socket): boolean => {
+    const signal = findCommonSignal(first.signalTypeIds, second.signalTypeIds);
+    return signal !== undefined && (isNetworkPath || signal.standard !== 'ethernet');
+  };
   return (
-    (!outputSocket.passThrough || TRANSPORT_RULE_IDS.includes(ruleId)) &&
-    findCommonSignal(check.sourceSocket.signalTypeIds, inputSocket.signalTypeIds) !== undefined &&
-    findCommonSignal(check.destinationSocket.signalTypeIds, outputSocket.signalTypeIds) !==
-      undefined &&
+    canResolveRule(ruleId, conversion) &&
+    canCarrySignal(check.sourceSocket, inputSocket) &&
+    canCarrySignal(outputSocket, check.destinationSocket) &&
     isRatedForMainsRegion(device, graph.setup)
   );
 }
@@ -151,7 +175,7 @@ function planInsertion(
 export function listConverterFixes(subject: FixSubject, localization: Localization): Fix[] {
   const { graph, check } = subject;
   const ruleId = check.violations[0]?.ruleId;
-  if (!ruleId || WIRING_RULE_IDS.includes(ruleId)) return [];
+  if (!ruleId || UNCONVERTIBLE_RULE_IDS.includes(ruleId)) return [];
 
   const fixesByDeviceId = new Map<string, Fix>();
   for (const conversion of listConversions(graph.catalogue)) {

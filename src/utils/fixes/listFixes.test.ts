@@ -45,6 +45,12 @@ function applyFix(subject: FixSubject, kind: Fix['kind']) {
   };
 }
 
+function listConverters(wire: Wire) {
+  return listFixes(createRefusal(wire), localization).flatMap((fix) =>
+    fix.kind === 'insertConverter' ? fix.device : [],
+  );
+}
+
 describe.each(['capDeviceRate', 'capSetupRate'] as const)('%s', (kind) => {
   it('connects a refused pair', () => {
     expect(applyFix(createRefusal(TOO_FAST), kind)).toMatchObject({
@@ -124,6 +130,43 @@ describe('Insert converter', () => {
     const fixIds = listFixes(subject, localization).map(({ id }) => id);
 
     expect(fixIds.includes('insertConverter/dbx-286s')).toBe(isExpected);
+  });
+
+  it('offers a stage box between a microphone and an AES50 port', () => {
+    expect(listConverters(['microphone/out', 'behringer-x32/aes50-a'])[0].category).toBe(
+      'stageBox',
+    );
+  });
+
+  it('offers no encoder for the sake of its monitor output', () => {
+    expect(listConverters(TOO_FAST).map(({ category }) => category)).not.toContain('streaming');
+  });
+
+  it('offers no power amplifier for the sake of its Dante output', () => {
+    const devices = listConverters(['compressor/out-1', 'danteStageBox/dante-primary']);
+
+    expect(devices.map(({ category }) => category)).not.toContain('amplifier');
+  });
+
+  it('offers only accessories, such as a DI box, for an unbalanced link', () => {
+    const devices = listConverters(['laptop/headphones', 'behringer-x32/in-1']);
+
+    expect(new Set(devices.map(({ category }) => category))).toEqual(new Set(['accessory']));
+  });
+
+  it('moves a PoE++ camera to a port that supplies its class', () => {
+    const subject = createRefusal(['networkSwitch/port-1', 'poeCamera/ethernet']);
+
+    const { graph, cables } = applyFix(subject, 'insertConverter');
+
+    expect(checkCable(graph, cables[1]).sourceSocket.poeSupplyClass).toBeGreaterThanOrEqual(6);
+  });
+
+  it.each<[string, Wire]>([
+    ['a picture into a control port', ['laptop/hdmi-out', 'router/ethernet']],
+    ['a marginal run', ['laptop/usb-c-1', 'blackmagic-ultrastudio-hd-mini/thunderbolt']],
+  ])('offers no device for %s', (_name, wire) => {
+    expect(listConverters(wire)).toEqual([]);
   });
 
   it('offers a custom device first when it is the simplest', () => {
