@@ -3,6 +3,7 @@ import { ROUTE_ENDS } from '../../types/deviceEditor';
 import type { CustomDevice } from '../../types/records';
 import { containsPoint } from '../canvas/rects';
 import { clampValue } from '../canvas/viewport';
+import { listRoutedSocketIds } from './routeEdits';
 import { getPanelRect } from './socketPositions';
 
 /** Returns a router's port indices by socket id: in socket order, inputs and outputs separately. */
@@ -35,9 +36,20 @@ function removeOutsideElements(panel: Panel): Panel {
   return { ...panel, panelElements };
 }
 
+/** A patch point that became an input or an output would otherwise escape the rate rules. */
+function clearUnroutedPassThrough(device: CustomDevice): CustomDevice {
+  const routedIds = new Set(device.routes.flatMap(listRoutedSocketIds));
+  const sockets = device.sockets.map((socket) =>
+    socket.direction === 'bidi' || routedIds.has(socket.id)
+      ? socket
+      : { ...socket, passThrough: undefined },
+  );
+  return { ...device, sockets };
+}
+
 /** Turns a valid `draft` into the record to store. `original` is what the editor started with. */
 export function finishDraft(draft: CustomDevice, original: CatalogueDevice): CustomDevice {
-  const device = numberRouterPorts(draft, original);
+  const device = numberRouterPorts(clearUnroutedPassThrough(draft), original);
   return {
     ...device,
     panels: device.panels.map(removeOutsideElements),

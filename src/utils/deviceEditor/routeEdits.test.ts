@@ -11,7 +11,7 @@ import { finishDraft } from './finishDraft';
 import { createRouteDraft, loadRouteDraft } from './routeDraft';
 import { applyRouteDraft, changeCategory } from './routeEdits';
 import { routeAnyToAny, routeFrontToRear } from './routeShortcuts';
-import { removeSocket, reorderSocket } from './socketEdits';
+import { removeSocket, reorderSocket, replaceSocket } from './socketEdits';
 
 const SDI_ROWS = [createRowDraft('sdi-12g:in', 2), createRowDraft('sdi-12g:out', 2)];
 
@@ -48,6 +48,13 @@ it('removes a route and its passThrough together with its last input', () => {
     routes: [],
     sockets: [{ passThrough: undefined }],
   });
+});
+
+it('saves a patch point that became an input without passThrough', () => {
+  const draft = createDraftWithRows('monitor', [createRowDraft('patch-bnc:bidi', 1)]);
+  const editedDraft = replaceSocket(draft, { ...draft.sockets[0], direction: 'in' });
+
+  expect(listPassThroughs(finishDraft(editedDraft, draft))).toEqual([undefined]);
 });
 
 it('keeps the breaks of edited normals', () => {

@@ -9,7 +9,7 @@ import { canPairSockets, findSockets, isRepeatingCategory, listOutputSignals } f
 
 type RouteEnds = Record<RouteEnd, string[]>;
 
-function listRoutedSocketIds({ fromSocketIds, toSocketIds }: RouteEnds): string[] {
+export function listRoutedSocketIds({ fromSocketIds, toSocketIds }: RouteEnds): string[] {
   return [...fromSocketIds, ...toSocketIds];
 }
 
