@@ -216,6 +216,15 @@ describe('Connect anyway', () => {
     ]);
   });
 
+  it('leaves no problem on the other cables of a patched run', () => {
+    const subject = createRefusal(
+      ['bncPanel/front-1', 'monitor3g/sdi-in-1'],
+      [['camera12g/sdi-out', 'bncPanel/rear-1']],
+    );
+
+    expect(applyFix(subject, 'connectAnyway').problems).toEqual([]);
+  });
+
   it('completes the move of a cable end', () => {
     const { graph } = createRefusal(TOO_FAST, [['camera12g/sdi-out', 'router/sdi-in-1']]);
     const movedCableId = getCable(graph, 'V001').id;

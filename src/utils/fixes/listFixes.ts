@@ -2,12 +2,9 @@ import type { Fix, FixSubject } from '../../types/fixes';
 import type { SetupGraph } from '../../types/graph';
 import type { Localization } from '../../types/localization';
 import type { RuleProblem } from '../../types/problems';
-import type { Cable } from '../../types/records';
-import type { RuleId } from '../../types/rules';
-import { planConnection } from '../cables/planConnection';
 import { putRecord } from '../records/recordChanges';
 import { checkConnection } from '../rules/checkConnection';
-import { canAcceptRule } from '../rules/ruleTable';
+import { createKeepAnywayFix, listAcceptanceFixes } from './acceptanceFixes';
 import { getSubjectOptions, isResolved } from './fixSubjects';
 import { listConverterFixes } from './listConverterFixes';
 import { listRateFixes } from './listRateFixes';
@@ -29,35 +26,6 @@ function listCableTypeFixes(subject: FixSubject): Fix[] {
   return [{ id: 'changeCableType', kind: 'changeCableType', cableType, changes }];
 }
 
-function createKeepAnywayFix(cables: readonly Cable[], ruleIds: readonly RuleId[]): Fix {
-  const changes = cables.map((cable) =>
-    putRecord('cable', {
-      ...cable,
-      acceptedRuleIds: [...new Set([...cable.acceptedRuleIds, ...ruleIds])],
-    }),
-  );
-  return { id: 'keepAnyway', kind: 'keepAnyway', changes };
-}
-
-/** Accepting the errors of a connection leaves its warnings in the list. */
-function listAcceptanceFixes(subject: FixSubject): Fix[] {
-  const { graph, check } = subject;
-  const ruleIds = check.violations
-    .filter(({ severity }) => severity === check.status)
-    .map(({ ruleId }) => ruleId);
-  if (!ruleIds.every(canAcceptRule)) return [];
-  if (subject.cable) return [createKeepAnywayFix([subject.cable], ruleIds)];
-
-  const options = getSubjectOptions(subject);
-  const { cable } = planConnection(graph, check.fromNode, check.toNode, {
-    ...options,
-    acceptedRuleIds: [...(options.acceptedRuleIds ?? []), ...ruleIds],
-  });
-  return cable
-    ? [{ id: 'connectAnyway', kind: 'connectAnyway', changes: [putRecord('cable', cable)] }]
-    : [];
-}
-
 /** Returns the fixes in display order, the least intrusive first and acceptance last. */
 export function listFixes(subject: FixSubject, localization: Localization): Fix[] {
   if (subject.check.status === 'ok') return [];
@@ -77,7 +45,7 @@ export function listProblemFixes(
   const { cables, violations, severity } = problem;
   // No change to one cable resolves a shared cause, and accepting it applies to all of its cables.
   if (violations[0].causeKey !== undefined)
-    return [createKeepAnywayFix(cables, [violations[0].ruleId])];
+    return [createKeepAnywayFix(cables, violations[0].ruleId)];
   const check = { ...problem.check, violations, status: severity };
   return listFixes({ graph, check, cable: cables[0] }, localization);
 }

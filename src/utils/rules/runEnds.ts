@@ -1,4 +1,5 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
+import type { Cable } from '../../types/records';
 import type { Segment } from '../../types/rules';
 import type { RouteEdge, TraversalStep } from '../../types/trace';
 import { findCableType } from '../catalogue/cablingTypes';
@@ -68,6 +69,14 @@ export function resolveCableSide(
     .filter(isRunEnd)
     .map((step) => ({ node: step.node, segments: listSegments(graph, step) }));
   return { touchedNode, runEnds };
+}
+
+/** Returns the cables on which the run continues behind `node`; none unless it is a passive point. */
+export function listCablesBehind(graph: SetupGraph, node: SocketNode): Cable[] {
+  return traverseSockets(graph, node, {
+    startsWith: 'routes',
+    selectExitNodes: selectPassiveExits,
+  }).flatMap(({ cable }) => cable ?? []);
 }
 
 /** Returns the sockets that the cables in `node` lead to, beyond any passive points. */
