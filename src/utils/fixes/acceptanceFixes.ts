@@ -1,9 +1,10 @@
 import type { Fix, FixSubject } from '../../types/fixes';
 import type { SetupGraph } from '../../types/graph';
 import type { Cable, RecordChange } from '../../types/records';
-import type { ConnectionCheck, RuleId } from '../../types/rules';
+import type { RuleId } from '../../types/rules';
 import { planConnection } from '../cables/planConnection';
 import { previewChanges } from '../graph/createSetupGraph';
+import { findSocketNode } from '../graph/socketNodes';
 import { putRecord } from '../records/recordChanges';
 import { checkCable } from '../rules/checkConnection';
 import { canAcceptRule } from '../rules/ruleTable';
@@ -18,11 +19,14 @@ function acceptRules(cable: Cable, ruleIds: readonly RuleId[]): RecordChange {
 /** Every cable of a run through patch points reports the run's violations, so each must accept them. */
 function acceptOnRemainingRun(
   graph: SetupGraph,
-  { fromNode, toNode }: ConnectionCheck,
+  { id, fromSocketRef, toSocketRef }: Cable,
   ruleIds: readonly RuleId[],
 ): RecordChange[] {
-  const cables = new Set([fromNode, toNode].flatMap((node) => listCablesBehind(graph, node)));
-  return [...cables].flatMap((cable) => {
+  const cables = [fromSocketRef, toSocketRef]
+    .flatMap((socketRef) => findSocketNode(graph, socketRef) ?? [])
+    .flatMap((node) => listCablesBehind(graph, node))
+    .filter((cable) => cable.id !== id);
+  return [...new Set(cables)].flatMap((cable) => {
     const sharedRuleIds = (checkCable(graph, cable)?.violations ?? [])
       .filter(({ ruleId, causeKey }) => causeKey === undefined && ruleIds.includes(ruleId))
       .map(({ ruleId }) => ruleId);
@@ -45,7 +49,7 @@ export function listAcceptanceFixes(subject: FixSubject): Fix[] {
   if (!ruleIds.every(canAcceptRule)) return [];
   if (subject.cable) {
     const changes = [
-      ...acceptOnRemainingRun(graph, check, ruleIds),
+      ...acceptOnRemainingRun(graph, subject.cable, ruleIds),
       acceptRules(subject.cable, ruleIds),
     ];
     return [{ id: 'keepAnyway', kind: 'keepAnyway', changes }];
@@ -58,6 +62,6 @@ export function listAcceptanceFixes(subject: FixSubject): Fix[] {
   });
   if (!cable) return [];
   const cableChange = putRecord('cable', cable);
-  const runChanges = acceptOnRemainingRun(previewChanges(graph, [cableChange]), check, ruleIds);
+  const runChanges = acceptOnRemainingRun(previewChanges(graph, [cableChange]), cable, ruleIds);
   return [{ id: 'connectAnyway', kind: 'connectAnyway', changes: [...runChanges, cableChange] }];
 }
