@@ -1,4 +1,5 @@
 import { createCustomDevice } from '../../../dev/factories/devices';
+import { DEVICE_IDS } from '../../../dev/factories/testDeviceIds';
 import { createWiredGraph, getCable, listRuleIds } from '../../../dev/factories/wiring';
 import { countFreeRangePairs, planCableRange } from './planCableRange';
 
@@ -85,4 +86,24 @@ it('continues on the next device of the same model after its only output', () =>
     ['Camera 2/sdi-out', 'first/sdi-in-2'],
     ['Camera 10/sdi-out', 'first/sdi-in-3'],
   ]);
+});
+
+it("continues from a primary Dante port to the next device's, not to the secondary", () => {
+  const { networkSwitch, danteStageBox } = DEVICE_IDS;
+
+  const [plan] = planRange(
+    { Switch: networkSwitch, 'Box 1': danteStageBox, 'Box 2': danteStageBox },
+    [['Switch/port-1', 'Box 1/dante-primary']],
+    1,
+  );
+
+  expect(plan.check.toNode.key).toBe('Box 2/dante-primary');
+});
+
+it("stops before a recorder's loop output", () => {
+  const deviceIds = { ...routers, recorder: 'blackmagic-hyperdeck-studio-hd-plus' };
+
+  const plans = planRange(deviceIds, [['recorder/sdi-out-1', 'first/sdi-in-1']], 8);
+
+  expect(plans.map(({ check }) => check.fromNode.socket.id)).not.toContain('sdi-loop-out');
 });

@@ -10,12 +10,15 @@ import { checkCable } from '../rules/checkConnection';
 
 /** Returns the sockets of the same kind that follow `firstNode` in its device's socket order. */
 function listFollowingSockets(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
-  const { panel, connectorTypeId, direction, signalTypeIds } = firstNode.socket;
+  const { panel, connectorTypeId, direction, networkRole, passThrough, signalTypeIds } =
+    firstNode.socket;
   const similarNodes = listSocketNodes(graph, firstNode.instance).filter(
     ({ socket }) =>
       socket.panel === panel &&
       socket.connectorTypeId === connectorTypeId &&
       socket.direction === direction &&
+      socket.networkRole === networkRole &&
+      socket.passThrough === passThrough &&
       socket.signalTypeIds.some((id) => signalTypeIds.includes(id)),
   );
   return similarNodes.slice(similarNodes.findIndex(({ key }) => key === firstNode.key) + 1);
