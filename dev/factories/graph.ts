@@ -10,6 +10,7 @@ import type {
   Setup,
   StockItem,
 } from '../../src/types/records';
+import { formatCableNumber } from '../../src/utils/cables/cableNumbers';
 import { createCatalogue } from '../../src/utils/catalogue/createCatalogue';
 import { createSetupGraph } from '../../src/utils/graph/createSetupGraph';
 import { findSocketNode } from '../../src/utils/graph/socketNodes';
@@ -50,7 +51,7 @@ export function createSetupChanges(content: SetupContent = {}): RecordChange[] {
     ...cables.map((cable, index) =>
       putRecord('cable', {
         ...cable,
-        cableNumber: cable.cableNumber || `V${String(index + 1).padStart(3, '0')}`,
+        cableNumber: cable.cableNumber || formatCableNumber('video', index + 1),
       }),
     ),
   ];

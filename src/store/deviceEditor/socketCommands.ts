@@ -1,7 +1,7 @@
 import type { UsageConflict } from '../../types/deviceEditor';
 import type { PointMm } from '../../types/drawing';
 import type { Socket } from '../../types/socket';
-import { getPanel } from '../../utils/deviceEditor/panelEdits';
+import { getPanel } from '../../utils/catalogue/getPanel';
 import {
   addSockets,
   copySocket,

@@ -18,6 +18,16 @@ const getFreeCableNumber = memoizeByPair((cables: SetupGraph['cables'], family: 
   getNextCableNumber(cables.values(), family),
 );
 
+/** Plans against one graph all get their family's first free number, so later ones are renumbered. */
+export function assignUniqueNumber(
+  cable: Cable,
+  family: SignalFamily,
+  plannedCables: readonly Cable[],
+): Cable {
+  const isTaken = plannedCables.some(({ cableNumber }) => cableNumber === cable.cableNumber);
+  return isTaken ? { ...cable, cableNumber: getNextCableNumber(plannedCables, family) } : cable;
+}
+
 /** Returns the options that move an end of `movedCable`, or none for a new cable. */
 export function getMoveOptions(movedCable: Cable | undefined): ConnectionOptions {
   return { ignoredCableId: movedCable?.id, overrideLengthM: movedCable?.overrideLengthM };

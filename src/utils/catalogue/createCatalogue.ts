@@ -9,7 +9,7 @@ import { expandDevice, getDeviceHeader } from './expandDevice';
 const bundledEntries = DEVICE_FILES.flat() as DeviceEntry[];
 const bundledEntriesById = indexById(bundledEntries);
 const listHeaders = memoizeByObject((entries: DeviceEntry[]) => entries.map(getDeviceHeader));
-const expandedDevicesById = new Map<string, CatalogueDevice>();
+const getExpandedDevice = memoizeByObject(expandDevice);
 
 export function findBundledEntry(deviceId: string): DeviceEntry | undefined {
   return bundledEntriesById.get(deviceId);
@@ -17,10 +17,7 @@ export function findBundledEntry(deviceId: string): DeviceEntry | undefined {
 
 function findBundledDevice(deviceId: string): CatalogueDevice | undefined {
   const entry = findBundledEntry(deviceId);
-  if (entry && !expandedDevicesById.has(deviceId)) {
-    expandedDevicesById.set(deviceId, expandDevice(entry));
-  }
-  return expandedDevicesById.get(deviceId);
+  return entry && getExpandedDevice(entry);
 }
 
 /** A bundled device is expanded on first use, and every catalogue returns that same object. */

@@ -3,20 +3,17 @@ import { ROUTE_ENDS } from '../../types/deviceEditor';
 import type { CustomDevice } from '../../types/records';
 import { containsPoint } from '../canvas/rects';
 import { clampValue } from '../canvas/viewport';
+import { listOrderedPorts } from '../live/routerSockets';
 import { listRoutedSocketIds } from './routeEdits';
 import { getPanelRect } from './socketPositions';
 
 /** Returns a router's port indices by socket id: in socket order, inputs and outputs separately. */
 export function indexRouterPorts(device: CatalogueDevice): Map<string, number> {
-  if (device.category !== 'router') return new Map();
-  const matrixRoutes = device.routes.filter(({ mode }) => mode === 'matrix');
-  const entries = ROUTE_ENDS.flatMap((end) => {
-    const socketIds = new Set(matrixRoutes.flatMap((route) => route[end]));
-    return device.sockets
-      .filter(({ id, direction }) => socketIds.has(id) && direction !== 'bidi')
-      .map(({ id }, index) => [id, index] as const);
-  });
-  return new Map(entries);
+  return new Map(
+    ROUTE_ENDS.flatMap((end) =>
+      listOrderedPorts(device, end).map(({ id }, index) => [id, index] as const),
+    ),
+  );
 }
 
 /** Unchanged ports keep their indices, since those of a duplicated modular frame may have gaps. */

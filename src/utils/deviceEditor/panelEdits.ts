@@ -2,6 +2,7 @@ import type { CatalogueDevice, DeviceHeader, Panel } from '../../types/catalogue
 import type { SizeMm } from '../../types/drawing';
 import type { CustomDevice } from '../../types/records';
 import { PANEL_SIDES, type PanelSide } from '../../types/socket';
+import { getPanel } from '../catalogue/getPanel';
 import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { getRackPanelHeightMm, isRackPanel, RACK_PANEL_WIDTHS_MM } from '../catalogue/panelSize';
 
@@ -35,12 +36,6 @@ export function createPanel(rackSize: RackSize, side: PanelSide): Panel {
     panelElements: [],
     layoutAccuracy: 'approximate',
   };
-}
-
-export function getPanel(device: CatalogueDevice, side: PanelSide): Panel {
-  const panel = device.panels.find((candidate) => candidate.side === side);
-  if (!panel) throw new Error(`Device ${device.id} has no panel with side ${side}`);
-  return panel;
 }
 
 /** Sockets keep their position in millimetres, and so stay on the picture, even outside a smaller panel. */

@@ -1,7 +1,8 @@
 import { createDraftWithRows, createRowDraft } from '../../../dev/factories/deviceEditor';
+import { getPanel } from '../catalogue/getPanel';
 import { validateDevice } from '../catalogue/validateDevice';
 import { getSocketCenterMm } from '../drawing/socketGeometry';
-import { changeRackSize, getPanel } from './panelEdits';
+import { changeRackSize } from './panelEdits';
 import { addSockets, copySocket } from './socketEdits';
 import { snapPoint } from './socketPositions';
 

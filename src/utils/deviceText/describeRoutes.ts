@@ -10,7 +10,7 @@ import { formatLabelRanges } from './formatLabelRanges';
 
 export type RouteKind = 'matrix' | 'mesh' | 'fixed' | 'twoWay' | 'convert';
 
-export interface RouteDescription {
+interface RouteDescription {
   kind: RouteKind;
   sentence: string;
   remarks: string[];

@@ -2,20 +2,16 @@ import type { Localization } from '../../types/localization';
 import type { Socket } from '../../types/socket';
 import { findConnectorType, findSignalType } from '../catalogue/cablingTypes';
 import { localizeName } from '../catalogue/localizeName';
-import { groupBy } from '../collections/groupBy';
+import { findFastestSpeed, isAnalogLevel } from '../graph/socketSignals';
 
 type SocketCabling = Pick<Socket, 'connectorTypeId' | 'signalTypeIds' | 'level' | 'socketModes'>;
 
 /** Of the speeds of one interface, only the fastest is named. */
 function listSignalNames({ signalTypeIds }: SocketCabling, { language }: Localization): string[] {
-  const signalTypes = signalTypeIds.flatMap((id) => findSignalType(id) ?? []);
-  const groups = groupBy(signalTypes, ({ id, standard }) => standard ?? id);
-  return Array.from(groups.values(), (group) => {
-    const fastestType = group.reduce((fastest, next) =>
-      (next.rateGbps ?? 0) > (fastest.rateGbps ?? 0) ? next : fastest,
-    );
-    return localizeName(fastestType, language);
-  });
+  const signals = signalTypeIds
+    .flatMap((id) => findSignalType(id) ?? [])
+    .map((signal) => findFastestSpeed({ signalTypeIds }, signal.standard) ?? signal);
+  return [...new Set(signals)].map((signal) => localizeName(signal, language));
 }
 
 function listLevelNames(
@@ -24,7 +20,7 @@ function listLevelNames(
 ): string[] {
   const levels = new Set(socketModes?.map((mode) => mode.level ?? level) ?? [level]);
   return [...levels]
-    .filter((modeLevel) => modeLevel !== 'digital' && modeLevel !== 'n/a')
+    .filter(isAnalogLevel)
     .map((analogLevel) => translate(`common.level.${analogLevel}`));
 }
 

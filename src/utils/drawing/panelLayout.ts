@@ -1,5 +1,6 @@
 import type { CatalogueDevice, Panel } from '../../types/catalogue';
 import type { PanelSide, Socket } from '../../types/socket';
+import { getPanel } from '../catalogue/getPanel';
 import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { isRackPanel } from '../catalogue/panelSize';
 import { createRect, type Contour } from './contour';
@@ -42,10 +43,7 @@ function createEarHoles(panel: Panel): Contour[] {
 }
 
 export function createPanelLayout(device: CatalogueDevice, side: PanelSide): PanelLayout {
-  const panel = device.panels.find((candidate) => candidate.side === side);
-  if (!panel) {
-    throw new Error(`Device ${device.id} has no panel with side ${side}`);
-  }
+  const panel = getPanel(device, side);
   const hasEars = isRackPanel(device, side) && device.widthFraction === 'full';
   const cornerRadiusMm = hasEars ? RACK_CORNER_RADIUS_MM : CHASSIS_CORNER_RADIUS_MM;
   const { widthMm, heightMm } = panel;

@@ -5,8 +5,7 @@ import type { Localization } from '../../types/localization';
 import type { Cable, DeviceInstance, RecordChange, Setup } from '../../types/records';
 import type { ConnectionCheck, RuleId } from '../../types/rules';
 import type { Socket } from '../../types/socket';
-import { getNextCableNumber } from '../cables/cableNumbers';
-import { planConnection } from '../cables/planConnection';
+import { assignUniqueNumber, planConnection } from '../cables/planConnection';
 import { createInstances } from '../canvas/createInstances';
 import { previewChanges } from '../graph/createSetupGraph';
 import { getSocketNodesById } from '../graph/socketNodes';
@@ -159,11 +158,9 @@ function planInsertion(
   if (!inputLeg.cable || !isValidLeg(subject, inputLeg.check)) return undefined;
   const outputLeg = planConnection(graph, outputNode, check.toNode, isAtSource ? runOptions : {});
   if (!outputLeg.cable || !isValidLeg(subject, outputLeg.check)) return undefined;
-  if (outputLeg.cable.cableNumber === inputLeg.cable.cableNumber) {
-    outputLeg.cable.cableNumber = getNextCableNumber([inputLeg.cable], outputLeg.check.family);
-  }
 
-  const insertion = { instance, cables: [inputLeg.cable, outputLeg.cable] };
+  const outputCable = assignUniqueNumber(outputLeg.cable, outputLeg.check.family, [inputLeg.cable]);
+  const insertion = { instance, cables: [inputLeg.cable, outputCable] };
   const fixedGraph = previewChanges(graph, listChanges(insertion));
   const isValid = insertion.cables.every((cable) =>
     isValidLeg(subject, checkCable(fixedGraph, cable)),

@@ -1,5 +1,5 @@
 import type { SignalFamily, SignalType } from '../../types/cabling';
-import type { Socket } from '../../types/socket';
+import type { SignalLevel, Socket } from '../../types/socket';
 import { findSignalType } from '../catalogue/cablingTypes';
 import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
@@ -59,6 +59,14 @@ export const findCommonSignal = memoizeByPair(
     return needsEthernet && !includesEthernet(commonIds) ? undefined : findMainSignal(commonIds);
   },
 );
+
+export function hasCommonSignal(first: Socket, second: Socket): boolean {
+  return findCommonSignal(first.signalTypeIds, second.signalTypeIds) !== undefined;
+}
+
+export function isAnalogLevel(level: SignalLevel): boolean {
+  return level !== 'digital' && level !== 'n/a';
+}
 
 export function isEthernetSocket({ signalTypeIds }: Socket): boolean {
   return includesEthernet(signalTypeIds);

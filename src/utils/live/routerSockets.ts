@@ -1,4 +1,5 @@
 import type { CatalogueDevice } from '../../types/catalogue';
+import type { RouteEnd } from '../../types/deviceEditor';
 import type { SetupGraph } from '../../types/graph';
 import type { PortSide } from '../../types/live';
 import type { DeviceInstance } from '../../types/records';
@@ -12,36 +13,34 @@ type RouterSockets = Record<PortSide, ReadonlyMap<number, readonly Socket[]>>;
 
 const NO_SOCKETS: RouterSockets = { input: new Map(), output: new Map() };
 
-/** A router without port indices, such as a custom device, is numbered in socket order. */
-function indexSockets(
-  device: CatalogueDevice,
-  socketIds: readonly string[],
-): Map<number, Socket[]> {
-  const socketIdSet = new Set(socketIds);
-  const sockets = device.sockets.filter(({ id }) => socketIdSet.has(id));
+/** Returns the sockets at one end of the device's matrix routes, in socket order. */
+function listMatrixSockets(device: CatalogueDevice, end: RouteEnd): Socket[] {
+  const matrixRoutes = device.routes.filter(({ mode }) => mode === 'matrix');
+  const socketIds = new Set(matrixRoutes.flatMap((route) => route[end]));
+  return device.sockets.filter(({ id }) => socketIds.has(id));
+}
+
+/** Returns the sockets that count as a router's ports where socket order numbers them. */
+export function listOrderedPorts(device: CatalogueDevice, end: RouteEnd): Socket[] {
+  if (device.category !== 'router') return [];
+  return listMatrixSockets(device, end).filter(({ direction }) => direction !== 'bidi');
+}
+
+/** A router without port indices is numbered in socket order. */
+function indexSockets(device: CatalogueDevice, end: RouteEnd): Map<number, Socket[]> {
   const socketsByIndex = new Map<number, Socket[]>();
-  for (const socket of sockets) {
+  for (const socket of listMatrixSockets(device, end)) {
     const { routerPortIndex } = socket;
     if (routerPortIndex !== undefined) appendToGroup(socketsByIndex, routerPortIndex, socket);
   }
-  if (socketsByIndex.size > 0 || device.category !== 'router') return socketsByIndex;
-  const ports = sockets.filter(({ direction }) => direction !== 'bidi');
-  return new Map(ports.map((socket, portIndex) => [portIndex, [socket]]));
+  if (socketsByIndex.size > 0) return socketsByIndex;
+  return new Map(listOrderedPorts(device, end).map((socket, portIndex) => [portIndex, [socket]]));
 }
 
-const indexMatrixSockets = memoizeByObject((device: CatalogueDevice): RouterSockets => {
-  const matrixRoutes = device.routes.filter(({ mode }) => mode === 'matrix');
-  return {
-    input: indexSockets(
-      device,
-      matrixRoutes.flatMap((route) => route.fromSocketIds),
-    ),
-    output: indexSockets(
-      device,
-      matrixRoutes.flatMap((route) => route.toSocketIds),
-    ),
-  };
-});
+const indexMatrixSockets = memoizeByObject((device: CatalogueDevice): RouterSockets => ({
+  input: indexSockets(device, 'fromSocketIds'),
+  output: indexSockets(device, 'toSocketIds'),
+}));
 
 export function getRouterSockets(graph: SetupGraph, instance: DeviceInstance): RouterSockets {
   const device = graph.catalogue.findDevice(instance.catalogueDeviceId);

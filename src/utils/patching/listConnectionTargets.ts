@@ -7,31 +7,29 @@ import { groupBy } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
 import { sortNaturally } from '../format/textOrder';
 import { listSocketNodes } from '../graph/socketNodes';
-import { getSocketFamily, isPassiveSocket } from '../graph/socketSignals';
+import { getSocketFamily, hasCommonSignal, isPassiveSocket } from '../graph/socketSignals';
 import { checkConnection } from '../rules/checkConnection';
 import { getSocketDirection } from '../rules/socketModes';
 
-export interface ConnectionTarget {
+interface ConnectionTarget {
   node: SocketNode;
   check: ConnectionCheck;
 }
 
-function canFace(first: Socket, second: Socket): boolean {
+function hasMatchingDirection(first: Socket, second: Socket): boolean {
   const direction = getSocketDirection(first);
   return direction === 'bidi' || direction !== getSocketDirection(second);
 }
 
 function canConnectDirectly(first: Socket, second: Socket): boolean {
-  return (
-    canFace(first, second) && first.signalTypeIds.some((id) => second.signalTypeIds.includes(id))
-  );
+  return hasMatchingDirection(first, second) && hasCommonSignal(first, second);
 }
 
 /** Includes the sockets that a converter could join, such as HDMI and SDI. */
 function isRelatedSocket(first: Socket, second: Socket): boolean {
   return (
     canConnectDirectly(first, second) ||
-    (canFace(first, second) && getSocketFamily(first) === getSocketFamily(second))
+    (hasMatchingDirection(first, second) && getSocketFamily(first) === getSocketFamily(second))
   );
 }
 
@@ -70,13 +68,11 @@ export function listConnectionTargets(
   const relatedNodes = listSocketNodes(graph, instance).filter(
     ({ key, socket }) => key !== originNode.key && isRelatedSocket(originNode.socket, socket),
   );
-  const nodesByIsDirect = groupBy(relatedNodes, ({ socket }) =>
-    canConnectDirectly(originNode.socket, socket),
-  );
-  return [...(nodesByIsDirect.get(true) ?? []), ...(nodesByIsDirect.get(false) ?? [])].map(
-    (node) => ({
-      node,
-      check: checkConnection(graph, originNode, node, options),
-    }),
-  );
+  const isDirect = ({ socket }: SocketNode): boolean =>
+    canConnectDirectly(originNode.socket, socket);
+  const nodes = [
+    ...relatedNodes.filter(isDirect),
+    ...relatedNodes.filter((node) => !isDirect(node)),
+  ];
+  return nodes.map((node) => ({ node, check: checkConnection(graph, originNode, node, options) }));
 }

@@ -2,6 +2,7 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable } from '../../types/records';
 import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
+import { hasCommonSignal } from '../graph/socketSignals';
 import { checkConnection } from '../rules/checkConnection';
 
 interface FarEnd {
@@ -22,7 +23,7 @@ function findPortNumber({ label }: Socket): string | undefined {
 function canCarrySameSignal(first: Socket, second: Socket): boolean {
   const directions = [first.direction, second.direction];
   const areOpposite = directions.includes('in') && directions.includes('out');
-  return !areOpposite && first.signalTypeIds.some((id) => second.signalTypeIds.includes(id));
+  return !areOpposite && hasCommonSignal(first, second);
 }
 
 const hasSameName = (first: Socket, second: Socket): boolean =>

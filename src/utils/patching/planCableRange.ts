@@ -1,17 +1,16 @@
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { Cable } from '../../types/records';
-import { getNextCableNumber } from '../cables/cableNumbers';
-import { type ConnectionPlan, planConnection } from '../cables/planConnection';
+import { assignUniqueNumber, type ConnectionPlan, planConnection } from '../cables/planConnection';
 import { sortNaturally } from '../format/textOrder';
 import { previewChanges } from '../graph/createSetupGraph';
 import { findSocketNode, listSocketNodes } from '../graph/socketNodes';
+import { hasCommonSignal } from '../graph/socketSignals';
 import { putRecord } from '../records/recordChanges';
 import { checkCable } from '../rules/checkConnection';
 
 /** Returns the sockets of the same kind that follow `firstNode` in its device's socket order. */
 function listFollowingSockets(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
-  const { panel, connectorTypeId, direction, networkRole, passThrough, signalTypeIds } =
-    firstNode.socket;
+  const { panel, connectorTypeId, direction, networkRole, passThrough } = firstNode.socket;
   const similarNodes = listSocketNodes(graph, firstNode.instance).filter(
     ({ socket }) =>
       socket.panel === panel &&
@@ -19,7 +18,7 @@ function listFollowingSockets(graph: SetupGraph, firstNode: SocketNode): SocketN
       socket.direction === direction &&
       socket.networkRole === networkRole &&
       socket.passThrough === passThrough &&
-      socket.signalTypeIds.some((id) => signalTypeIds.includes(id)),
+      hasCommonSignal(socket, firstNode.socket),
   );
   return similarNodes.slice(similarNodes.findIndex(({ key }) => key === firstNode.key) + 1);
 }
@@ -80,12 +79,7 @@ export function planCableRange(graph: SetupGraph, cable: Cable, count: number): 
         acceptedRuleIds,
       });
       if (!plan.cable) return plan;
-      // Each plan is numbered against `graph` alone, so all of one family start out equal.
-      const firstFreeNumber = plan.cable.cableNumber;
-      const cableNumber = newCables.some((newCable) => newCable.cableNumber === firstFreeNumber)
-        ? getNextCableNumber(newCables, plan.check.family)
-        : firstFreeNumber;
-      const newCable = { ...plan.cable, cableNumber };
+      const newCable = assignUniqueNumber(plan.cable, plan.check.family, newCables);
       newCables.push(newCable);
       return { check: plan.check, cable: newCable };
     });

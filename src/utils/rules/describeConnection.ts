@@ -4,8 +4,12 @@ import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { localizeName } from '../catalogue/localizeName';
 import { formatLength } from '../format/formatNumber';
-import { findFastestSpeed, findMainSignal, isPatchPoint } from '../graph/socketSignals';
-import { isAnalogLevel } from './checks/levelChecks';
+import {
+  findFastestSpeed,
+  findMainSignal,
+  isAnalogLevel,
+  isPatchPoint,
+} from '../graph/socketSignals';
 
 function describeEnd(
   socket: Socket,

@@ -5,6 +5,7 @@ import type { Segment } from '../../types/rules';
 import type { RouteEdge, TraversalStep } from '../../types/trace';
 import { groupBy } from '../collections/groupBy';
 import { memoizeByPair } from '../collections/memoizePair';
+import { sumBy } from '../collections/sumBy';
 import { getSocketNodesById, listSocketNodes } from '../graph/socketNodes';
 import { isPassiveSocket, isPowerSocket } from '../graph/socketSignals';
 import { traverseSockets } from '../graph/traverseSockets';
@@ -74,7 +75,7 @@ const getSupplyLoads = memoizeByPair((graph: SetupGraph, groupNodes: readonly So
     groupNodes,
     groupNodes.every(isPowerInlet) ? 'routes' : 'cables',
   );
-  return { loads, totalW: [...loads.values()].reduce((sumW, loadW) => sumW + loadW, 0) };
+  return { loads, totalW: sumBy([...loads.values()], (loadW) => loadW) };
 });
 
 function findSupplyOverload(

@@ -1,14 +1,9 @@
 import type { SocketNode } from '../../../types/graph';
 import type { Finding, Link } from '../../../types/rules';
-import type { SignalLevel } from '../../../types/socket';
-import { isPassiveSocket } from '../../graph/socketSignals';
+import { isAnalogLevel, isPassiveSocket } from '../../graph/socketSignals';
 
 /** These plugs short their contacts while they are inserted. */
 const SHORTING_CONNECTOR_TYPE_IDS = ['jack-635', 'bantam'];
-
-export function isAnalogLevel(level: SignalLevel): boolean {
-  return level !== 'digital' && level !== 'n/a';
-}
 
 export function checkSpeakerLevel({ sourceSocket, destinationSocket }: Link): Finding | undefined {
   if (sourceSocket.level !== 'speaker' || destinationSocket.level === 'speaker') return undefined;
