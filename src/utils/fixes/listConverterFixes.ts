@@ -1,97 +1,26 @@
-import type { CatalogueDevice } from '../../types/catalogue';
 import type { Fix, FixSubject } from '../../types/fixes';
 import type { SocketNode } from '../../types/graph';
 import type { Localization } from '../../types/localization';
-import type { Cable, DeviceInstance, RecordChange, Setup } from '../../types/records';
-import type { ConnectionCheck, RuleId } from '../../types/rules';
+import type { Cable, DeviceInstance, RecordChange } from '../../types/records';
+import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { assignUniqueNumber, planConnection } from '../cables/planConnection';
 import { createInstances } from '../canvas/createInstances';
 import { previewChanges } from '../graph/createSetupGraph';
 import { getSocketNodesById } from '../graph/socketNodes';
-import { findCommonSignal, findMainSignal, isEthernetSocket } from '../graph/socketSignals';
+import { findMainSignal } from '../graph/socketSignals';
 import { findDevicePosition } from '../length/cableEndpoints';
-import { MAINS_VOLTAGE_V } from '../records/mainsRegion';
 import { createRecordMeta, putRecord } from '../records/recordChanges';
 import { checkCable } from '../rules/checkConnection';
 import { getSubjectOptions, isResolved } from './fixSubjects';
-import { listConversions, type Conversion } from './listConversions';
+import { listCandidateConversions } from './listCandidateConversions';
+import type { Conversion } from './listConversions';
 
 const MAX_CONVERTER_COUNT = 3;
-
-/** A further device would only hide a wiring mistake, and beside one end it shortens no run. */
-const UNCONVERTIBLE_RULE_IDS: readonly RuleId[] = [
-  'direction-mismatch',
-  'self-loop',
-  'port-role-mismatch',
-  'max-run-exceeded',
-  'socket-occupied',
-  'supply-overload',
-  'redundant-network-bridged',
-  'cable-rating-exceeded',
-  'hdcp-unsupported',
-  'channel-count-exceeded',
-];
-
-/** Only these can be resolved by an output that repeats its input unchanged. */
-const TRANSPORT_RULE_IDS: readonly RuleId[] = [
-  'fibre-mode-mismatch',
-  'no-matching-cable',
-  'poe-class-exceeded',
-  'impedance-mismatch',
-];
 
 interface Insertion {
   instance: DeviceInstance;
   cables: readonly Cable[];
-}
-
-function isRatedForMainsRegion({ sockets }: CatalogueDevice, { mainsRegion }: Setup): boolean {
-  const voltageV = MAINS_VOLTAGE_V[mainsRegion];
-  return sockets
-    .filter(({ signalTypeIds }) => signalTypeIds.includes('mains'))
-    .every(
-      ({ voltageRangeV: [minV, maxV] = [voltageV, voltageV] }) =>
-        minV <= voltageV && voltageV <= maxV,
-    );
-}
-
-/** A device may clear a warning without curing its cause, since an unset value never fires a rule. */
-function canResolveRule(
-  ruleId: RuleId,
-  { device, inputSocket, outputSocket }: Conversion,
-): boolean {
-  if (outputSocket.passThrough && !TRANSPORT_RULE_IDS.includes(ruleId)) return false;
-  switch (ruleId) {
-    case 'poe-class-exceeded':
-      return outputSocket.poeSupplyClass !== undefined;
-    case 'phantom-missing':
-      return inputSocket.phantomSupply !== undefined;
-    case 'balance-mismatch':
-      return device.isCustom || device.category === 'accessory';
-    default:
-      return true;
-  }
-}
-
-function isCandidate(
-  { graph, check }: FixSubject,
-  ruleId: RuleId,
-  conversion: Conversion,
-): boolean {
-  const { device, inputSocket, outputSocket } = conversion;
-  // Plain Ethernet carries no picture or sound, so it suits only a device between two network ports.
-  const isNetworkPath = isEthernetSocket(inputSocket) && isEthernetSocket(outputSocket);
-  const canCarrySignal = (first: Socket, second: Socket): boolean => {
-    const signal = findCommonSignal(first.signalTypeIds, second.signalTypeIds);
-    return signal !== undefined && (isNetworkPath || signal.standard !== 'ethernet');
-  };
-  return (
-    canResolveRule(ruleId, conversion) &&
-    canCarrySignal(check.sourceSocket, inputSocket) &&
-    canCarrySignal(outputSocket, check.destinationSocket) &&
-    isRatedForMainsRegion(device, graph.setup)
-  );
 }
 
 /** A converter may leave the subject's other warnings, but must not add one. */
@@ -171,13 +100,10 @@ function planInsertion(
 /** "Insert converter": the simplest devices whose internal routes make the connection valid. */
 export function listConverterFixes(subject: FixSubject, localization: Localization): Fix[] {
   const { graph, check } = subject;
-  const ruleId = check.violations[0]?.ruleId;
-  if (!ruleId || UNCONVERTIBLE_RULE_IDS.includes(ruleId)) return [];
-
   const fixesByDeviceId = new Map<string, Fix>();
-  for (const conversion of listConversions(graph.catalogue)) {
+  for (const conversion of listCandidateConversions(subject)) {
     const { device } = conversion;
-    if (fixesByDeviceId.has(device.id) || !isCandidate(subject, ruleId, conversion)) continue;
+    if (fixesByDeviceId.has(device.id)) continue;
     const insertion = planInsertion(subject, conversion, selectAnchorNode(check));
     if (!insertion) continue;
 
