@@ -22,7 +22,7 @@ function addAndShowSocket(editor: EditorStore, socket: Socket): void {
   showSocket(editor, socket);
 }
 
-/** Adds a socket of the current preset at `centre`, or else in free space. */
+/** Adds a socket of the current preset at `center`, or else in free space. */
 export function placeSocket(editor: EditorStore, center?: PointMm): void {
   const { device, preset } = editor.getState();
   const panel = selectPanel(editor.getState());

@@ -28,8 +28,9 @@ export function tapPanel(editor: EditorStore, point: PointMm, pointsPerMm: numbe
   } else if (tool?.kind === 'route') {
     if (socket) updateRoute(editor, toggleRouteSocket(tool.route, socket, tool.bidirectionalEnd));
   } else if (step === 'routes') {
-    if (socket)
+    if (socket) {
       startRoute(editor, toggleRouteSocket(createRouteDraft(device), socket, 'fromSocketIds'));
+    }
   } else if (socket) {
     showSocket(editor, socket);
   } else if (step === 'sockets' && isOnPanel) {

@@ -85,8 +85,9 @@ function dropCable(
   const targetRef = getSocketRef(target.node);
   // A sync can delete either device during the drag.
   if (!findSocketNode(graph, originRef) || !findSocketNode(graph, targetRef)) return undefined;
-  if (movedCable && isSameSocket(getFarSocketRef(movedCable, originRef), targetRef))
+  if (movedCable && isSameSocket(getFarSocketRef(movedCable, originRef), targetRef)) {
     return undefined;
+  }
 
   const plan = connectSockets(store, originRef, targetRef, getMoveOptions(movedCable));
   store.services.triggerHaptic(plan.cable ? 'success' : 'error');

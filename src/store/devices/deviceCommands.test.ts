@@ -26,8 +26,9 @@ it('adds several devices as one undo step', async () => {
 it('records added models once each, the latest first', async () => {
   const store = await createTestStore();
 
-  for (const catalogueDeviceId of [router, camera12g, router])
+  for (const catalogueDeviceId of [router, camera12g, router]) {
     addDevices(store, [{ catalogueDeviceId, count: 2 }]);
+  }
 
   expect(store.getState().preferences.recentDeviceIds).toEqual([router, camera12g]);
 });

@@ -131,8 +131,9 @@ function listViolations(graph: SetupGraph) {
         const others = blocksByCell.get(cellKey) ?? [];
         for (const other of others) {
           const combinedDepthMm = (block.depthMm ?? Infinity) + (other.depthMm ?? Infinity);
-          if (other.side === block.side || combinedDepthMm > depthMm)
+          if (other.side === block.side || combinedDepthMm > depthMm) {
             violations.add(`${id} overlaps ${other.id}`);
+          }
         }
         blocksByCell.set(cellKey, [...others, block]);
       }

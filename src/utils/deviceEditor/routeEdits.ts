@@ -41,9 +41,9 @@ function setRepeating(
 function setPassThrough(device: CustomDevice, route: RouteDraft): CustomDevice {
   const socketIds = listRoutedSocketIds(route);
   const sockets = findSockets(device, socketIds);
-  const isPlainWire =
+  const canBePassive =
     sockets.every(({ direction }) => direction === 'bidi') || sockets.every(isPowerSocket);
-  if (route.mode === 'fixed' && route.isRepeating && isPlainWire) {
+  if (route.mode === 'fixed' && route.isRepeating && canBePassive) {
     return mapSockets(device, socketIds, (socket) => ({
       ...socket,
       passThrough: 'passive',
@@ -106,8 +106,8 @@ export function applyRouteDraft(device: CustomDevice, draft: RouteDraft): Custom
     breakSocketIds: replacedRoutes.find((route) => route.fromSocketIds[0] === ends.fromSocketIds[0])
       ?.breakSocketIds,
   }));
-  const remainder = removeRoutes(device, draft.replacedRouteIds);
-  return setPassThrough({ ...remainder, routes: [...remainder.routes, ...addedRoutes] }, draft);
+  const baseDevice = removeRoutes(device, draft.replacedRouteIds);
+  return setPassThrough({ ...baseDevice, routes: [...baseDevice.routes, ...addedRoutes] }, draft);
 }
 
 /** A matrix repeats its inputs in a router and not in a switcher, so it follows the category. */

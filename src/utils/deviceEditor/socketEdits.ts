@@ -31,7 +31,7 @@ export function createSocket(
   };
 }
 
-/** Centres `socket` as near to `centre` as the edges of `panel` allow. */
+/** Centres `socket` as near to `center` as the edges of `panel` allow. */
 export function moveSocket(socket: Socket, panel: Panel, center: PointMm): Socket {
   const { xMm, yMm } = clampToPanel(center, getSocketFootprint(panel, socket), panel);
   return { ...socket, x: xMm / panel.widthMm, y: yMm / panel.heightMm };

@@ -6,7 +6,7 @@ import { clampValue } from '../canvas/viewport';
 import { listPanelSockets } from '../catalogue/listPanelSockets';
 import { findSocketNearPoint } from '../deviceViewer/layoutPanels';
 import { createFootprintIndex } from '../drawing/footprint';
-import { createPanelLayout } from '../drawing/panelLayout';
+import { createPanelGeometry } from '../drawing/panelGeometry';
 import { getSocketCenterMm, getSocketFootprint, getSocketRectMm } from '../drawing/socketGeometry';
 
 export interface SnappedPoint extends PointMm {
@@ -19,7 +19,7 @@ export const CLEARANCE_MM = 8;
 const SEARCH_STEP_MM = 4;
 const SAME_ROW_TOLERANCE_MM = 0.5;
 
-/** Returns the centre nearest to `centre` at which an item of `size` lies within `panel`. */
+/** Returns the centre nearest to `center` at which an item of `size` lies within `panel`. */
 export function clampToPanel(center: PointMm, size: SizeMm, panel: SizeMm): PointMm {
   return {
     xMm: clampValue(center.xMm, size.widthMm / 2, panel.widthMm - size.widthMm / 2),
@@ -34,7 +34,7 @@ function listSearchOffsetsMm(startMm: number, endMm: number): number[] {
 
 /** Returns the distance from the left or right edge that automatic placement leaves free. */
 export function getSideMarginMm(device: CatalogueDevice, side: PanelSide): number {
-  return (createPanelLayout(device, side).ears[0]?.widthMm ?? 0) + CLEARANCE_MM;
+  return (createPanelGeometry(device, side).ears[0]?.widthMm ?? 0) + CLEARANCE_MM;
 }
 
 /**
@@ -42,15 +42,15 @@ export function getSideMarginMm(device: CatalogueDevice, side: PanelSide): numbe
  * panel yields its own centre, where validation then reports the overlap.
  */
 export function findFreeCenter(device: CatalogueDevice, side: PanelSide, size: SizeMm): PointMm {
-  const { panel, sockets } = createPanelLayout(device, side);
+  const { panel, sockets } = createPanelGeometry(device, side);
   const obstacles = createFootprintIndex(
     sockets.map((socket) => getSocketFootprint(panel, socket)),
   );
   const { widthMm, heightMm } = size;
   const marginMm = getSideMarginMm(device, side);
-  const spareHeightMm = panel.heightMm - heightMm;
+  const freeHeightMm = panel.heightMm - heightMm;
   const leftEdgesMm = listSearchOffsetsMm(marginMm, panel.widthMm - marginMm - widthMm);
-  for (const yMm of [spareHeightMm / 2, ...listSearchOffsetsMm(SEARCH_STEP_MM, spareHeightMm)]) {
+  for (const yMm of [freeHeightMm / 2, ...listSearchOffsetsMm(SEARCH_STEP_MM, freeHeightMm)]) {
     for (const xMm of leftEdgesMm) {
       const center = getRectCenter({ xMm, yMm, widthMm, heightMm });
       const area = { ...center, widthMm: widthMm + 2 * CLEARANCE_MM, heightMm };

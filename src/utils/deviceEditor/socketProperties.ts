@@ -44,7 +44,7 @@ function includeSlowerSpeeds(socket: Socket, signalTypeId: string): string[] {
   return [signalTypeId, ...slowerSignals.map(({ id }) => id)];
 }
 
-function getUsualLevel(signalTypeId: string): SignalLevel {
+function getDefaultLevel(signalTypeId: string): SignalLevel {
   if (signalTypeId === 'analog-audio') return 'line';
   const profile = listSocketProfiles().find(({ properties }) =>
     properties.signalTypeIds.includes(signalTypeId),
@@ -68,7 +68,7 @@ export function changeSignals(socket: Socket, selectedIds: readonly string[]): S
   if (signalTypeIds.some(isKept)) return overrideProperties(socket, fields);
 
   const { connectorTypeId, direction } = socket;
-  const level = getUsualLevel(firstId);
+  const level = getDefaultLevel(firstId);
   return replaceProperties(socket, { ...fields, connectorTypeId, direction, level });
 }
 

@@ -67,10 +67,11 @@ export function describeRoutes(
     const breakLabels = formatSockets(group.flatMap((route) => route.breakSocketIds ?? []));
     const remarks: string[] = [];
     if (group.length > 1) remarks.push(translate('catalogue.routes.pairwise'));
-    if (outSignalType)
+    if (outSignalType) {
       remarks.push(
         translate('catalogue.routes.outSignal', { signal: localizeName(outSignalType, language) }),
       );
+    }
     if (breakLabels) remarks.push(translate('catalogue.routes.breaks', { sockets: breakLabels }));
     return { kind, sentence, remarks, routeIds: group.map(({ id }) => id) };
   });

@@ -38,8 +38,9 @@ function collectAnchors(graph: SetupGraph, { items }: CaseLayout): Map<string, S
         xMm: rect.xMm + center.xMm,
         yMm: rect.yMm + center.yMm,
       };
-      if (!coveringItems.some((other) => containsPoint(other.rect, anchor)))
+      if (!coveringItems.some((other) => containsPoint(other.rect, anchor))) {
         anchors.set(node.key, anchor);
+      }
     }
   });
   return anchors;

@@ -8,8 +8,8 @@ import { drawSockets } from './drawSockets';
 import { createSilhouette } from './footprint';
 import { memoizeDrawing } from './memoizeDrawing';
 import { mergeFills } from './mergeFills';
-import { adjustLightness, MATERIAL_COLORS, selectInkColor } from './panelColors';
-import { createPanelLayout, type PanelLayout } from './panelLayout';
+import { adjustLightness, MATERIAL_COLORS, selectContrastColor } from './panelColors';
+import { createPanelGeometry, type PanelGeometry } from './panelGeometry';
 import { getSocketFootprint } from './socketGeometry';
 
 const EDGE_WIDTH_MM = 0.5;
@@ -28,7 +28,7 @@ function createTint(
 }
 
 /** The grey edge separates a black faceplate from a dark canvas and a white one from a light one. */
-function drawFaceplate({ panel, faceplate }: PanelLayout, detail: PanelDetail): PathShape {
+function drawFaceplate({ panel, faceplate }: PanelGeometry, detail: PanelDetail): PathShape {
   const fillColor = panel.imageId ? undefined : panel.faceplateColor;
   return {
     pathData: formatPathData([faceplate]),
@@ -44,7 +44,7 @@ function drawFaceplate({ panel, faceplate }: PanelLayout, detail: PanelDetail): 
 }
 
 /** Lights the panel from above: a bright top edge, and shade on the ears and under each socket. */
-function drawLighting({ panel, sockets, ears, cornerRadiusMm }: PanelLayout): PathShape[] {
+function drawLighting({ panel, sockets, ears, cornerRadiusMm }: PanelGeometry): PathShape[] {
   const createBevel = (yMm: number): Contour =>
     createRect(
       panel.widthMm - 2 * cornerRadiusMm,
@@ -72,16 +72,16 @@ function drawLighting({ panel, sockets, ears, cornerRadiusMm }: PanelLayout): Pa
   ];
 }
 
-function drawFullDetail(layout: PanelLayout): PathShape[] {
-  const { panel, sockets } = layout;
+function drawFullDetail(geometry: PanelGeometry): PathShape[] {
+  const { panel, sockets } = geometry;
   return [
     ...mergeFills(drawPanelElements(panel)),
-    ...drawLighting(layout),
+    ...drawLighting(geometry),
     ...mergeFills(drawSockets(panel, sockets)),
   ];
 }
 
-function drawDots({ panel, sockets }: PanelLayout): PathShape[] {
+function drawDots({ panel, sockets }: PanelGeometry): PathShape[] {
   const displays = panel.panelElements.filter((element) => element.kind === 'display');
   const dots = sockets.map((socket) =>
     createSilhouette(getSocketFootprint(panel, socket), -EDGE_WIDTH_MM),
@@ -92,24 +92,24 @@ function drawDots({ panel, sockets }: PanelLayout): PathShape[] {
       MATERIAL_COLORS.black,
       0.6,
     ),
-    createTint(dots, selectInkColor(panel.faceplateColor), 0.55),
+    createTint(dots, selectContrastColor(panel.faceplateColor), 0.55),
   ];
 }
 
 /** Returns the same drawing for the same `device` object. Throws when it has no panel on `side`. */
 export function drawPanel(device: CatalogueDevice, side: PanelSide, detail: PanelDetail): Drawing {
   return memoizeDrawing(device, `${side} ${detail}`, () => {
-    const layout = createPanelLayout(device, side);
-    const texts = drawPanelTexts(layout, detail);
+    const geometry = createPanelGeometry(device, side);
+    const texts = drawPanelTexts(geometry, detail);
     if (detail === 'full') return { ...drawPanel(device, side, 'connectors'), texts };
     const paths = [
-      drawFaceplate(layout, detail),
-      ...(detail === 'dots' ? drawDots(layout) : drawFullDetail(layout)),
-      { pathData: formatPathData(layout.earHoles), fillColor: MATERIAL_COLORS.recess },
+      drawFaceplate(geometry, detail),
+      ...(detail === 'dots' ? drawDots(geometry) : drawFullDetail(geometry)),
+      { pathData: formatPathData(geometry.earHoles), fillColor: MATERIAL_COLORS.recess },
     ];
     return {
-      widthMm: layout.panel.widthMm,
-      heightMm: layout.panel.heightMm,
+      widthMm: geometry.panel.widthMm,
+      heightMm: geometry.panel.heightMm,
       paths: paths.filter((path) => path.pathData !== ''),
       texts,
     };

@@ -10,7 +10,7 @@ import { createSilhouette } from './footprint';
 import { memoizeDrawing } from './memoizeDrawing';
 import { mergeFills } from './mergeFills';
 import { MATERIAL_COLORS } from './panelColors';
-import { createPanelLayout } from './panelLayout';
+import { createPanelGeometry } from './panelGeometry';
 
 const { black, white } = MATERIAL_COLORS;
 const FACEPLATE_LINE_WIDTH_MM = 0.7;
@@ -42,8 +42,8 @@ function replaceDisplays(panel: Panel): Panel {
 /** Returns the geometry of `drawPanel` as black lines on white, for print. */
 export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Drawing {
   return memoizeDrawing(device, `${side} outline`, () => {
-    const layout = createPanelLayout(device, side);
-    const { panel, sockets, faceplate, ears, earHoles } = layout;
+    const geometry = createPanelGeometry(device, side);
+    const { panel, sockets, faceplate, ears, earHoles } = geometry;
     const socketFills = drawSockets(panel, sockets);
     const solidFills = socketFills.filter((fill) => SOLID_LAYERS.includes(fill.layer));
     const outlinedFills = socketFills.filter((fill) => !SOLID_LAYERS.includes(fill.layer));
@@ -59,7 +59,7 @@ export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Draw
       widthMm: panel.widthMm,
       heightMm: panel.heightMm,
       paths: paths.filter((path) => path.pathData !== ''),
-      texts: drawPanelTexts(layout, 'full').map((text) => ({ ...text, color: black })),
+      texts: drawPanelTexts(geometry, 'full').map((text) => ({ ...text, color: black })),
     };
   });
 }

@@ -2,9 +2,9 @@ import type { PanelElement } from '../../types/catalogue';
 import type { PanelDetail, PointMm, TextShape } from '../../types/drawing';
 import { createFootprintIndex, type Footprint } from './footprint';
 import { measurePanelTextMm } from './measurePanelText';
-import { selectInkColor } from './panelColors';
+import { selectContrastColor } from './panelColors';
 import { findSurfaceColor } from './panelElementShapes';
-import type { PanelLayout } from './panelLayout';
+import type { PanelGeometry } from './panelGeometry';
 import { placeSocketLabels } from './placeSocketLabels';
 import { getSocketCenterMm } from './socketGeometry';
 
@@ -40,7 +40,7 @@ function drawElementText({
 }
 
 /** A label may lie on a plate, or on an element that holds sockets, such as an option card. */
-function listElementObstacles({ panel, sockets }: PanelLayout): Footprint[] {
+function listElementObstacles({ panel, sockets }: PanelGeometry): Footprint[] {
   const socketCenters = createFootprintIndex(
     sockets.map((socket) => createPointFootprint(getSocketCenterMm(panel, socket))),
   );
@@ -52,8 +52,8 @@ function listElementObstacles({ panel, sockets }: PanelLayout): Footprint[] {
   );
 }
 
-function drawSocketLabels(layout: PanelLayout, elementTexts: ElementText[]): ElementText[] {
-  const { panel, sockets, ears } = layout;
+function drawSocketLabels(geometry: PanelGeometry, elementTexts: ElementText[]): ElementText[] {
+  const { panel, sockets, ears } = geometry;
   const textAreas = elementTexts.map(({ text, xMm, yMm, fontSizeMm }) => ({
     xMm,
     yMm,
@@ -63,16 +63,16 @@ function drawSocketLabels(layout: PanelLayout, elementTexts: ElementText[]): Ele
   return placeSocketLabels(panel, sockets, [
     ...ears,
     ...textAreas,
-    ...listElementObstacles(layout),
+    ...listElementObstacles(geometry),
   ]);
 }
 
 /** Returns the printed texts and the socket labels, each legible on the surface beneath it. */
-export function drawPanelTexts(layout: PanelLayout, detail: PanelDetail): TextShape[] {
+export function drawPanelTexts(geometry: PanelGeometry, detail: PanelDetail): TextShape[] {
   if (detail === 'dots') return [];
-  const { panel } = layout;
+  const { panel } = geometry;
   const elementTexts = panel.panelElements.flatMap(drawElementText);
-  const labels = detail === 'full' ? drawSocketLabels(layout, elementTexts) : [];
+  const labels = detail === 'full' ? drawSocketLabels(geometry, elementTexts) : [];
 
   const surfaces = createFootprintIndex(
     panel.panelElements.flatMap((element, paintIndex) => {
@@ -84,7 +84,7 @@ export function drawPanelTexts(layout: PanelLayout, detail: PanelDetail): TextSh
     const [topSurface] = surfaces
       .listOverlaps(createPointFootprint(point))
       .sort((first, second) => second.paintIndex - first.paintIndex);
-    return selectInkColor(topSurface?.color ?? panel.faceplateColor);
+    return selectContrastColor(topSurface?.color ?? panel.faceplateColor);
   };
   return [...elementTexts, ...labels].map((text) => ({
     ...text,

@@ -10,8 +10,8 @@ export const MATERIAL_COLORS = {
   gold: '#E0B85C',
 } as const;
 
-const LIGHT_INK_COLOR = '#E6E9EE';
-const DARK_INK_COLOR = '#14171B';
+const LIGHT_TEXT_COLOR = '#E6E9EE';
+const DARK_TEXT_COLOR = '#14171B';
 const MIN_CONTRAST_RATIO = 4.5;
 
 type Channels = [red: number, green: number, blue: number];
@@ -42,10 +42,10 @@ function measureContrastRatio(firstColor: string, secondColor: string): number {
 }
 
 /** Returns a text colour with a contrast ratio of at least 4.5 on `backgroundColor`. */
-export function selectInkColor(backgroundColor: string): string {
+export function selectContrastColor(backgroundColor: string): string {
   return (
-    [LIGHT_INK_COLOR, DARK_INK_COLOR, MATERIAL_COLORS.white].find(
-      (inkColor) => measureContrastRatio(inkColor, backgroundColor) >= MIN_CONTRAST_RATIO,
+    [LIGHT_TEXT_COLOR, DARK_TEXT_COLOR, MATERIAL_COLORS.white].find(
+      (textColor) => measureContrastRatio(textColor, backgroundColor) >= MIN_CONTRAST_RATIO,
     ) ?? MATERIAL_COLORS.black
   );
 }

@@ -8,7 +8,7 @@ import {
   transformContour,
   type Contour,
 } from './contour';
-import { adjustLightness, MATERIAL_COLORS, selectInkColor } from './panelColors';
+import { adjustLightness, MATERIAL_COLORS, selectContrastColor } from './panelColors';
 
 /** One colour of an element, centred on the origin. An element lists its parts in paint order. */
 type ElementPart = readonly [color: string, ...contours: Contour[]];
@@ -75,7 +75,7 @@ function drawKnob(element: PanelElement): ElementPart[] {
     [recess, createCircle(diameterMm)],
     [plastic, createCircle(diameterMm * 0.9)],
     [color, createCircle(diameterMm * 0.74)],
-    [selectInkColor(color), transformContour(pointer, 0, 0, -30)],
+    [selectContrastColor(color), transformContour(pointer, 0, 0, -30)],
   ];
 }
 
@@ -93,7 +93,7 @@ function drawFader({ widthMm, heightMm, color = brightMetal }: PanelElement): El
     [darkMetal, ...scaleMarks.map(orientContour)],
     [recess, orientContour(createRect(Math.min(2.4, capWidthMm / 2), travelMm, 1.2))],
     [color, orientContour(createRect(capWidthMm, capLengthMm, 1.2, 0, capYMm))],
-    [selectInkColor(color), orientContour(createRect(capWidthMm, 0.8, 0, 0, capYMm))],
+    [selectContrastColor(color), orientContour(createRect(capWidthMm, 0.8, 0, 0, capYMm))],
   ];
 }
 

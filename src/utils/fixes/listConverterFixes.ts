@@ -30,14 +30,14 @@ function isValidLeg(subject: FixSubject, legCheck: ConnectionCheck | undefined):
   return isResolved(subject, legCheck) && !hasNewViolation;
 }
 
-function getReachM({ signalTypeIds }: Socket): number {
+function getMaxRunM({ signalTypeIds }: Socket): number {
   const signal = findMainSignal(signalTypeIds);
   return signal?.errorAboveM ?? signal?.warningAboveM ?? Infinity;
 }
 
 /** The signal with the longer reach covers the distance, so the converter stands at the other end. */
 function selectAnchorNode(check: ConnectionCheck): SocketNode {
-  const isSourceLimited = getReachM(check.sourceSocket) <= getReachM(check.destinationSocket);
+  const isSourceLimited = getMaxRunM(check.sourceSocket) <= getMaxRunM(check.destinationSocket);
   return isSourceLimited && check.family !== 'power' ? check.fromNode : check.toNode;
 }
 

@@ -20,8 +20,9 @@ function listCableTypeFixes(subject: FixSubject): Fix[] {
     getSubjectOptions(subject),
   );
   const { cableType } = bestCheck;
-  if (!cableType || cableType.id === cable.cableTypeId || !isResolved(subject, bestCheck))
+  if (!cableType || cableType.id === cable.cableTypeId || !isResolved(subject, bestCheck)) {
     return [];
+  }
   const changes = [putRecord('cable', { ...cable, cableTypeId: cableType.id })];
   return [{ id: 'changeCableType', kind: 'changeCableType', cableType, changes }];
 }
@@ -44,8 +45,9 @@ export function listProblemFixes(
 ): Fix[] {
   const { cables, violations, severity } = problem;
   // No change to one cable resolves a shared cause, and accepting it applies to all of its cables.
-  if (violations[0].causeKey !== undefined)
+  if (violations[0].causeKey !== undefined) {
     return [createKeepAnywayFix(cables, violations[0].ruleId)];
+  }
   const check = { ...problem.check, violations, status: severity };
   return listFixes({ graph, check, cable: cables[0] }, localization);
 }

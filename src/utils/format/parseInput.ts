@@ -20,16 +20,15 @@ const DECIMAL_PATTERN = /^[-+]?(\d+([.,]\d*)?|[.,]\d+)$/;
 /** "1.250" and "1,250" are 1250 in one language and 1.25 in the other. */
 const AMBIGUOUS_DECIMAL_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-const METRES_PER_SUFFIX = new Map([
-  ...['m', 'meter', 'meters', 'metre', 'metres'].map(
-    (suffix) => [suffix, METRES_PER_UNIT.m] as const,
-  ),
-  ...['ft', 'ft.', 'foot', 'feet', 'fuß', "'", '’', '′'].map(
-    (suffix) => [suffix, METRES_PER_UNIT.ft] as const,
-  ),
-  ['cm', 0.01],
-  ['mm', 0.001],
-]);
+const INPUT_UNITS = [
+  { metresPerUnit: METRES_PER_UNIT.m, suffixes: ['m', 'meter', 'meters', 'metre', 'metres'] },
+  {
+    metresPerUnit: METRES_PER_UNIT.ft,
+    suffixes: ['ft', 'ft.', 'foot', 'feet', 'fuß', "'", '’', '′'],
+  },
+  { metresPerUnit: 0.01, suffixes: ['cm'] },
+  { metresPerUnit: 0.001, suffixes: ['mm'] },
+];
 
 export function acceptInput<Value>(value: Value): ParseResult<Value> {
   return { isValid: true, value };
@@ -43,8 +42,9 @@ export function rejectInput(message: string): ParseResult<never> {
 export function parseName(text: string, { translate }: Localization): ParseResult<string> {
   const name = text.replace(/\s+/g, ' ').trim().normalize();
   if (name === '') return rejectInput(translate('input.nameEmpty'));
-  if ([...name].length > MAX_NAME_LENGTH)
+  if ([...name].length > MAX_NAME_LENGTH) {
     return rejectInput(translate('input.nameTooLong', { maximum: MAX_NAME_LENGTH }));
+  }
   return acceptInput(name);
 }
 
@@ -67,8 +67,9 @@ export function parseOptional<Value>(
 function parseDecimal(text: string, { translate }: Localization): ParseResult<number> {
   const digits = text.trim();
   if (!DECIMAL_PATTERN.test(digits)) return rejectInput(translate('input.notANumber'));
-  if (AMBIGUOUS_DECIMAL_PATTERN.test(digits))
+  if (AMBIGUOUS_DECIMAL_PATTERN.test(digits)) {
     return rejectInput(translate('input.ambiguousNumber', { text: digits }));
+  }
   return acceptInput(Number(digits.replace(',', '.')));
 }
 
@@ -80,8 +81,9 @@ export function parseNumber(
   const { translate, language } = localization;
   const result = parseDecimal(text, localization);
   if (!result.isValid) return result;
-  if (range.isInteger && !Number.isInteger(result.value))
+  if (range.isInteger && !Number.isInteger(result.value)) {
     return rejectInput(translate('input.notAnInteger'));
+  }
   if (result.value < range.minimum || result.value > range.maximum) {
     const minimum = formatDecimal(range.minimum, language);
     const maximum = formatDecimal(range.maximum, language);
@@ -94,14 +96,13 @@ export function parseNumber(
 export function parseLengthM(text: string, localization: Localization): ParseResult<number> {
   const { translate, lengthUnit } = localization;
   const suffixIndex = text.search(/[^-+\d.,\s]|$/);
-  const metresPerUnit = METRES_PER_SUFFIX.get(
-    text.slice(suffixIndex).trim().toLowerCase() || lengthUnit,
-  );
-  if (metresPerUnit === undefined) return rejectInput(translate('input.notALength'));
+  const suffix = text.slice(suffixIndex).trim().toLowerCase() || lengthUnit;
+  const unit = INPUT_UNITS.find(({ suffixes }) => suffixes.includes(suffix));
+  if (!unit) return rejectInput(translate('input.notALength'));
 
   const result = parseDecimal(text.slice(0, suffixIndex), localization);
   if (!result.isValid) return result;
-  const lengthM = Number((result.value * metresPerUnit).toFixed(6));
+  const lengthM = Number((result.value * unit.metresPerUnit).toFixed(6));
   if (lengthM < MIN_LENGTH_M) {
     return rejectInput(
       translate('input.lengthTooShort', { minimum: formatLength(MIN_LENGTH_M, localization) }),

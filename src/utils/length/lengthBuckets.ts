@@ -23,7 +23,8 @@ export function getPackLengthM(lengthM: number, limitM = Infinity): number {
 /** Returns the largest bucket that an owned cable covers; undefined below the smallest bucket. */
 export function findCoveredBucketM(ownedLengthM: number): number | undefined {
   const lengthM = ownedLengthM + TOLERANCE_M;
-  if (lengthM >= LARGEST_STOCK_BUCKET_M)
+  if (lengthM >= LARGEST_STOCK_BUCKET_M) {
     return Math.floor(lengthM / LONG_BUCKET_STEP_M) * LONG_BUCKET_STEP_M;
+  }
   return STOCK_BUCKETS_M.filter((bucketM) => bucketM <= lengthM).at(-1);
 }

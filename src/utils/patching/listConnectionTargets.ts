@@ -47,8 +47,9 @@ export function listTargetInstances(graph: SetupGraph, originNode: SocketNode): 
   const instancesByKind = groupBy(
     sortNaturally(graph.instances.values(), ({ name }) => name),
     (instance) => {
-      if (instance.id === originNode.instance.id)
+      if (instance.id === originNode.instance.id) {
         return isPassiveSocket(originNode.socket) ? 'related' : undefined;
+      }
       const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
       return device && classifyDevice(device);
     },

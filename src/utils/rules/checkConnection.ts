@@ -93,10 +93,10 @@ export function checkConnection(
   });
   if (sameTypeCheck.status === 'ok') return sameTypeCheck;
   const bestCheck = checkNodes(checkedGraph, firstNode, secondNode, options);
-  const isTypeAtFault = sameTypeCheck.violations.some(({ ruleId }) =>
+  const hasAvoidableViolation = sameTypeCheck.violations.some(({ ruleId }) =>
     bestCheck.violations.every((violation) => violation.ruleId !== ruleId),
   );
-  return isTypeAtFault ? bestCheck : sameTypeCheck;
+  return hasAvoidableViolation ? bestCheck : sameTypeCheck;
 }
 
 export const getCableCheckCache = memoizeByObject<SetupGraph, Map<Cable, ConnectionCheck>>(

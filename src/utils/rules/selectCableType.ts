@@ -57,7 +57,7 @@ function listCandidateCableTypes({
 }
 
 /** When no cable type covers a run, the refusal should state the longest limit. */
-function isCloserToLimit(evaluation: Evaluation, other: Evaluation): boolean {
+function hasLongerLimit(evaluation: Evaluation, other: Evaluation): boolean {
   const { runLengthM, runLimit } = evaluation.link;
   return (
     evaluation.violations.length <= other.violations.length &&
@@ -74,7 +74,7 @@ export function evaluateBestCableType(connection: Connection): Evaluation {
     const firstViolation = bestEvaluation.violations[0];
     if (!firstViolation || firstViolation.ruleId === 'direction-mismatch') break;
     const evaluation = evaluateCableType(connection, cableType);
-    bestEvaluation = isCloserToLimit(evaluation, bestEvaluation)
+    bestEvaluation = hasLongerLimit(evaluation, bestEvaluation)
       ? evaluation
       : selectBetterEvaluation(bestEvaluation, evaluation);
   }

@@ -132,8 +132,9 @@ export function expandTemplate(
   const createCurrentGraph = (): SetupGraph =>
     createSetupGraph({ setup, tables, catalogue, slackPercent: DEFAULT_SETTINGS.slackPercent });
 
-  for (const entry of template.cables)
+  for (const entry of template.cables) {
     tables = applyChanges(tables, [planTemplateCable(createCurrentGraph(), entry)]);
+  }
 
   const children = SETUP_CHILD_TYPES.flatMap((type) =>
     [...tables[type].values()].map((record) => putRecord(type, record)),

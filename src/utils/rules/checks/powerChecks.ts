@@ -49,8 +49,9 @@ export function checkDcPolarity(link: Link): Finding | undefined {
 }
 
 export function checkSupplyLoad(link: Link): Finding | undefined {
-  if (link.signal?.family !== 'power' && link.sourceSocket.capacityW === undefined)
+  if (link.signal?.family !== 'power' && link.sourceSocket.capacityW === undefined) {
     return undefined;
+  }
   const overload = findOverload(link.segment, link.graph);
   if (!overload) return undefined;
   const { supplyNode, loadW, capacityW } = overload;

@@ -83,8 +83,9 @@ export function checkOccupancy(link: Link): Finding | undefined {
 
 export function checkNetworkRedundancy(link: Link): Finding | undefined {
   const { graph, sourceSocket, destinationSocket } = link;
-  if (!canCarryNetworkRole(link.sourceNode) || !canCarryNetworkRole(link.destinationNode))
+  if (!canCarryNetworkRole(link.sourceNode) || !canCarryNetworkRole(link.destinationNode)) {
     return undefined;
+  }
   const sourceSegment = findSwitchSegment(graph, link.sourceNode);
   const destinationSegment = findSwitchSegment(graph, link.destinationNode);
   for (const sourceRole of sourceSegment?.roles ?? [sourceSocket.networkRole]) {

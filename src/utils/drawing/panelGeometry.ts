@@ -15,7 +15,7 @@ const RACK_CORNER_RADIUS_MM = 1.5;
 const CHASSIS_CORNER_RADIUS_MM = 3;
 
 /** The geometry that the colour drawing and the line drawing of a panel share. */
-export interface PanelLayout {
+export interface PanelGeometry {
   panel: Panel;
   sockets: readonly Socket[];
   faceplate: Contour;
@@ -42,7 +42,7 @@ function createEarHoles(panel: Panel): Contour[] {
   );
 }
 
-export function createPanelLayout(device: CatalogueDevice, side: PanelSide): PanelLayout {
+export function createPanelGeometry(device: CatalogueDevice, side: PanelSide): PanelGeometry {
   const panel = getPanel(device, side);
   const hasEars = isRackPanel(device, side) && device.widthFraction === 'full';
   const cornerRadiusMm = hasEars ? RACK_CORNER_RADIUS_MM : CHASSIS_CORNER_RADIUS_MM;
