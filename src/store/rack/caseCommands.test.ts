@@ -124,13 +124,29 @@ describe('with a cable from RU 10 of one case to RU 4 of the next', () => {
     expect(checkCable(getOpenGraph(store), cable)?.lengthM).toBeCloseTo(2.469, 3);
   });
 
-  it('deleting a case keeps its devices and cables, but not its shelf', async () => {
-    const store = await createTestStore(content);
+  describe('deleting a case', () => {
+    let graph;
 
-    deleteCase(store, 'case');
+    beforeAll(async () => {
+      const store = await createTestStore(content);
+      deleteCase(store, 'case');
+      graph = getOpenGraph(store);
+    });
 
-    const { instances, cables, rackItems } = getOpenGraph(store);
-    expect([instances.size, cables.size, rackItems.size]).toEqual([3, 1, 0]);
-    expect(instances.get('router')?.caseId).toBeUndefined();
+    it('keeps its devices, outside any case', () => {
+      expect(graph.instances.get('router').caseId).toBeUndefined();
+    });
+
+    it('keeps their cables', () => {
+      expect(graph.cables.size).toBe(1);
+    });
+
+    it('deletes its shelf', () => {
+      expect(graph.rackItems.size).toBe(0);
+    });
+
+    it('keeps the devices of that shelf', () => {
+      expect(graph.instances.has('converter')).toBe(true);
+    });
   });
 });

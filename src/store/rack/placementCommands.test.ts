@@ -46,18 +46,25 @@ describe('placeSubject', () => {
     expect(getPosition(store)).toBe('Video case · U 7–8');
   });
 
-  it('refuses an occupied unit, names the obstacle and changes nothing', async () => {
-    const store = await createStore({
-      instances: [
-        createInstance('device', 'one-unit'),
-        createMountedInstance('Mixer', 'two-unit', 8),
-      ],
+  describe('on an occupied unit', () => {
+    const instances = [
+      createInstance('device', 'one-unit'),
+      createMountedInstance('Mixer', 'two-unit', 8),
+    ];
+
+    it('names the obstacle', async () => {
+      const conflict = placeDevice(await createStore({ instances }), createSlot(7));
+
+      expect(conflict).toMatchObject({ kind: 'overlap', obstacles: [{ id: 'Mixer' }] });
     });
 
-    const conflict = placeDevice(store, createSlot(7));
+    it('changes nothing', async () => {
+      const store = await createStore({ instances });
 
-    expect(conflict).toMatchObject({ kind: 'overlap', obstacles: [{ id: 'Mixer' }] });
-    expect(store.getState().undoStack).toEqual([]);
+      placeDevice(store, createSlot(7));
+
+      expect(store.getState().undoStack).toEqual([]);
+    });
   });
 
   it.each([1, 13])('refuses a 2 RU device with rackUnitTop %i in 12 RU', async (rackUnitTop) => {

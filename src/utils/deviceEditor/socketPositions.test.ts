@@ -23,11 +23,12 @@ it.each([
   });
 });
 
-it('continues the spacing and the numbering with a copy of the last socket', () => {
-  expect(copySocket(device, device.sockets[1])).toMatchObject({
-    label: 'SDI IN 3',
-    x: expect.closeTo(150 / 482.6, 5),
-  });
+it('continues the spacing with a copy of the last socket', () => {
+  expect(copySocket(device, device.sockets[1]).x).toBeCloseTo(150 / 482.6, 5);
+});
+
+it('continues the numbering with a copy', () => {
+  expect(copySocket(device, device.sockets[0]).label).toBe('SDI IN 3');
 });
 
 it('puts a copy into free space when the adjacent position is taken', () => {

@@ -53,13 +53,19 @@ it('filters by the connectors that the expanded devices have', () => {
   expect(searchCatalogue({ connectorTypeIds: ['bnc'] })).toEqual(expectedHeaders);
 });
 
-it("counts a facet's values under the other filters, including a selected value without a match", () => {
-  const query = { ...EMPTY_DEVICE_QUERY, makers: ['Workshop'], categories: ['camera'] };
+describe('the counts of a facet', () => {
+  const query = { ...EMPTY_DEVICE_QUERY, makers: ['Workshop'] };
 
-  expect(Object.fromEntries(countFacetValues(catalogue, query, 'categories'))).toEqual({
-    camera: 0,
-    control: 1,
-    accessory: 1,
+  it('follow the other filters only', () => {
+    const counts = countFacetValues(catalogue, { ...query, categories: ['control'] }, 'categories');
+
+    expect(Object.fromEntries(counts)).toEqual({ control: 1, accessory: 1 });
+  });
+
+  it('include a selected value without a match', () => {
+    const counts = countFacetValues(catalogue, { ...query, categories: ['camera'] }, 'categories');
+
+    expect(counts.get('camera')).toBe(0);
   });
 });
 
