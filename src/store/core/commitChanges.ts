@@ -1,4 +1,5 @@
 import type { RecordChange, StoredRecord } from '../../types/records';
+import { appendContentTime } from '../../utils/records/contentVersions';
 import { getChangedSetupId } from '../../utils/records/recordChanges';
 import { invertEdits, listEdits, type RecordEdit } from '../../utils/records/recordEdits';
 import { assertValidRecord, encodeRecord } from '../../utils/records/recordEncoding';
@@ -15,13 +16,15 @@ function assertLibraryLoaded(store: AppStore): void {
 }
 
 /** Whatever the clock says, the new version is later than the known one and than that of `after`. */
-function stampEdit(store: AppStore, { type, after }: RecordEdit): RecordChange {
+function stampEdit(store: AppStore, { type, before, after }: RecordEdit): RecordChange {
   const knownModifiedAt = findKnownVersion(store, type, after.id)?.modifiedAt ?? 0;
   const modifiedAt = Math.max(Date.now(), knownModifiedAt + 1, after.modifiedAt + 1);
-  return {
-    type,
-    record: { ...after, modifiedAt, writerId: store.getState().writerId },
-  } as RecordChange;
+  const { writerId } = store.getState();
+  const record = { ...after, modifiedAt, writerId };
+  // A sync or a restore may bring a deleted library record back.
+  if (after.isDeleted && !('setupId' in after))
+    record.writerId = appendContentTime(writerId, before);
+  return { type, record } as RecordChange;
 }
 
 function writeChanges(store: AppStore, changes: readonly RecordChange[]): RecordEdit[] {

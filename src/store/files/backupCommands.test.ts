@@ -26,6 +26,12 @@ function deleteLibraryRecord(type, id) {
   commitChanges(store, [deleteRecord(type, store.getState().tables[type].get(id))]);
 }
 
+function updateCableRow(assignments) {
+  return store.database.executeTransaction([
+    { sql: `UPDATE record SET ${assignments} WHERE id = 'V001'` },
+  ]);
+}
+
 function listStockQuantities() {
   return Array.from(store.getState().tables.stockItem.values(), ({ quantity }) => quantity);
 }
@@ -85,6 +91,54 @@ it('restores a deleted setup on every device', async () => {
   await syncStores(store);
 
   expect(getOpenGraph(await createPeerStore(syncStore)).cables.size).toBe(3);
+});
+
+it.each([
+  ['older', (newerBackup) => [backup, newerBackup]],
+  ['newer', (newerBackup) => [newerBackup, backup]],
+])(
+  'gives a purged setup its latest edits when the %s backup is restored first',
+  async (_, listBackups) => {
+    editVideoCable(store, { label: 'Newer' });
+    const backups = listBackups(await captureBackup(store));
+    await deleteOpenSetup(store);
+    await syncStores(store);
+
+    for (const file of backups) await restoreBackup(store, file);
+
+    expect(findVideoCable(await restartStore(store)).label).toBe('Newer');
+  },
+);
+
+it('does not overwrite later edits on another device when it restores a purged setup', async () => {
+  editVideoCable(store, { label: 'Newer' });
+  await syncStores(store);
+  const otherStore = await createPeerStore(syncStore);
+  await deleteOpenSetup(store);
+  await syncStores(store);
+
+  await restoreBackup(store, backup);
+  await syncStores(store, otherStore);
+
+  expect(findVideoCable(otherStore).label).toBe('Newer');
+});
+
+it('repairs a damaged record', async () => {
+  editVideoCable(store, { label: 'Newer' });
+  await updateCableRow("payload = '{'");
+
+  await restoreBackup(store, backup);
+
+  expect(getOpenGraph(await restartStore(store)).cables.size).toBe(3);
+});
+
+it('leaves a record of a newer app version as it is', async () => {
+  await updateCableRow(`schemaVersion = 2, payload = '{"strands":4}'`);
+  const records = await store.database.readAllRecords();
+
+  await restoreBackup(store, backup);
+
+  expect(await store.database.readAllRecords()).toEqual(records);
 });
 
 it('restores a deleted custom device with its picture', async () => {
@@ -169,9 +223,7 @@ it('adds the copy again when only a duplicate of it is left', async () => {
 it.each(["payload = '{'", 'schemaVersion = 2'])(
   'counts and skips a record with %s',
   async (assignment) => {
-    await store.database.executeTransaction([
-      { sql: `UPDATE record SET ${assignment} WHERE id = 'V001'` },
-    ]);
+    await updateCableRow(assignment);
     const partialBackup = await captureBackup(store);
     const emptyStore = await createLoadedStore();
 

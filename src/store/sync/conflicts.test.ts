@@ -159,3 +159,56 @@ describe('a deletion while another device goes on working', () => {
     expect(tablet.getState().tables.customDevice.has(device.id)).toBe(true);
   });
 });
+
+describe.each([
+  ['deletion', () => syncStores(tablet, phone, tablet, phone)],
+  ['edit', () => syncStores(phone, tablet, phone, tablet)],
+])(
+  'an edit that the deleting device has not seen, when the %s is uploaded first',
+  (_, syncBoth) => {
+    function listRecords(type, id) {
+      return [tablet, phone].map((store) => store.getState().tables[type].get(id));
+    }
+
+    it('is part of the custom device that returns', async () => {
+      const device = createCustomDevice('tally-box');
+      commitChanges(tablet, [putRecord('customDevice', device)]);
+      await syncStores(tablet, phone);
+      commitChanges(phone, [
+        putRecord('customDevice', { ...device, model: 'Mk 2' }),
+        putRecord('instance', createInstance('Tally', device.id)),
+      ]);
+      setClock({ minutes: 2 });
+      commitChanges(tablet, [deleteRecord('customDevice', device)]);
+
+      await syncBoth();
+
+      expect(listRecords('customDevice', device.id)).toMatchObject([
+        { model: 'Mk 2' },
+        { model: 'Mk 2' },
+      ]);
+    });
+
+    it('is part of the setup that returns', async () => {
+      updateSetup(phone, TEST_SETUP_ID, { name: 'B' });
+      setClock({ minutes: 2 });
+      await deleteOpenSetup(tablet);
+      setClock({ minutes: 3 });
+      addMonitorCable(phone);
+
+      await syncBoth();
+
+      expect(listRecords('setup', TEST_SETUP_ID)).toMatchObject([{ name: 'B' }, { name: 'B' }]);
+    });
+
+    it('does not restore the setup by itself', async () => {
+      updateSetup(phone, TEST_SETUP_ID, { name: 'B' });
+      setClock({ minutes: 2 });
+      await deleteOpenSetup(tablet);
+
+      await syncBoth();
+
+      expect(listRecords('setup', TEST_SETUP_ID)).toEqual([undefined, undefined]);
+    });
+  },
+);

@@ -10,7 +10,7 @@ import {
 } from '../../api/database/recordRepository';
 import { querySyncCheckpoint, writeSyncCheckpoint } from '../../api/database/syncCheckpoint';
 import type { ChangePage, SyncStore } from '../../types/sync';
-import { undeleteRecord } from '../../utils/records/recordVersions';
+import { undeleteRecord } from '../../utils/records/contentVersions';
 import { mergePulledRecords } from '../../utils/sync/mergePulledRecords';
 import { applyRecordsToMemory } from '../core/applyToMemory';
 import { commitVersionedRecords } from '../core/commitChanges';

@@ -2,15 +2,20 @@ import type { BackupFile, RestoreSummary } from '../../types/files';
 import type { Localization } from '../../types/localization';
 import type { StoredRecord } from '../../types/records';
 import { groupBy } from '../collections/groupBy';
-import { isPurged, revertPurge } from '../records/purgedRecords';
+import { hasLaterContent, replaceVersion, undeleteRecord } from '../records/contentVersions';
+import { isPurged } from '../records/purgedRecords';
 import { getChangedSetupId, listRecordsOfType, putRecord } from '../records/recordChanges';
-import { decodeRecord, decodeRecordsOfType, encodeRecord } from '../records/recordEncoding';
+import {
+  decodeRecord,
+  decodeRecordsOfType,
+  encodeRecord,
+  isFromNewerApp,
+} from '../records/recordEncoding';
 import {
   getRecordKey,
   indexByRecordKey,
   isNewerVersion,
   type RecordVersion,
-  undeleteRecord,
 } from '../records/recordVersions';
 import { copySetupRecords } from '../setups/copySetupRecords';
 import { createCopyName } from '../setups/createCopyName';
@@ -30,7 +35,29 @@ interface RestorePlan {
   summary: RestoreSummary;
 }
 
-/** Returns the backup's records that are missing, purged or older locally, and deleted library records. */
+function isDamaged(record: StoredRecord): boolean {
+  return !record.isDeleted && !isFromNewerApp(record) && !decodeRecord(record);
+}
+
+/** Returns what to write for the backup's `record`; undefined when `localRecord` stays. */
+function mergeBackupRecord(
+  record: StoredRecord,
+  localRecord: StoredRecord | undefined,
+  writerId: string,
+): StoredRecord | undefined {
+  if (!localRecord) return record;
+  const hasNoContent = isPurged(localRecord) || isDamaged(localRecord);
+  if (hasNoContent || hasLaterContent(record, localRecord)) {
+    return isNewerVersion(record, localRecord)
+      ? record
+      : replaceVersion(record, localRecord, writerId);
+  }
+  if (!localRecord.isDeleted || record.setupId !== null) return undefined;
+  // A tombstone holds the last state of its record.
+  const { payload, schemaVersion } = decodeRecord(localRecord) ? localRecord : record;
+  return undeleteRecord({ ...localRecord, payload, schemaVersion }, writerId);
+}
+
 function mergeBackupRecords(
   backup: BackupFile,
   { localRecords, version }: RestoreTarget,
@@ -38,12 +65,7 @@ function mergeBackupRecords(
   const localRecordsByKey = indexByRecordKey(localRecords);
   return backup.changes.map(encodeRecord).flatMap((record) => {
     const localRecord = localRecordsByKey.get(getRecordKey(record));
-    if (!localRecord || isNewerVersion(record, localRecord)) return [record];
-    if (isPurged(localRecord)) return [revertPurge(record, localRecord, version.writerId)];
-    if (!localRecord.isDeleted || record.setupId !== null) return [];
-    // A tombstone holds the last state of its record.
-    const { payload, schemaVersion } = decodeRecord(localRecord) ? localRecord : record;
-    return [undeleteRecord({ ...localRecord, payload, schemaVersion }, version.writerId)];
+    return mergeBackupRecord(record, localRecord, version.writerId) ?? [];
   });
 }
 

@@ -21,8 +21,3 @@ export function isNewerVersion(version: RecordVersion, other: RecordVersion | un
     ? version.writerId > other.writerId
     : version.modifiedAt > other.modifiedAt;
 }
-
-/** The result is only just newer than `tombstone`, so any later edit or deletion still wins. */
-export function undeleteRecord(tombstone: StoredRecord, writerId: string): StoredRecord {
-  return { ...tombstone, isDeleted: false, modifiedAt: tombstone.modifiedAt + 1, writerId };
-}

@@ -1,5 +1,6 @@
 import type { StoredRecord } from '../../types/records';
-import { isPurged, revertPurge } from '../records/purgedRecords';
+import { hasLaterContent, replaceVersion } from '../records/contentVersions';
+import { isPurged } from '../records/purgedRecords';
 import { getRecordKey, indexByRecordKey, isNewerVersion } from '../records/recordVersions';
 
 interface PullMerge {
@@ -7,11 +8,29 @@ interface PullMerge {
   newerRecords: StoredRecord[];
   /** The cloud has the local version of these, or a newer one, so they need no upload. */
   acknowledgedRecords: StoredRecord[];
-  /** Local content that another device has purged, in versions that replace the purge. */
+  /** Content that the newer version would discard, in versions that replace it. */
   retainedRecords: StoredRecord[];
 }
 
-/** A pulled purge erases nothing, because an edit that is not uploaded yet may need the content. */
+function findRetainedRecord(
+  pulledRecord: StoredRecord,
+  localRecord: StoredRecord,
+  writerId: string,
+): StoredRecord | undefined {
+  const [olderRecord, newerRecord] = isNewerVersion(localRecord, pulledRecord)
+    ? [pulledRecord, localRecord]
+    : [localRecord, pulledRecord];
+  if (isPurged(localRecord) || isPurged(olderRecord)) return undefined;
+  // A pulled purge erases nothing, because an edit that is not uploaded yet may need the content.
+  if (isPurged(newerRecord)) return replaceVersion(olderRecord, newerRecord, writerId);
+  if (!hasLaterContent(olderRecord, newerRecord)) return undefined;
+  return replaceVersion(
+    { ...olderRecord, isDeleted: newerRecord.isDeleted },
+    newerRecord,
+    writerId,
+  );
+}
+
 export function mergePulledRecords(
   pulledRecords: readonly StoredRecord[],
   localRecords: readonly StoredRecord[],
@@ -21,13 +40,13 @@ export function mergePulledRecords(
   const merge: PullMerge = { newerRecords: [], acknowledgedRecords: [], retainedRecords: [] };
   for (const record of pulledRecords) {
     const localRecord = localRecordsByKey.get(getRecordKey(record));
-    if (localRecord && isNewerVersion(localRecord, record)) continue;
-    if (localRecord && isPurged(record) && !isPurged(localRecord)) {
-      merge.retainedRecords.push(revertPurge(localRecord, record, writerId));
-      continue;
+    const retainedRecord = localRecord && findRetainedRecord(record, localRecord, writerId);
+    if (retainedRecord) {
+      merge.retainedRecords.push(retainedRecord);
+    } else if (!localRecord || !isNewerVersion(localRecord, record)) {
+      merge.acknowledgedRecords.push(record);
+      if (isNewerVersion(record, localRecord)) merge.newerRecords.push(record);
     }
-    merge.acknowledgedRecords.push(record);
-    if (isNewerVersion(record, localRecord)) merge.newerRecords.push(record);
   }
   return merge;
 }
