@@ -1,19 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppProviders } from './screens/root/AppProviders';
 import { RenderErrorBoundary } from './screens/root/RenderErrorBoundary';
 import { RootScreen } from './screens/root/RootScreen';
-import { createAppStore } from './store/core/createAppStore';
-import { loadLibrary } from './store/core/loadLibrary';
-import type { Services } from './types/services';
+import type { AppStore } from './store/core/createAppStore';
 
-export function App({ services }: { services: Services }): ReactElement {
-  const [store] = useState(() => createAppStore(services));
-
-  useEffect(() => {
-    void loadLibrary(store);
-  }, [store]);
-
+export function App({ store }: { store: AppStore }): ReactElement {
   return (
     <AppProviders store={store}>
       <RenderErrorBoundary>
