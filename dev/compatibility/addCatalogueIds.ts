@@ -1,12 +1,10 @@
 // Usage: npm run fixtures:catalogue-ids
 // Adds the catalogue's new ids to the fixture. It never removes one.
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { CATALOGUE_IDS_PATH, type CatalogueIds, listCatalogueIds } from './listCatalogueIds';
 
-const idsByGroup: CatalogueIds = existsSync(CATALOGUE_IDS_PATH)
-  ? JSON.parse(readFileSync(CATALOGUE_IDS_PATH, 'utf8'))
-  : {};
+const idsByGroup: CatalogueIds = JSON.parse(readFileSync(CATALOGUE_IDS_PATH, 'utf8'));
 for (const [group, ids] of Object.entries(listCatalogueIds())) {
   idsByGroup[group] = [...new Set([...(idsByGroup[group] ?? []), ...ids])];
 }

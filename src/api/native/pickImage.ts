@@ -1,11 +1,10 @@
-import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
-import { readFile, unlink } from 'react-native-fs';
+import { unlink } from 'react-native-fs';
 import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type { PickImageOptions, PickImageResult } from '../../types/services';
-import { convertUriToPath } from './pickFile';
+import { convertUriToPath, readBytes } from './localFiles';
 
 const STATUS_BY_ERROR_CODE = {
   permission: 'permissionDenied',
@@ -23,7 +22,7 @@ async function readAsset({ uri, width = 0, height = 0 }: Asset): Promise<PickIma
   if (!uri) return { status: 'unreadable' };
   const path = convertUriToPath(uri);
   try {
-    const bytes = toByteArray(await readFile(path, 'base64'));
+    const bytes = await readBytes(path);
     await unlink(path);
     if (width <= 0 || height <= 0) return { status: 'unreadable' };
     return { status: 'picked', bytes, widthPx: width, heightPx: height };

@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 import { unlink } from 'react-native-fs';
 
 import type { PickFileResult, ReadFile, Unsubscribe } from '../../types/services';
-import { convertUriToPath, readDocument, readLocalFile } from './pickFile';
+import { convertUriToPath, readDocument, readLocalFile } from './localFiles';
 
 const FILE_URI_PATTERN = /^(file|content):\/\//;
 /** Where iOS puts the app's own copy. On a Mac, the URI may name the user's original instead. */

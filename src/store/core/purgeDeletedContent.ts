@@ -1,4 +1,4 @@
-import { queryDeletedSetupContents, queryUnusedImages } from '../../api/database/recordRepository';
+import { queryDeletedSetupContents, queryUnusedImages } from '../../api/database/deletionQueries';
 import { DELETE_ORPHANED_SUMMARIES_STATEMENT } from '../../api/database/setupSummaryRepository';
 import type { StoredRecord } from '../../types/records';
 import type { SqlDriver } from '../../types/services';

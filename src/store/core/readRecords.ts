@@ -37,6 +37,17 @@ export function readSetupChildren(store: AppStore, setupId: string): Promise<Rec
   return readRecords(store, SETUP_CHILD_TYPES, { column: 'setupId', value: setupId });
 }
 
+/** Omits a picture that is not stored. */
+export async function readPanelImages(
+  store: AppStore,
+  imageIds: readonly string[],
+): Promise<RecordChange[]> {
+  const reads = imageIds.map((id) =>
+    readRecords(store, ['panelImage'], { column: 'id', value: id }),
+  );
+  return (await Promise.all(reads)).flat();
+}
+
 /** Builds the graph of a setup without opening it. */
 export async function readSetupGraph(store: AppStore, setup: Setup): Promise<SetupGraph> {
   const tables = applyChanges(EMPTY_TABLES, await readSetupChildren(store, setup.id));

@@ -20,6 +20,10 @@ export function selectSettings({ tables }: AppState): Settings {
   return tables.settings.get(DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
 }
 
+export function collectSetupNames({ tables }: AppState): Set<string> {
+  return new Set(Array.from(tables.setup.values(), ({ name }) => name));
+}
+
 export function selectCatalogue({ tables }: AppState): Catalogue {
   return getCatalogue(tables.customDevice);
 }

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import type { PanelImage } from '../../types/records';
 import { applyChangesToMemory } from './applyToMemory';
-import { readRecords } from './readRecords';
+import { readPanelImages } from './readRecords';
 import { useAppState, useAppStore } from './storeContext';
 
 export function createImageUri({ mimeType, base64 }: PanelImage): string {
@@ -16,7 +16,7 @@ export function usePanelImageUri(imageId: string | undefined): string | undefine
 
   useEffect(() => {
     if (!imageId || image) return;
-    readRecords(store, ['panelImage'], { column: 'id', value: imageId }).then(
+    readPanelImages(store, [imageId]).then(
       (changes) => applyChangesToMemory(store, changes),
       // The panel is complete without its picture: it is drawn as an outline with its sockets.
       () => undefined,

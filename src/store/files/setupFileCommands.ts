@@ -1,5 +1,5 @@
 import { type LimitProblem, MAX_FILE_SIZE_BYTES, type SetupFile } from '../../types/files';
-import { type CustomDevice, type RecordChange, type Setup } from '../../types/records';
+import type { Setup } from '../../types/records';
 import { encodeFile, findCountProblem, formatRecords } from '../../utils/files/fileFormat';
 import { listImageIds } from '../../utils/files/listImageIds';
 import { planImport } from '../../utils/files/planImport';
@@ -9,17 +9,8 @@ import { encodeRecord } from '../../utils/records/recordEncoding';
 import { createCopyName } from '../../utils/setups/createCopyName';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
-import { readRecords, readSetupChildren } from '../core/readRecords';
-
-async function readPanelImages(
-  store: AppStore,
-  devices: readonly CustomDevice[],
-): Promise<RecordChange[]> {
-  const reads = listImageIds(devices).map((imageId) =>
-    readRecords(store, ['panelImage'], { column: 'id', value: imageId }),
-  );
-  return (await Promise.all(reads)).flat();
-}
+import { readPanelImages, readSetupChildren } from '../core/readRecords';
+import { collectSetupNames } from '../core/selectors';
 
 /**
  * Opens the share sheet with the setup and the custom devices that it uses. Resolves with the limit
@@ -37,7 +28,7 @@ export async function shareSetup(store: AppStore, setup: Setup): Promise<LimitPr
     putRecord('setup', setup),
     ...children,
     ...devices.map((device) => putRecord('customDevice', device)),
-    ...(await readPanelImages(store, devices)),
+    ...(await readPanelImages(store, listImageIds(devices))),
   ].map(encodeRecord);
   const countProblem = findCountProblem(records);
   if (countProblem) return countProblem;
@@ -60,9 +51,10 @@ export async function importSetup(store: AppStore, file: SetupFile): Promise<Set
   const customDevices = [...store.getState().tables.customDevice.values()].filter(({ model }) =>
     models.has(model),
   );
-  const panelImages = listRecordsOfType(await readPanelImages(store, customDevices), 'panelImage');
+  const imageChanges = await readPanelImages(store, listImageIds(customDevices));
+  const panelImages = listRecordsOfType(imageChanges, 'panelImage');
 
-  const usedNames = new Set(Array.from(store.getState().tables.setup.values(), ({ name }) => name));
+  const usedNames = collectSetupNames(store.getState());
   const originalName = truncateName(file.setup.name.trim());
   const name = usedNames.has(originalName)
     ? createCopyName(originalName, usedNames, { translate: store.i18n.t })

@@ -11,7 +11,7 @@ import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
 import { openSetup } from '../core/openSetup';
 import { readSetupChildren } from '../core/readRecords';
-import { selectGraph, selectSettings } from '../core/selectors';
+import { collectSetupNames, selectGraph, selectSettings } from '../core/selectors';
 import { addDevices } from '../devices/deviceCommands';
 
 export function createSetup(store: AppStore, name: string, templateId?: TemplateId): Setup {
@@ -43,7 +43,7 @@ export function updateSetup(
 /** Rejects, without writing, when a record of `original` cannot be read. */
 export async function duplicateSetup(store: AppStore, original: Setup): Promise<Setup> {
   const children = await readSetupChildren(store, original.id);
-  const usedNames = new Set(Array.from(store.getState().tables.setup.values(), ({ name }) => name));
+  const usedNames = collectSetupNames(store.getState());
   const name = createCopyName(original.name, usedNames, { translate: store.i18n.t });
   const copy = copySetupRecords({ setup: { ...original, name, createdAt: Date.now() }, children });
   commitChanges(store, [putRecord('setup', copy.setup), ...copy.children]);

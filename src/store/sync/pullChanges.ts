@@ -1,13 +1,12 @@
 import {
+  queryEditedDeletedSetups,
+  queryUsedDeletedDevices,
+} from '../../api/database/deletionQueries';
+import {
   createDequeueRecordsStatement,
   createEnqueueStatement,
 } from '../../api/database/outboxRepository';
-import {
-  createMergeStatements,
-  queryEditedDeletedSetups,
-  queryRecordsByIdentity,
-  queryUsedDeletedDevices,
-} from '../../api/database/recordRepository';
+import { createMergeStatements, queryRecordsByIdentity } from '../../api/database/recordRepository';
 import { querySyncCheckpoint, writeSyncCheckpoint } from '../../api/database/syncCheckpoint';
 import type { ChangePage, SyncStore } from '../../types/sync';
 import { undeleteRecord } from '../../utils/records/contentVersions';
