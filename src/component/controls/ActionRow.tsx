@@ -17,6 +17,7 @@ export function ActionRow({ isBusy, ...rowProps }: ActionRowProps): ReactElement
       iconColor="text"
       hasChevron={false}
       isDisabled={isBusy}
+      isBusy={isBusy}
       trailing={isBusy && <ActivityIndicator color={colors.text} />}
     />
   );

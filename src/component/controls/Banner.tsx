@@ -7,7 +7,8 @@ import { getToneColorName } from '../theme/colors';
 import { type IconComponent, STATUS_ICONS, type StatusTone } from '../theme/icons';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Button, type ButtonAction } from './Button';
+import { BannerButton } from './BannerButton';
+import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TintedView } from './TintedView';
@@ -47,7 +48,7 @@ export function Banner({
           <AppText variant="bodyMedium">{title}</AppText>
           {message ? <AppText variant="secondary">{message}</AppText> : null}
         </View>
-        {action && <Button {...action} variant="plain" size="compact" style={styles.action} />}
+        {action && <BannerButton {...action} />}
       </View>
       {onDismiss && (
         <IconButton
@@ -70,9 +71,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   // The action moves below the texts before it squeezes them.
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   // With `flexShrink`, Yoga would ignore the basis and never wrap.
-  texts: { flexGrow: 1, flexBasis: 140, maxWidth: '100%', padding: SPACING.md },
-  longTexts: { flexBasis: 200 },
-  action: { paddingHorizontal: SPACING.md },
+  texts: { flexGrow: 1, flexBasis: 116, maxWidth: '100%', paddingVertical: SPACING.sm },
+  longTexts: { flexBasis: 176 },
 });

@@ -16,6 +16,8 @@ interface CardGridProps<Item> {
   renderCard: (item: Item, cardWidth: number) => ReactElement;
   /** The grid scrolls to its top whenever this changes. */
   scrollResetKey: unknown;
+  /** Packs cards of different heights without gaps, instead of aligning them in rows. */
+  isMasonry?: boolean;
 }
 
 /** A virtualised list with as many columns as fit. */
@@ -23,6 +25,7 @@ export function CardGrid<Item extends { id: string }>({
   items,
   renderCard,
   scrollResetKey,
+  isMasonry = false,
 }: CardGridProps<Item>): ReactElement {
   const { width: windowWidth } = useWindowDimensions();
   const [gridWidth = windowWidth, handleLayout] = useMeasuredWidth();
@@ -44,6 +47,7 @@ export function CardGrid<Item extends { id: string }>({
         ref={listRef}
         data={items}
         numColumns={columnCount}
+        masonry={isMasonry}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}
         drawDistance={DRAW_DISTANCE}

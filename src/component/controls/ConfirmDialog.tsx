@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
-import { CloseSheetButton } from './CloseSheetButton';
+import { DialogButtons } from './DialogButtons';
 import { Sheet } from './Sheet';
 import { useSheetDismissal } from './useSheetDismissal';
 
@@ -28,7 +26,6 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactElement {
-  const { t: translate } = useTranslation();
   const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   return (
     <Sheet
@@ -38,14 +35,12 @@ export function ConfirmDialog({
       title={title}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructivePrimary' : 'primary'}
-            onPress={() => dismissSheet(onConfirm)}
-          />
-          <CloseSheetButton label={cancelLabel ?? translate('common.cancel')} variant="secondary" />
-        </>
+        <DialogButtons
+          label={confirmLabel}
+          cancelLabel={cancelLabel}
+          variant={isDestructive ? 'destructivePrimary' : 'primary'}
+          onPress={() => dismissSheet(onConfirm)}
+        />
       }
     >
       <AppText color="textSecondary">{message}</AppText>

@@ -5,6 +5,7 @@ import { getToneColorName, type Tone } from '../theme/colors';
 import type { IconComponent } from '../theme/icons';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useIsLowLayout } from '../theme/useIsLowLayout';
+import { useIsWideLayout } from '../theme/useIsWideLayout';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -22,7 +23,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills its parent, and scrolls where that is too short. A low window omits the picture. */
+/** Fills its parent, and scrolls where that is too short. A low window omits the icon. */
 export function EmptyState({
   title,
   message,
@@ -34,35 +35,42 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isLow = useIsLowLayout();
+  const isWide = useIsWideLayout();
+  const hasSidePicture = isLow && isWide && illustration !== undefined;
+  const actionStyle = isLow && styles.rowAction;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, isLow && styles.lowContainer]}
     >
-      {!isLow && illustration}
+      {(!isLow || hasSidePicture) && illustration}
       {!isLow && icon && (
         <TintedView tone={tone} style={styles.iconTile}>
           <Icon icon={icon} color={getToneColorName(tone)} size={30} />
         </TintedView>
       )}
-      <View style={styles.texts}>
-        <AppText role="heading" variant="headline" style={styles.centered}>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color="textSecondary" style={styles.centered}>
-            {message}
+      <View style={[styles.content, isLow && styles.lowContent]}>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="headline" style={styles.centered}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {(action ?? secondaryAction) && (
-        <View style={[styles.actions, isLow && styles.actionRow]}>
-          {action && <Button {...action} />}
-          {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+          {message ? (
+            <AppText color="textSecondary" style={styles.centered}>
+              {message}
+            </AppText>
+          ) : null}
         </View>
-      )}
-      {children}
+        {(action ?? secondaryAction) && (
+          <View style={[styles.actions, isLow && styles.actionRow]}>
+            {action && <Button {...action} style={actionStyle} />}
+            {secondaryAction && (
+              <Button {...secondaryAction} variant="secondary" style={actionStyle} />
+            )}
+          </View>
+        )}
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -75,10 +83,13 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xl,
   },
-  lowContainer: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  lowContainer: { flexDirection: 'row', paddingVertical: SPACING.sm },
   iconTile: { padding: 18, borderRadius: RADIUS.sheet },
-  texts: { width: '100%', maxWidth: 360, gap: SPACING.sm },
+  content: { width: '100%', maxWidth: 380, alignItems: 'center', gap: SPACING.lg },
+  lowContent: { flexShrink: 1, maxWidth: 420, gap: SPACING.sm },
+  texts: { width: '100%', gap: SPACING.sm },
   centered: { textAlign: 'center' },
   actions: { minWidth: 220, maxWidth: '100%', gap: SPACING.sm, paddingTop: SPACING.sm },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  rowAction: { minWidth: 160 },
 });

@@ -31,5 +31,5 @@ export function ErrorState({ detail, onRetry, ...stateProps }: ErrorStateProps):
 }
 
 const styles = StyleSheet.create({
-  detail: { width: '100%', maxWidth: 420, alignItems: 'center' },
+  detail: { width: '100%', alignItems: 'center' },
 });

@@ -23,11 +23,11 @@ export function MultiOptionPicker<Value extends string | number>({
   return (
     <OptionSheet
       {...listProps}
-
       renderOption={(option) => (
         <CheckboxRow
           title={option.label}
           subtitle={option.description}
+          leading={option.picture}
           icon={option.icon}
           iconColor={option.iconColor}
           isChecked={values.includes(option.value)}

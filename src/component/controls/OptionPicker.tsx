@@ -27,6 +27,7 @@ export function OptionPicker<Value extends string | number | undefined>({
           role="radio"
           title={option.label}
           subtitle={option.description}
+          leading={option.picture}
           icon={option.icon}
           iconColor={option.iconColor}
           isChecked={option.value === value}

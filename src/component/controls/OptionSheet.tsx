@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { createTextFilter } from '../../utils/search/textSearch';
 import type { ColorName } from '../theme/colors';
 import type { IconComponent } from '../theme/icons';
+import { EmptyState } from './EmptyState';
 import { RowGroup } from './RowGroup';
 import { SearchableList } from './SearchableList';
 import { Sheet, type SheetProps } from './Sheet';
@@ -14,6 +15,8 @@ export interface PickerOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** A drawing to show instead of `icon`. */
+  picture?: ReactNode;
   icon?: IconComponent;
   iconColor?: ColorName;
   searchAliases?: readonly string[];
@@ -23,6 +26,8 @@ export interface OptionListProps<Value> {
   title: string;
   subtitle?: string;
   options: readonly PickerOption<Value>[];
+  /** Says why `options` is empty, and what to do about it. */
+  emptyMessage?: string;
   footer?: ReactNode;
   onClose: () => void;
 }
@@ -35,6 +40,7 @@ interface OptionSheetProps<Value>
 /** The sheet of both option pickers. A long list is virtualised and gets a search field. */
 export function OptionSheet<Value>({
   options,
+  emptyMessage,
   renderOption,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
@@ -48,6 +54,14 @@ export function OptionSheet<Value>({
       ]),
     [options],
   );
+
+  if (options.length === 0) {
+    return (
+      <Sheet {...sheetProps}>
+        <EmptyState title={translate('common.noOptions')} message={emptyMessage} />
+      </Sheet>
+    );
+  }
 
   if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
     return (

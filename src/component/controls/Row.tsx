@@ -28,6 +28,7 @@ export interface RowProps {
   role?: Role;
   isChecked?: boolean;
   isDisabled?: boolean;
+  isBusy?: boolean;
   /** Defaults to the row's texts. */
   accessibilityLabel?: string;
 }
@@ -47,6 +48,7 @@ export function Row({
   hasChevron = onPress !== undefined && role === 'button' && !trailing,
   isChecked,
   isDisabled,
+  isBusy,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: RowProps): ReactElement {
   const content = (
@@ -75,6 +77,7 @@ export function Row({
       role={role}
       accessibilityLabel={accessibilityLabel}
       aria-checked={isChecked}
+      aria-busy={isBusy}
       isDisabled={isDisabled}
       onPress={onPress}
       style={styles.row}

@@ -50,5 +50,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   wideAccessory: { flex: 1 },
   actions: { gap: SPACING.sm },
-  wideActions: { width: 300 },
+  wideActions: { width: 360, maxWidth: '100%' },
 }));

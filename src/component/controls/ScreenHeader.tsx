@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { useIsLowLayout } from '../theme/useIsLowLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -25,8 +26,16 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t: translate } = useTranslation();
+  const isLow = useIsLowLayout();
+  const tabTitleVariant = isLow ? 'headline' : 'title';
   return (
-    <View style={[styles.header, onBack ? styles.pushed : styles.tab, { maxWidth }]}>
+    <View
+      style={[
+        styles.header,
+        onBack ? styles.pushed : [styles.tab, isLow && styles.lowTab],
+        { maxWidth },
+      ]}
+    >
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -36,7 +45,7 @@ export function ScreenHeader({
       )}
       <AppText
         role="heading"
-        variant={onBack ? 'heading' : 'title'}
+        variant={onBack ? 'heading' : tabTitleVariant}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
@@ -52,6 +61,7 @@ const styles = StyleSheet.create({
   header: { alignSelf: 'center', width: '100%', flexDirection: 'row', alignItems: 'center' },
   tab: { minHeight: 72, paddingHorizontal: SCREEN_MARGIN },
   pushed: { minHeight: 56, paddingRight: SPACING.sm },
+  lowTab: { minHeight: 64 },
   title: { flex: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
 });

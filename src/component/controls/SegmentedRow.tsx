@@ -22,7 +22,12 @@ export function SegmentedRow<Value extends string | number>({
       <AppText variant="bodyMedium" style={styles.title}>
         {title}
       </AppText>
-      <SegmentedControl {...controlProps} accessibilityLabel={title} style={styles.control} />
+      <SegmentedControl
+        {...controlProps}
+        hasEvenSegments
+        accessibilityLabel={title}
+        style={styles.control}
+      />
     </View>
   );
 }

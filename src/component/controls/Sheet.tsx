@@ -92,7 +92,9 @@ export function Sheet({
               style={[
                 styles.overlay,
                 safeAreaStyle,
-                isCentered ? styles.centered : styles.bottomAligned,
+                isCentered
+                  ? [styles.centered, { paddingBottom: Math.max(bottomInset, SPACING.md) }]
+                  : styles.bottomAligned,
               ]}
             >
               <Animated.View
@@ -129,7 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
   },
   bottomAligned: { justifyContent: 'flex-end' },
   surface: {

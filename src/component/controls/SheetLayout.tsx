@@ -6,8 +6,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { useIsLowLayout } from '../theme/useIsLowLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export interface SheetLayoutProps {
   title: string;
@@ -44,9 +46,19 @@ export function SheetLayout({
   const [bodyHeight, setBodyHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = hasList || contentHeight - bodyHeight > 1;
+  const isLow = useIsLowLayout();
+  // The keyboard leaves a low window just enough height for one field and the footer.
+  const isHeaderHidden = useIsKeyboardVisible() && isLow;
   return (
     <>
-      <View style={[styles.header, isScrolled && styles.divided]}>
+      <View
+        style={[
+          styles.header,
+          isLow && styles.lowHeader,
+          isScrolled && styles.divided,
+          isHeaderHidden && styles.hidden,
+        ]}
+      >
         <View style={styles.titles}>
           <AppText
             role="heading"
@@ -74,6 +86,7 @@ export function SheetLayout({
           onPress={onClose}
         />
       </View>
+      {isHeaderHidden && <View style={styles.topMargin} />}
       {hasList ? (
         <View style={[styles.list, { height: windowHeight }]}>{children}</View>
       ) : (
@@ -84,13 +97,21 @@ export function SheetLayout({
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : undefined]}
         >
           {children}
         </ScrollView>
       )}
       {footer ? (
-        <View style={[styles.footer, isOverflowing && styles.divided]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            isHeaderHidden && styles.lowFooter,
+            isOverflowing && styles.divided,
+          ]}
+        >
+          {footer}
+        </View>
       ) : null}
     </>
   );
@@ -108,15 +129,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: 'transparent',
   },
+  lowHeader: { paddingTop: SPACING.sm, paddingBottom: 0 },
+  hidden: { display: 'none' },
+  topMargin: { height: SPACING.sm },
   titles: { flex: 1, paddingVertical: SPACING.xs },
   list: { flexShrink: 1 },
   content: { gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  contentAboveFooter: { paddingBottom: SPACING.md },
   footer: {
     gap: SPACING.sm,
     padding: SCREEN_MARGIN,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderColor: 'transparent',
   },
+  lowFooter: { paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   divided: { borderColor: colors.border },
 }));

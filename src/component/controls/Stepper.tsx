@@ -2,11 +2,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createThemedStyles } from '../theme/theme';
-import { RADIUS } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
+import { ButtonPill } from './ButtonPill';
 import { IconButton } from './IconButton';
 
 interface StepperProps {
@@ -30,17 +30,21 @@ export function Stepper({
   valueText = String(value),
   onChange,
 }: StepperProps): ReactElement {
-  const styles = useStyles();
   const { t: translate } = useTranslation();
   return (
-    <View style={styles.stepper}>
+    <ButtonPill>
       <IconButton
         icon={Minus}
         accessibilityLabel={translate('common.decrease', { label })}
         isDisabled={value <= minimum}
         onPress={() => onChange(Math.max(minimum, value - step))}
       />
-      <AppText aria-live="polite" variant="monoStrong" style={styles.value}>
+      <AppText
+        aria-live="polite"
+        variant="monoStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.value}
+      >
         {valueText}
       </AppText>
       <IconButton
@@ -49,18 +53,11 @@ export function Stepper({
         isDisabled={value >= maximum}
         onPress={() => onChange(Math.min(maximum, value + step))}
       />
-    </View>
+    </ButtonPill>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    backgroundColor: colors.raised,
-    borderRadius: RADIUS.pill,
-  },
+const styles = StyleSheet.create({
   // With `flexGrow`, Yoga would stretch the stepper over the whole row.
   value: { minWidth: 24, textAlign: 'center' },
-}));
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { applyOpacity } from '../theme/colors';
+import { applyOpacity, LIGHT_COLORS } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { Row, type RowProps } from './Row';
 
@@ -28,6 +28,7 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps):
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={isChecked}
+            thumbColor={LIGHT_COLORS.surface}
             trackColor={{
               false: applyOpacity(colors.textSecondary, OFF_TRACK_OPACITY),
               true: colors.success,

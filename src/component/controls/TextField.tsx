@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { useAnnouncement } from './useAnnouncement';
@@ -40,10 +41,15 @@ export function TextField({
       <InputBox
         {...inputProps}
         accessibilityLabel={label}
+        accessibilityHint={errorMessage ?? hint ?? suffix}
         isInvalid={isInvalid}
         trailing={
           suffix !== undefined && (
-            <AppText color="textSecondary" style={styles.suffix}>
+            <AppText
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.suffix}
+            >
               {suffix}
             </AppText>
           )
@@ -61,5 +67,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  suffix: { paddingRight: SPACING.md },
+  // The input's own padding would leave a narrow field no room for its digits.
+  suffix: { marginLeft: -SPACING.lg, paddingRight: SPACING.md },
 });

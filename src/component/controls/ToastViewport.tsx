@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,10 +22,12 @@ export function ToastViewport({ edge }: { edge: 'top' | 'bottom' }): ReactElemen
   const insets = useSafeAreaInsets();
   const viewportId = useId();
   const { toast, hideToast, activeViewportId, registerViewport } = useToastViewportState();
+  // A toast from before a sheet opened would move onto that sheet's title.
+  const [earlierToast] = useState(toast);
 
   useEffect(() => registerViewport(viewportId), [registerViewport, viewportId]);
 
-  if (!toast || viewportId !== activeViewportId) return null;
+  if (!toast || toast === earlierToast || viewportId !== activeViewportId) return null;
   const { message, tone, action } = toast;
   const position =
     edge === 'top' ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
