@@ -35,9 +35,10 @@ function listPackageDirectories(): string[] {
   return [...directories].slice(1);
 }
 
-/** Joins hard-wrapped lines, so that the text wraps at any screen width. */
+/** Joins hard-wrapped lines and drops ruled ones, so that the text wraps at any screen width. */
 function readParagraphs(filePath: string): string[] {
   return readFileSync(filePath, 'utf8')
+    .replace(/^[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());

@@ -14,7 +14,7 @@ import { RowGroup } from '../../component/controls/RowGroup';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { ScrollColumn } from '../../component/controls/ScrollColumn';
-import { SPACING } from '../../component/theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -22,7 +22,11 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
   const { translate } = useLocalization();
   return (
     <Screen>
-      <ScreenHeader title={translate('about.title')} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={translate('about.title')}
+        maxWidth={MAX_CONTENT_WIDTH}
+        onBack={navigation.goBack}
+      />
       <ScrollColumn>
         <View style={styles.identity}>
           <PatchedPanelsIllustration />

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import licenses from '../../../assets/about/licenses.json';
 import { AppText } from '../../component/controls/AppText';
-import { Divider } from '../../component/controls/Divider';
+import { CardSegment } from '../../component/controls/CardSegment';
 import { Row } from '../../component/controls/Row';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { Sheet } from '../../component/controls/Sheet';
-import { MAX_CONTENT_WIDTH } from '../../component/theme/tokens';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -26,16 +26,24 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
   const [openNotice, setOpenNotice] = useState<Notice>();
   return (
     <Screen>
-      <ScreenHeader title={translate('about.licenses')} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={translate('about.licenses')}
+        maxWidth={MAX_CONTENT_WIDTH}
+        onBack={navigation.goBack}
+      />
       <View style={styles.column}>
         <FlashList
           data={licenses.notices}
           keyExtractor={({ name }) => name}
-          renderItem={({ item }) => (
-            <Row title={item.name} subtitle={item.license} onPress={() => setOpenNotice(item)} />
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === licenses.notices.length - 1}>
+              <Row title={item.name} subtitle={item.license} onPress={() => setOpenNotice(item)} />
+            </CardSegment>
           )}
-          ItemSeparatorComponent={Divider}
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
+          contentContainerStyle={{
+            paddingHorizontal: SCREEN_MARGIN,
+            paddingBottom: insets.bottom + SCREEN_MARGIN,
+          }}
         />
       </View>
       {openNotice && (
