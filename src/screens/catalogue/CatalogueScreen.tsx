@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
-import { EmptyState } from '../../component/controls/EmptyState';
 import { Icon } from '../../component/controls/Icon';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
 import { createThemedStyles } from '../../component/theme/theme';
 import { MIN_TOUCH_SIZE } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
+import type { Catalogue } from '../../types/catalogue';
 import type { RootNavigation } from '../../types/navigation';
+import { memoizeByObject } from '../../utils/collections/memoize';
+import { EMPTY_DEVICE_QUERY, searchDevices } from '../../utils/search/searchDevices';
 import { DeviceEditButtons } from '../deviceEditor/DeviceEditButtons';
 import { AddToSetupButton } from './AddToSetupButton';
 import { DeviceBrowser } from './DeviceBrowser';
@@ -24,18 +26,24 @@ import { DeviceDetail } from './DeviceDetail';
 
 const CHEVRON_WIDTH = 24;
 
+const findFirstDevice = memoizeByObject((catalogue: Catalogue) => {
+  const [header] = searchDevices(catalogue, EMPTY_DEVICE_QUERY);
+  return header && catalogue.findDevice(header.id);
+});
+
 export function CatalogueScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const { translate } = useLocalization();
   const catalogue = useAppState(selectCatalogue);
-  const isWide = useIsWideLayout();
-  const [selectedDeviceId, setSelectedDeviceId] = useState<string>();
-  const selectedDevice = selectedDeviceId ? catalogue.findDevice(selectedDeviceId) : undefined;
+  const isLow = useIsLowLayout();
+  const hasDetailColumn = useIsWideLayout() && !isLow;
+  const [selectedDeviceId, setSelectedDeviceId] = useState('');
+  const selectedDevice = catalogue.findDevice(selectedDeviceId) ?? findFirstDevice(catalogue);
 
   function showDevice(deviceId: string): void {
     setSelectedDeviceId(deviceId);
-    if (!isWide) navigation.navigate('DeviceDetail', { deviceId });
+    if (!hasDetailColumn) navigation.navigate('DeviceDetail', { deviceId });
   }
 
   function createDevice(initialName: string): void {
@@ -45,7 +53,7 @@ export function CatalogueScreen(): ReactElement {
   return (
     <Screen>
       <View style={styles.columns}>
-        <View style={isWide ? styles.listColumn : styles.fill}>
+        <View style={hasDetailColumn ? styles.listColumn : styles.fill}>
           <ScreenHeader title={translate('catalogue.title')}>
             <Button
               size="compact"
@@ -61,7 +69,7 @@ export function CatalogueScreen(): ReactElement {
               <DeviceCard
                 device={device}
                 width={width}
-                isSelected={isWide && device === selectedDevice}
+                isSelected={hasDetailColumn && device === selectedDevice}
                 onPress={() => showDevice(device.id)}
                 accessoryWidth={CHEVRON_WIDTH}
                 accessory={
@@ -73,28 +81,18 @@ export function CatalogueScreen(): ReactElement {
             )}
           />
         </View>
-        {isWide && (
+        {hasDetailColumn && selectedDevice && (
           <View style={styles.fill}>
-            {selectedDevice ? (
-              <DeviceDetail
-                key={selectedDevice.id}
-                device={selectedDevice}
-                actions={
-                  <>
-                    <AddToSetupButton device={selectedDevice} size="compact" />
-                    <DeviceEditButtons deviceId={selectedDevice.id} />
-                  </>
-                }
-              />
-            ) : (
-              <EmptyState
-                icon={Library}
-                title={translate('common.deviceCount', {
-                  count: catalogue.listDeviceHeaders().length,
-                })}
-                message={translate('catalogue.selectHint')}
-              />
-            )}
+            <DeviceDetail
+              key={selectedDevice.id}
+              device={selectedDevice}
+              actions={
+                <>
+                  <AddToSetupButton device={selectedDevice} size="compact" />
+                  <DeviceEditButtons deviceId={selectedDevice.id} />
+                </>
+              }
+            />
           </View>
         )}
       </View>

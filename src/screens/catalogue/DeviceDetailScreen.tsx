@@ -1,7 +1,5 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../component/controls/EmptyState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenFooter } from '../../component/controls/ScreenFooter';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
@@ -10,6 +8,7 @@ import { useAppState, useLocalization } from '../../store/core/storeContext';
 import type { RootScreenProps } from '../../types/navigation';
 import { DeviceEditButtons } from '../deviceEditor/DeviceEditButtons';
 import { AddToSetupButton } from './AddToSetupButton';
+import { DeletedDeviceScreen } from './DeletedDeviceScreen';
 import { DeviceDetail } from './DeviceDetail';
 
 export function DeviceDetailScreen({
@@ -18,27 +17,20 @@ export function DeviceDetailScreen({
 }: RootScreenProps<'DeviceDetail'>): ReactElement {
   const { translate } = useLocalization();
   const device = useAppState(selectCatalogue).findDevice(route.params.deviceId);
+  if (!device) return <DeletedDeviceScreen onBack={navigation.goBack} />;
   return (
     <Screen>
       <ScreenHeader title={translate('catalogue.title')} onBack={navigation.goBack} />
-      {device ? (
-        <>
-          <DeviceDetail
-            key={device.id}
-            device={device}
-            actions={<DeviceEditButtons deviceId={device.id} onDeleted={navigation.goBack} />}
-          />
+      <DeviceDetail
+        key={device.id}
+        device={device}
+        actions={<DeviceEditButtons deviceId={device.id} onDeleted={navigation.goBack} />}
+        footer={
           <ScreenFooter>
             <AddToSetupButton device={device} size="regular" />
           </ScreenFooter>
-        </>
-      ) : (
-        <EmptyState
-          icon={Trash2}
-          title={translate('catalogue.deviceDeleted')}
-          action={{ label: translate('catalogue.backToCatalogue'), onPress: navigation.goBack }}
-        />
-      )}
+        }
+      />
     </Screen>
   );
 }

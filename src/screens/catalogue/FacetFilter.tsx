@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FilterChip } from '../../component/controls/FilterChip';
 import { MultiOptionPicker } from '../../component/controls/MultiOptionPicker';
 import type { PickerOption } from '../../component/controls/OptionSheet';
+import { ConnectorBadge } from '../../component/panel/ConnectorBadge';
 import { CATEGORY_ICONS } from '../../component/theme/icons';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
@@ -38,6 +39,7 @@ function createOption(
       return {
         value,
         label: localizeName(findConnectorType(value) ?? { name: value }, localization.language),
+        picture: <ConnectorBadge connectorTypeIds={[value]} />,
       };
   }
 }
@@ -61,9 +63,14 @@ export function FacetFilter({ facet, query, onChange }: FacetFilterProps): React
       ([value, count]) => ({
         ...createOption(facet, value, localization),
         description: translate('common.deviceCount', { count }),
+        count,
       }),
     );
-    setOptions(sortNaturally(countedOptions, (option) => option.label));
+    const sortedOptions = sortNaturally(countedOptions, (option) => option.label);
+    // By name, rare connectors would precede BNC and XLR.
+    if (facet === 'connectorTypeIds')
+      sortedOptions.sort((first, second) => second.count - first.count);
+    setOptions(sortedOptions);
   }
 
   const title = translate(`catalogue.facets.${facet}`);
@@ -87,6 +94,7 @@ export function FacetFilter({ facet, query, onChange }: FacetFilterProps): React
         <MultiOptionPicker
           title={title}
           options={options}
+          emptyMessage={translate('catalogue.noFacetValues')}
           values={query[facet]}
           onChange={(values) => onChange({ ...query, [facet]: values })}
           onClose={() => setOptions(undefined)}

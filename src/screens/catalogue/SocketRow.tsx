@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '../../component/controls/AppText';
 import { CardSegment } from '../../component/controls/CardSegment';
 import { Row } from '../../component/controls/Row';
-import { DIRECTION_ICONS } from '../../component/theme/icons';
+import { SocketBadge } from '../../component/panel/SocketBadge';
 import { createThemedStyles } from '../../component/theme/theme';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Socket } from '../../types/socket';
 import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
-import { getSocketFamily } from '../../utils/graph/socketSignals';
 
 interface SocketRowProps {
   socket: Socket;
@@ -37,19 +34,10 @@ export function SocketRow({
         role="radio"
         accessibilityLabel={[socket.label, direction, cabling, side].join(', ')}
         isChecked={isSelected}
-        icon={DIRECTION_ICONS[socket.direction]}
-        iconColor={getSocketFamily(socket)}
+        leading={<SocketBadge socket={socket} />}
         title={socket.label}
-        subtitle={cabling}
+        subtitle={`${cabling}\n${direction} · ${side}`}
         onPress={onPress}
-        trailing={
-          <View style={styles.position}>
-            <AppText variant="secondary" color="text">
-              {direction}
-            </AppText>
-            <AppText variant="secondary">{side}</AppText>
-          </View>
-        }
       />
     </CardSegment>
   );
@@ -57,5 +45,4 @@ export function SocketRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   selected: { backgroundColor: colors.raised },
-  position: { alignItems: 'flex-end' },
 }));

@@ -3,12 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../component/controls/Button';
 import { ConfirmDialog } from '../../component/controls/ConfirmDialog';
 import { IconButton } from '../../component/controls/IconButton';
-import { SPACING } from '../../component/theme/tokens';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { deleteCustomDevice, readDeviceUsage } from '../../store/deviceEditor/customDeviceCommands';
 import type { RootNavigation } from '../../types/navigation';
@@ -36,42 +35,49 @@ export function DeviceEditButtons({ deviceId, onDeleted }: DeviceEditButtonsProp
     );
   }
 
+  function duplicateDevice(): void {
+    navigation.navigate('DeviceEditor', { mode: 'duplicate', deviceId });
+  }
+
+  if (!customDevice) {
+    return (
+      <Button
+        size="compact"
+        variant="secondary"
+        icon={Copy}
+        label={translate('editor.duplicate')}
+        onPress={duplicateDevice}
+        style={styles.button}
+      />
+    );
+  }
   return (
     <>
-      {customDevice && (
-        <Button
-          size="compact"
-          variant="secondary"
-          icon={Pencil}
-          label={translate('common.edit')}
-          onPress={() => navigation.navigate('DeviceEditor', { mode: 'edit', deviceId })}
-        />
-      )}
-      {/* These wrap together, so that the icon button is never alone on a line. */}
-      <View style={styles.buttonGroup}>
-        <Button
-          style={styles.duplicateButton}
-          size="compact"
-          variant="secondary"
-          icon={Copy}
-          label={translate('editor.duplicate')}
-          onPress={() => navigation.navigate('DeviceEditor', { mode: 'duplicate', deviceId })}
-        />
-        {customDevice && (
-          <IconButton
-            variant="secondary"
-            color="error"
-            icon={Trash2}
-            accessibilityLabel={translate('editor.delete.action')}
-            onPress={requestDeletion}
-          />
-        )}
-      </View>
-      {customDevice && isConfirming && (
+      <Button
+        size="compact"
+        variant="secondary"
+        icon={Pencil}
+        label={translate('common.edit')}
+        onPress={() => navigation.navigate('DeviceEditor', { mode: 'edit', deviceId })}
+      />
+      <IconButton
+        variant="secondary"
+        icon={Copy}
+        accessibilityLabel={translate('editor.duplicate')}
+        onPress={duplicateDevice}
+      />
+      <IconButton
+        variant="secondary"
+        color="error"
+        icon={Trash2}
+        accessibilityLabel={translate('editor.delete.action')}
+        onPress={requestDeletion}
+      />
+      {isConfirming && (
         <ConfirmDialog
           isDestructive
-          title={translate('editor.delete.title', { name: customDevice.model })}
-          message={translate('editor.delete.message')}
+          title={translate('editor.delete.title')}
+          message={translate('editor.delete.message', { name: customDevice.model })}
           confirmLabel={translate('common.delete')}
           onConfirm={() =>
             usageCheck.runCommand(() => deleteCustomDevice(store, customDevice), onDeleted)
@@ -84,7 +90,4 @@ export function DeviceEditButtons({ deviceId, onDeleted }: DeviceEditButtonsProp
   );
 }
 
-const styles = StyleSheet.create({
-  buttonGroup: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
-  duplicateButton: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ button: { maxWidth: '100%' } });

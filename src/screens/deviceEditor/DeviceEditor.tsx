@@ -19,10 +19,7 @@ export function DeviceEditor({ source }: { source: EditorSource }): ReactElement
       {tool?.kind === 'picture' ? (
         <PictureAligner tool={tool} />
       ) : (
-        <>
-          <EditorBody />
-          <EditorFooter isSaving={usageCheck.isBusy} onSave={saveDraft} />
-        </>
+        <EditorBody footer={<EditorFooter isSaving={usageCheck.isBusy} onSave={saveDraft} />} />
       )}
       <UsageConflictDialog usageCheck={usageCheck} />
       <DiscardGuard isSaved={isSaved} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../component/controls/TextField';
 import { useLocalization } from '../../store/core/storeContext';
@@ -7,9 +6,11 @@ import { useEditor, useEditorState } from '../../store/deviceEditor/editorContex
 import type { DeviceFieldName } from '../../types/deviceEditor';
 import { parseDeviceForm } from '../../utils/deviceEditor/deviceForm';
 
-type DeviceFieldProps = Pick<TextFieldProps, 'placeholder' | 'suffix'> & { name: DeviceFieldName };
+type DeviceFieldProps = Pick<TextFieldProps, 'placeholder' | 'suffix' | 'style'> & {
+  name: DeviceFieldName;
+};
 
-/** A field with a `suffix` takes a number, and shares its line with the other figures. */
+/** A field with a `suffix` takes a number. */
 export function DeviceField({ name, ...fieldProps }: DeviceFieldProps): ReactElement {
   const editor = useEditor();
   const localization = useLocalization();
@@ -27,9 +28,6 @@ export function DeviceField({ name, ...fieldProps }: DeviceFieldProps): ReactEle
       autoCapitalize="words"
       autoCorrect={false}
       enterKeyHint="done"
-      style={fieldProps.suffix ? styles.figure : undefined}
     />
   );
 }
-
-const styles = StyleSheet.create({ figure: { flex: 1 } });

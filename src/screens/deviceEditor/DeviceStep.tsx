@@ -6,6 +6,7 @@ import { Section } from '../../component/controls/Section';
 import { SegmentedRow } from '../../component/controls/SegmentedRow';
 import { StepperRow } from '../../component/controls/StepperRow';
 import { SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useLocalization } from '../../store/core/storeContext';
 import { editDraft } from '../../store/deviceEditor/draftCommands';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
@@ -18,11 +19,20 @@ export function DeviceStep(): ReactElement {
   const editor = useEditor();
   const { translate } = useLocalization();
   const { rackUnits, widthFraction } = useEditorState((state) => state.device);
+  const isLow = useIsLowLayout();
   return (
     <>
-      <View style={styles.names}>
-        <DeviceField name="model" placeholder={translate('editor.device.modelPlaceholder')} />
-        <DeviceField name="maker" placeholder={translate('editor.device.optional')} />
+      <View style={isLow ? styles.columns : styles.names}>
+        <DeviceField
+          name="model"
+          style={isLow && styles.column}
+          placeholder={translate('editor.device.modelPlaceholder')}
+        />
+        <DeviceField
+          name="maker"
+          style={isLow && styles.column}
+          placeholder={translate('editor.device.optional')}
+        />
       </View>
       <RowGroup>
         <CategoryRow />
@@ -54,10 +64,10 @@ export function DeviceStep(): ReactElement {
         )}
       </RowGroup>
       <Section footnote={translate('editor.device.figuresHint')}>
-        <View style={styles.figures}>
-          <DeviceField name="depthMm" suffix="mm" />
-          <DeviceField name="weightKg" suffix="kg" />
-          <DeviceField name="powerW" suffix="W" />
+        <View style={styles.columns}>
+          <DeviceField name="depthMm" suffix="mm" style={styles.column} />
+          <DeviceField name="weightKg" suffix="kg" style={styles.column} />
+          <DeviceField name="powerW" suffix="W" style={styles.column} />
         </View>
       </Section>
     </>
@@ -65,6 +75,7 @@ export function DeviceStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1 },
   names: { gap: SPACING.md },
-  figures: { flexDirection: 'row', gap: SPACING.sm },
+  columns: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollColumn } from '../../component/controls/ScrollColumn';
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisible';
 import { createThemedStyles } from '../../component/theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useLocalization } from '../../store/core/storeContext';
 import { showStep } from '../../store/deviceEditor/draftCommands';
@@ -32,7 +34,7 @@ const STEP_COMPONENTS: Record<EditorStep, () => ReactElement> = {
 };
 
 /** The panel stays in view above or beside the controls, so that every edit shows at once. */
-export function EditorBody(): ReactElement {
+export function EditorBody({ footer }: { footer: ReactNode }): ReactElement {
   const styles = useStyles();
   const editor = useEditor();
   const { translate } = useLocalization();
@@ -41,18 +43,34 @@ export function EditorBody(): ReactElement {
   const socket = useEditorState(selectSocket);
   const { width, height } = useWindowDimensions();
   const isSideBySide = useIsWideLayout() || width > height;
+  const isLow = useIsLowLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const insets = useSafeAreaInsets();
+  // The keyboard leaves a low window just enough height for one field.
+  const hasBars = !(isLow && isKeyboardVisible);
   const stageHeight = Math.min(height * STAGE_HEIGHT_FRACTION, MAX_STAGE_HEIGHT);
   const StepComponent = STEP_COMPONENTS[step];
   return (
     <View style={[styles.fill, isSideBySide && styles.columns]}>
       {(isSideBySide || !isKeyboardVisible) && (
-        <View style={isSideBySide ? styles.fill : { height: stageHeight }}>
+        <View
+          style={[
+            styles.stage,
+            isSideBySide
+              ? [styles.fill, { paddingBottom: insets.bottom }]
+              : { height: stageHeight },
+          ]}
+        >
           <PanelStage />
+          {isLow && (
+            <View style={styles.stageBanner}>
+              <ProblemBanner />
+            </View>
+          )}
         </View>
       )}
       <View style={isSideBySide ? styles.sideColumn : styles.lowerColumn}>
-        {!tool && (
+        {!tool && hasBars && (
           <SegmentedControl
             segmentRole="tab"
             accessibilityLabel={translate('editor.stepsLabel')}
@@ -71,7 +89,8 @@ export function EditorBody(): ReactElement {
           {tool?.kind === 'route' && <RouteForm tool={tool} />}
           {!tool && <StepComponent />}
         </ScrollColumn>
-        <ProblemBanner />
+        {!isLow && <ProblemBanner />}
+        {hasBars && footer}
       </View>
     </View>
   );
@@ -80,7 +99,9 @@ export function EditorBody(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
+  stage: { overflow: 'hidden', backgroundColor: colors.canvas },
+  stageBanner: { position: 'absolute', top: 0, left: 0, right: 0 },
   lowerColumn: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   sideColumn: { width: 392, maxWidth: '55%', borderLeftWidth: 1, borderColor: colors.border },
-  tabs: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.md, marginBottom: SPACING.xs },
+  tabs: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.md, marginBottom: SPACING.sm },
 }));

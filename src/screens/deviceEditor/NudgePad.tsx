@@ -3,11 +3,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { ButtonPill } from '../../component/controls/ButtonPill';
 import { IconButton } from '../../component/controls/IconButton';
-import { createThemedStyles } from '../../component/theme/theme';
-import { RADIUS } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { PointMm } from '../../types/drawing';
 
@@ -24,10 +22,9 @@ interface NudgePadProps {
 }
 
 export function NudgePad({ point, onChange }: NudgePadProps): ReactElement {
-  const styles = useStyles();
   const { translate } = useLocalization();
   return (
-    <View style={styles.pad}>
+    <ButtonPill>
       {NUDGES.map(({ direction, icon, xMm, yMm }) => (
         <IconButton
           key={direction}
@@ -36,10 +33,6 @@ export function NudgePad({ point, onChange }: NudgePadProps): ReactElement {
           onPress={() => onChange({ xMm: point.xMm + xMm, yMm: point.yMm + yMm })}
         />
       ))}
-    </View>
+    </ButtonPill>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  pad: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.raised },
-}));

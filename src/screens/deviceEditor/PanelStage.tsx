@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { useMeasuredSize } from '../../component/controls/useMeasuredSize';
-import { createThemedStyles } from '../../component/theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { showSide } from '../../store/deviceEditor/draftCommands';
@@ -22,7 +21,6 @@ function selectHintKey(state: EditorState): 'row' | 'route' | 'move' | 'place' |
 
 /** The zoomable panel, with a hint above it and the choice of side below. */
 export function PanelStage(): ReactElement {
-  const styles = useStyles();
   const editor = useEditor();
   const { translate, language } = useLocalization();
   const [size, handleLayout] = useMeasuredSize();
@@ -40,6 +38,7 @@ export function PanelStage(): ReactElement {
       />
       {hintKey !== 'row' && (
         <SegmentedControl
+          hasEvenSegments
           accessibilityLabel={translate('editor.panel.side')}
           options={panels.map((panel) => ({
             value: panel.side,
@@ -54,7 +53,7 @@ export function PanelStage(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
   sides: { position: 'absolute', left: SCREEN_MARGIN, bottom: SPACING.sm, maxWidth: '62%' },
-}));
+});

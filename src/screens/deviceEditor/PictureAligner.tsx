@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { createFloatingSurfaceStyle } from '../../component/canvas/floatingSurface';
 import { StageButtons } from '../../component/canvas/StageButtons';
 import { useMeasuredSize } from '../../component/controls/useMeasuredSize';
 import { DARK_COLORS } from '../../component/theme/colors';
-import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { DARK_THEME, ThemeContext } from '../../component/theme/theme';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import {
   useDraftImageUri,
@@ -58,39 +60,41 @@ export function PictureAligner({
 
   return (
     <>
-      <View onLayout={handleLayout} style={styles.stage}>
-        {size && imageUri ? (
-          <PictureCanvas
-            size={size}
-            panel={panel}
-            imageUri={imageUri}
-            aspectRatio={aspectRatio}
-            liveFrame={liveFrame}
-          />
-        ) : null}
-        <StageHint text={translate('editor.hints.picture')} />
-        <View style={styles.nudgePad}>
-          <NudgePad
-            point={{ xMm: 0, yMm: 0 }}
-            onChange={(offset) => liveFrame.set(panImageFrame(liveFrame.get(), panel, offset))}
+      <ThemeContext value={DARK_THEME}>
+        <View onLayout={handleLayout} style={styles.stage}>
+          {size && imageUri ? (
+            <PictureCanvas
+              size={size}
+              panel={panel}
+              imageUri={imageUri}
+              aspectRatio={aspectRatio}
+              liveFrame={liveFrame}
+            />
+          ) : null}
+          <StageHint text={translate('editor.hints.picture')} />
+          <View style={styles.nudgePad}>
+            <NudgePad
+              point={{ xMm: 0, yMm: 0 }}
+              onChange={(offset) => liveFrame.set(panImageFrame(liveFrame.get(), panel, offset))}
+            />
+          </View>
+          <StageButtons
+            actions={[
+              {
+                icon: ZoomOut,
+                label: translate('wiring.zoomOut'),
+                onPress: () => zoomPicture(1 / ZOOM_FACTOR),
+              },
+              {
+                icon: ZoomIn,
+                label: translate('wiring.zoomIn'),
+                onPress: () => zoomPicture(ZOOM_FACTOR),
+              },
+              { icon: Maximize, label: translate('editor.picture.reset'), onPress: resetPicture },
+            ]}
           />
         </View>
-        <StageButtons
-          actions={[
-            {
-              icon: ZoomOut,
-              label: translate('wiring.zoomOut'),
-              onPress: () => zoomPicture(1 / ZOOM_FACTOR),
-            },
-            {
-              icon: ZoomIn,
-              label: translate('wiring.zoomIn'),
-              onPress: () => zoomPicture(ZOOM_FACTOR),
-            },
-            { icon: Maximize, label: translate('editor.picture.reset'), onPress: resetPicture },
-          ]}
-        />
-      </View>
+      </ThemeContext>
       <ToolFooter
         label={translate('editor.picture.confirm')}
         onPress={() => confirmPicture(editor, imageId, liveFrame.get())}
@@ -101,5 +105,11 @@ export function PictureAligner({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: DARK_COLORS.canvas },
-  nudgePad: { position: 'absolute', left: SCREEN_MARGIN, bottom: SPACING.sm },
+  nudgePad: {
+    ...createFloatingSurfaceStyle(DARK_THEME),
+    borderRadius: RADIUS.pill,
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    bottom: SPACING.sm,
+  },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PickerRow } from '../../component/controls/PickerRow';
 import { RowGroup } from '../../component/controls/RowGroup';
+import { SocketBadge } from '../../component/panel/SocketBadge';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
@@ -13,7 +14,6 @@ import {
   getPresetProperties,
 } from '../../utils/deviceEditor/socketPresets';
 import { listPresetOptions } from './pickerOptions';
-import { SocketBadge } from './SocketBadge';
 import { Tile } from './Tile';
 
 /** Chooses what a tap on the panel places. The tiles are shortcuts into the full list. */

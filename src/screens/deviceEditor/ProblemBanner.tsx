@@ -10,7 +10,7 @@ import { selectPreviewDevice, selectRowProblem } from '../../store/deviceEditor/
 import { describeDraftProblem, listDraftProblems } from '../../utils/deviceEditor/draftProblems';
 import { findRouteDraftProblem } from '../../utils/deviceEditor/routeDraft';
 
-/** Names the first problem of the open tool, or else of the draft. It sits below the controls, so they never move. */
+/** Names the first problem of the open tool, or else of the draft. */
 export function ProblemBanner(): ReactElement | null {
   const editor = useEditor();
   const localization = useLocalization();

@@ -40,6 +40,7 @@ export function RouteEndRow({ route, end }: { route: RouteDraft; end: RouteEnd }
           options={device.sockets
             .filter((socket) => canJoinRouteEnd(socket, end) || route[end].includes(socket.id))
             .map((socket) => createSocketOption(socket, localization))}
+          emptyMessage={translate('editor.route.noSuitableSockets')}
           values={route[end]}
           onChange={(socketIds) => updateRoute(editor, { [end]: socketIds })}
           onClose={() => setIsListOpen(false)}

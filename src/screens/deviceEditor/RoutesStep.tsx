@@ -2,14 +2,14 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import Pointer from 'lucide-react-native/icons/pointer';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
-import { Banner } from '../../component/controls/Banner';
 import { Icon } from '../../component/controls/Icon';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
+import { useToast } from '../../component/controls/toastContext';
 import { ROUTE_ICONS } from '../../component/theme/icons';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
@@ -33,13 +33,20 @@ export function RoutesStep(): ReactElement {
   const localization = useLocalization();
   const { translate } = localization;
   const device = useEditorState((state) => state.device);
-  const [failedShortcut, setFailedShortcut] = useState<Shortcut>();
+  const showToast = useToast();
   const descriptions = describeRoutes(device, localization);
 
   function applyShortcut(shortcut: Shortcut): void {
     const routedDevice = shortcut.addRoutes(device);
-    setFailedShortcut(routedDevice ? undefined : shortcut);
-    if (routedDevice) editDraft(editor, () => routedDevice);
+    if (routedDevice) {
+      editDraft(editor, () => routedDevice);
+      return;
+    }
+    const message = translate(`editor.routes.${shortcut.name}.failure`, {
+      frontCount: listPanelSockets(device, 'front').length,
+      rearCount: listPanelSockets(device, 'rear').length,
+    });
+    showToast({ tone: 'error', message });
   }
 
   return (
@@ -59,15 +66,6 @@ export function RoutesStep(): ReactElement {
         </RowGroup>
       ) : (
         <AppText color="textSecondary">{translate('editor.routes.empty')}</AppText>
-      )}
-      {failedShortcut && (
-        <Banner
-          tone="error"
-          title={translate(`editor.routes.${failedShortcut.name}.failure`, {
-            frontCount: listPanelSockets(device, 'front').length,
-            rearCount: listPanelSockets(device, 'rear').length,
-          })}
-        />
       )}
       <RowGroup title={translate('editor.routes.add')}>
         {SHORTCUTS.map((shortcut) => (
@@ -91,4 +89,4 @@ export function RoutesStep(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ step: { gap: SPACING.md } });
+const styles = StyleSheet.create({ step: { gap: SPACING.lg } });

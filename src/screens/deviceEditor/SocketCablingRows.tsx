@@ -4,6 +4,7 @@ import { MultiOptionPicker } from '../../component/controls/MultiOptionPicker';
 import { PickerRow } from '../../component/controls/PickerRow';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
+import { ConnectorBadge } from '../../component/panel/ConnectorBadge';
 import { useLocalization } from '../../store/core/storeContext';
 import { SIGNAL_LEVELS, type Socket } from '../../types/socket';
 import { listConnectorTypes } from '../../utils/catalogue/cablingTypes';
@@ -48,6 +49,7 @@ export function SocketCablingRows({ socket, onEdit }: SocketCablingRowsProps): R
           options={listConnectorTypes().map((connectorType) => ({
             value: connectorType.id,
             label: localizeName(connectorType, language),
+            picture: <ConnectorBadge connectorTypeIds={[connectorType.id]} />,
           }))}
           value={socket.connectorTypeId}
           onChange={(id) => onEdit((current) => changeConnector(current, id))}

@@ -42,10 +42,10 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
-  picture: { minHeight: 40, justifyContent: 'center' },
+  picture: { minHeight: 48, justifyContent: 'center' },
   label: { textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '../../component/controls/Button';
-import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
+import { DialogButtons } from '../../component/controls/DialogButtons';
 import { useToast } from '../../component/controls/toastContext';
 import { useLocalization } from '../../store/core/storeContext';
 
@@ -24,14 +23,5 @@ export function ConfirmButtons({ label, onConfirm }: ConfirmButtonsProps): React
     });
   }
 
-  return (
-    <>
-      <Button label={label} isBusy={isBusy} onPress={handleConfirm} />
-      <CloseSheetButton
-        label={translate('common.cancel')}
-        variant="secondary"
-        isDisabled={isBusy}
-      />
-    </>
-  );
+  return <DialogButtons label={label} isBusy={isBusy} onPress={handleConfirm} />;
 }

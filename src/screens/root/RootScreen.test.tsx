@@ -34,6 +34,25 @@ it('offers to show all setups after a search without results', async () => {
   expect(screen.getByLabelText(/^Studio A,/)).toBeOnTheScreen();
 });
 
+it('names a new setup after its template when the name field is empty', async () => {
+  const store = await renderRootScreen();
+
+  for (const label of ['New', /^Podcast studio/, 'Create']) await pressControl(label);
+
+  const names = Array.from(store.getState().tables.setup.values(), ({ name }) => name);
+  expect(names).toEqual(['Studio A', 'Podcast studio']);
+});
+
+it('explains a catalogue filter that the search leaves without options', async () => {
+  await renderRootScreen();
+
+  await pressControl('Catalogue');
+  await fireEvent.changeText(screen.getByLabelText('Search devices'), 'Zeppelin');
+  await pressControl('Maker');
+
+  expect(screen.getByText(/^No device matches/)).toBeOnTheScreen();
+});
+
 it('refuses a foreign setup file with its cause', async () => {
   const store = await renderRootScreen();
   const bytes = new Uint8Array(Buffer.from('%PDF-1.7'));

@@ -30,6 +30,7 @@ export function NewSetupSheet({ onCreated, onClose }: NewSetupSheetProps): React
     <SetupNameSheet
       title={translate('setups.newTitle')}
       confirmLabel={translate('common.create')}
+      defaultName={selectedId && translate(`templates.${selectedId}.name`)}
       onSubmit={(name) => onCreated(createSetup(store, name, selectedId).id)}
       onClose={onClose}
     >

@@ -81,7 +81,7 @@ export function SetupCard({
           )}
         </View>
         <View style={[styles.titleRow, { paddingRight: buttonsWidth + SPACING.md }]}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+          <AppText variant="heading" numberOfLines={3} style={styles.name}>
             {name}
           </AppText>
         </View>

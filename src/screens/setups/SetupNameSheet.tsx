@@ -8,20 +8,25 @@ interface SetupNameSheetProps {
   title: string;
   confirmLabel: string;
   initialText?: string;
+  /** Submitted while the field is empty. */
+  defaultName?: string;
   onSubmit: (name: string) => void;
   onClose: () => void;
   children?: ReactNode;
 }
 
-export function SetupNameSheet(props: SetupNameSheetProps): ReactElement {
+export function SetupNameSheet({
+  defaultName = '',
+  ...sheetProps
+}: SetupNameSheetProps): ReactElement {
   const localization = useLocalization();
   const { translate } = localization;
   return (
     <TextPromptSheet
-      {...props}
+      {...sheetProps}
       label={translate('common.name')}
-      placeholder={translate('setups.namePlaceholder')}
-      parse={(text) => parseName(text, localization)}
+      placeholder={defaultName || translate('setups.namePlaceholder')}
+      parse={(text) => parseName(text.trim() || defaultName, localization)}
     />
   );
 }

@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { CardGrid } from '../../component/controls/CardGrid';
 import { NoResultsState } from '../../component/controls/NoResultsState';
 import { SearchField } from '../../component/controls/SearchField';
-import { createSectionGroups } from '../../component/lists/createSectionGroups';
-import { GroupedList } from '../../component/lists/GroupedList';
+import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
 import type { StockItem } from '../../types/records';
+import { listStockCards } from '../../utils/stock/listStockCards';
 import { listStockSearchTexts, listStockSections } from '../../utils/stock/listStockSections';
-import { sumQuantities } from '../../utils/stock/stockChanges';
 import { useSearchedSections } from '../lists/useSearchedSections';
-import { StockRow } from './StockRow';
+import { StockCard } from './StockCard';
 
 export function StockList({ onEdit }: { onEdit: (item: StockItem) => void }): ReactElement {
   const { translate, language } = useLocalization();
@@ -17,22 +18,29 @@ export function StockList({ onEdit }: { onEdit: (item: StockItem) => void }): Re
   const [query, setQuery] = useState('');
   const allSections = listStockSections(stockItems, language);
   const sections = useSearchedSections(allSections, query, listStockSearchTexts);
-  const groups = createSectionGroups(
-    sections,
-    (items) => translate('common.cableCount', { count: sumQuantities(items) }),
-    (item) => <StockRow item={item} onPress={() => onEdit(item)} />,
-  );
   return (
-    <GroupedList
-      groups={groups}
-      header={
+    <>
+      <View style={styles.search}>
         <SearchField
           value={query}
           placeholder={translate('stock.search')}
           onChangeText={setQuery}
         />
-      }
-      footer={sections.length === 0 && <NoResultsState onShowAll={() => setQuery('')} />}
-    />
+      </View>
+      {sections.length === 0 ? (
+        <NoResultsState onShowAll={() => setQuery('')} />
+      ) : (
+        <CardGrid
+          isMasonry
+          items={listStockCards(sections)}
+          scrollResetKey={query}
+          renderCard={(content) => <StockCard content={content} onEdit={onEdit} />}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});

@@ -45,6 +45,6 @@ export function StockRow({ item, onPress }: StockRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 58, paddingRight: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
   name: { flex: 1 },
 });

@@ -1,23 +1,22 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Import from 'lucide-react-native/icons/import';
-import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../component/controls/ActionSheet';
-import type { ButtonAction } from '../../component/controls/Button';
+import { Button, type ButtonAction } from '../../component/controls/Button';
 import { EmptyState } from '../../component/controls/EmptyState';
 import { IconButton } from '../../component/controls/IconButton';
 import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
-import { MAX_LIST_WIDTH } from '../../component/lists/GroupedList';
 import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
 import { type PickedStockFile, pickStockFile } from '../../store/stock/pickStockFile';
 import type { StockItem } from '../../types/records';
 import { createStockTable } from '../../utils/stock/listStockSections';
 import { useCsvExport } from '../lists/useCsvExport';
+import { CableCoilsIllustration } from './CableCoilsIllustration';
 import { ImportSheet } from './ImportSheet';
 import { StockItemSheet } from './StockItemSheet';
 import { StockList } from './StockList';
@@ -67,7 +66,7 @@ export function StockScreen(): ReactElement {
     if (!isEmpty) return <StockList onEdit={(item) => setSheet({ kind: 'item', item })} />;
     return (
       <EmptyState
-        icon={Package}
+        illustration={<CableCoilsIllustration />}
         title={translate('stock.empty')}
         message={translate('stock.emptyHint')}
         action={addAction}
@@ -78,17 +77,17 @@ export function StockScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={translate('stock.title')} maxWidth={MAX_LIST_WIDTH}>
+      <ScreenHeader title={translate('stock.title')}>
         <IconButton
           variant="secondary"
           icon={Ellipsis}
           accessibilityLabel={translate('stock.menu')}
           onPress={() => setSheet({ kind: 'menu' })}
         />
-        <IconButton
-          variant="primary"
+        <Button
+          size="compact"
           icon={Plus}
-          accessibilityLabel={translate('common.add')}
+          label={translate('stock.new')}
           onPress={addAction.onPress}
         />
       </ScreenHeader>

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { PickerOption } from '../../component/controls/OptionSheet';
+import { CableTypeBadge } from '../../component/panel/CableTypeBadge';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
 import { localizeName } from '../../utils/catalogue/localizeName';
 import { listStockCableTypes } from '../../utils/stock/listStockCableTypes';
@@ -13,6 +14,7 @@ export function useCableTypeOptions(): PickerOption<string>[] {
       listStockCableTypes(stockItems).map((cableType) => ({
         value: cableType.id,
         label: localizeName(cableType, language),
+        picture: <CableTypeBadge cableTypeId={cableType.id} />,
         searchAliases: [cableType.name, ...(cableType.searchAliases ?? [])],
       })),
     [stockItems, language],

@@ -1,5 +1,5 @@
 import type { PickerOption } from '../../component/controls/OptionSheet';
-import { DIRECTION_ICONS } from '../../component/theme/icons';
+import { SocketBadge } from '../../component/panel/SocketBadge';
 import type { Localization } from '../../types/localization';
 import type { Socket, SocketProperties } from '../../types/socket';
 import { localizeName } from '../../utils/catalogue/localizeName';
@@ -10,7 +10,6 @@ import {
   SOCKET_PRESETS,
 } from '../../utils/deviceEditor/socketPresets';
 import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
-import { findMainSignal } from '../../utils/graph/socketSignals';
 
 function createCablingOption(
   socket: SocketProperties,
@@ -18,8 +17,7 @@ function createCablingOption(
 ): Omit<PickerOption<string>, 'value' | 'label'> {
   return {
     description: describeSocketCabling(socket, localization),
-    icon: DIRECTION_ICONS[socket.direction],
-    iconColor: findMainSignal(socket.signalTypeIds)?.family,
+    picture: <SocketBadge socket={socket} />,
   };
 }
 
