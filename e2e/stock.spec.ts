@@ -42,13 +42,14 @@ test('imports a German Excel file, with a chosen type for an unknown name', asyn
     'Video;;',
     '3;BNC;7,5m',
     '2;bnc;7,5 m',
-    '4;Bühnenkabel;25 ft',
+    // Windows-1252 quotation marks, which the `TextDecoder` of Node 20 misreads in a unit test.
+    '4;\x84Bühnenkabel\x93;25 ft',
     'viele;HDMI;2',
   ];
   await launchStock(page);
   await pickFile(page, Buffer.from(lines.join('\r\n'), 'latin1'));
 
-  await getButton(page, /^Bühnenkabel/).tap();
+  await getButton(page, /^„Bühnenkabel“/).tap();
   await page.getByRole('radio', { name: 'XLR', exact: true }).tap();
   await getButton(page, 'Import 9 cables').tap();
 
