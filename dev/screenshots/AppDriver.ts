@@ -119,8 +119,8 @@ export class AppDriver {
   async captureScreen(name: string): Promise<Buffer> {
     // Unlike a phone, a browser leaves the hover and focus highlights on after a tap.
     await this.page.mouse.move(0, 0);
-    await this.page.evaluate(() => document.querySelector<HTMLElement>('button:focus')?.blur());
     await this.page.waitForTimeout(SETTLE_DURATION_MS);
+    await this.page.evaluate(() => document.querySelector<HTMLElement>('button:focus')?.blur());
     return this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
   }
 

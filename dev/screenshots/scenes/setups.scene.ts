@@ -12,17 +12,25 @@ test('first launch', async ({ page, app, content }) => {
   const setupFile = readFileSync('dev/compatibility/fixtures/setup-v1.loomplan');
   await app.chooseFile('files.import.action', 'Van.loomplan', setupFile);
   await app.captureAndCloseSheet('setups-import');
+  const unknownDevicesFile = Buffer.from(setupFile.toString().replaceAll('blackmagic-', 'future-'));
+  await app.chooseFile('files.import.action', 'Van.loomplan', unknownDevicesFile);
+  await app.captureAndCloseSheet('setups-import-unknown');
   await app.chooseFile('files.import.action', 'Van.loomplan', setupFile.subarray(0, 900));
   await app.captureAndCloseSheet('setups-import-refused');
 
   await app.tapButtons('setups.new', 'common.create');
   await app.captureScreen('setups-new');
+  await app.tapControl('radio', 'templates.flypack.name');
+  await app.captureScreen('setups-new-template');
+  await app.tapControl('radio', 'templates.empty.name');
   await app.fillField('common.name', content.getName('setup'));
   await app.tapButtons('common.create');
   for (const view of ['wiring', 'rack', 'signalPath', 'lists', 'live'] as const) {
     await app.tapControl('tab', `workspace.views.${view}`);
     await app.captureScreen(`empty-${view}`);
   }
+  await app.tapButtons('common.back');
+  await app.captureScreen('setups-empty-card');
 });
 
 test('setup cards and templates', async ({ page, app, content }) => {

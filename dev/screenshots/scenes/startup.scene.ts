@@ -28,5 +28,6 @@ test('render error', async ({ page, app, content }) => {
   });
   await launchApp(page, { content: content.createStudio() });
   await page.getByText(app.translate('common.app.renderFailed')).waitFor();
+  await app.tapButtons('common.technicalDetails');
   await app.captureScreen('startup-recovery');
 });

@@ -41,6 +41,12 @@ test('account and service problems', async ({ page, app }) => {
   await app.captureScreen('sync-consent');
 });
 
+test('technical details', async ({ page, app }) => {
+  await page.evaluate(() => window.setSyncScenario('unavailable'));
+  await app.tapButtons('sync.syncNow', 'common.technicalDetails');
+  await app.captureScreen('sync-details');
+});
+
 test('upload of an edit', async ({ page, app }) => {
   await page.evaluate(() => window.setSyncScenario('slow'));
   await editSlack(app);
