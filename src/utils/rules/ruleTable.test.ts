@@ -78,7 +78,7 @@ const RULE_CASES: Record<RuleId, RuleCase> = {
     reason: '3G Level B into a Level A input.',
   },
   'sample-rate-mismatch': {
-    candidate: ['midas-dl251/aes50-a', 'behringer-s16/aes50-a'],
+    candidate: ['midas-pro1/aes50-1', 'behringer-s16/aes50-a'],
     correction: { candidate: ['midas-dl32/aes50-a', 'behringer-s16/aes50-a'] },
     reason: 'No common sample rate: 96 against 44.1/48 kHz.',
   },
