@@ -31,3 +31,9 @@ it('selects the same protocol from either end', () => {
     checkCandidate([corePort, dantePort]).signal,
   );
 });
+
+it('names the speed of a Dante port that is too slow for the switch', () => {
+  const check = checkCandidate(['danteStageBox/dante-primary', 'arista-7050sx3-48yc8/port-49']);
+
+  expect(check.violations).toMatchObject([{ parameters: { source: { name: '1G Ethernet' } } }]);
+});

@@ -5,17 +5,23 @@ import { findConnectorType } from '../../catalogue/cablingTypes';
 import {
   findFastestSpeed,
   findMainSignal,
+  isEthernetSocket,
   isPassiveSocket,
   isPatchPoint,
 } from '../../graph/socketSignals';
 import { areDisjoint, isAbove } from './compareValues';
 
-/** An open patch point has no signal of its own, so its connector names it. */
-function getSignalName(socket: Socket): ReasonParameter {
-  const name = isPatchPoint(socket)
-    ? findConnectorType(socket.connectorTypeId)
-    : findMainSignal(socket.signalTypeIds);
-  return name ?? socket.signalTypeIds.join(', ');
+/** Names `socket` by what keeps it from `otherSocket`. An open patch point has only its connector. */
+function getSignalName(
+  socket: Socket,
+  otherSocket: Socket,
+  sentSignal?: SignalType,
+): ReasonParameter {
+  const { connectorTypeId, signalTypeIds } = socket;
+  if (isPatchPoint(socket)) return findConnectorType(connectorTypeId) ?? connectorTypeId;
+  const isSpeedMismatch = isEthernetSocket(socket) && isEthernetSocket(otherSocket);
+  const signal = isSpeedMismatch ? findFastestSpeed(socket, 'ethernet') : sentSignal;
+  return signal ?? findMainSignal(signalTypeIds) ?? signalTypeIds.join(', ');
 }
 
 /** The rating of a passive point is not a hard limit; `cable-rating-exceeded` covers it. */
@@ -25,14 +31,14 @@ function isTooFast({ rateGbps, standard }: SignalType, socket: Socket): boolean 
 }
 
 export function checkSignalType(link: Link): Finding | undefined {
-  const { signal, destinationSocket } = link;
+  const { signal, sourceSocket, destinationSocket } = link;
   if (signal && destinationSocket.signalTypeIds.includes(signal.id)) return undefined;
   if (signal && isTooFast(signal, destinationSocket)) return undefined;
   const origin = link.activeOrigin ?? link.routableOrigins[0];
   return {
     parameters: {
-      source: origin?.signal ?? getSignalName(link.sourceSocket),
-      destination: getSignalName(destinationSocket),
+      source: getSignalName(sourceSocket, destinationSocket, origin?.signal),
+      destination: getSignalName(destinationSocket, sourceSocket),
     },
   };
 }
