@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { FONTS } from '../theme/typography';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   accessibilityLabel: string;
@@ -18,6 +19,7 @@ export function InputBox({
   isInvalid = false,
   leading,
   trailing,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -25,6 +27,7 @@ export function InputBox({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus);
   return (
     <View
       style={[
@@ -41,6 +44,7 @@ export function InputBox({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
+        {...autoFocusProps}
         aria-label={accessibilityLabel}
         onFocus={(event) => {
           setIsFocused(true);
