@@ -16,7 +16,7 @@ import {
 } from '../../utils/records/recordChanges';
 import { commitChanges } from '../core/commitChanges';
 import type { AppStore } from '../core/createAppStore';
-import { readRecords, readSetupGraph } from '../core/readRecords';
+import { readPanelImages, readRecords, readSetupGraph } from '../core/readRecords';
 
 /** Reads every setup that has an instance of the device, open or not. An unsaved device has none. */
 async function readGraphsUsingDevice(store: AppStore, deviceId: string): Promise<SetupGraph[]> {
@@ -43,10 +43,7 @@ async function readImageDeletions(
   const unusedIds = listImageIds([...tables.customDevice.values()]).filter(
     (id) => !keptIds.includes(id),
   );
-  const reads = unusedIds.map((id) =>
-    readRecords(store, ['panelImage'], { column: 'id', value: id }),
-  );
-  const images = listRecordsOfType((await Promise.all(reads)).flat(), 'panelImage');
+  const images = listRecordsOfType(await readPanelImages(store, unusedIds), 'panelImage');
   return images.map((image) => deleteRecord('panelImage', image));
 }
 
