@@ -72,6 +72,17 @@ it("checks a cable again when it repeats a source above the setup's new SDI cap"
   expect(checkAllCables(cappedGraph)[1].signal.id).toBe('sdi-3g');
 });
 
+it("checks an unfed router output again under the setup's new SDI cap", () => {
+  const graph = createGraphFromWires([['router/sdi-out-1', 'monitor12g/sdi-in-1']]);
+  reuseCableChecks(graph);
+  checkAllCables(graph);
+
+  const cappedGraph = capSetupAt3g(graph);
+  reuseCableChecks(cappedGraph);
+
+  expect(checkAllCables(cappedGraph)[0].signal.id).toBe('sdi-3g');
+});
+
 it("keeps the result of a cable whose sockets are within the setup's new SDI cap", () => {
   const graph = createGraphFromWires([['camera3g/sdi-out', 'monitor3g/sdi-in-1']]);
   reuseCableChecks(graph);

@@ -2,7 +2,7 @@ import type { SetupGraph } from '../../types/graph';
 import type { ConnectionCheck } from '../../types/rules';
 import type { Socket } from '../../types/socket';
 import { memoizeByObject } from '../collections/memoize';
-import { listSpeeds } from '../graph/socketSignals';
+import { findCommonSignal } from '../graph/socketSignals';
 import { getCableCheckCache } from './checkConnection';
 import { isAbove } from './checks/compareValues';
 import { listAffectedCables } from './listAffectedCables';
@@ -37,15 +37,20 @@ function isReusable(check: ConnectionCheck): boolean {
 
 /** A repeating output without a known origin is assumed to run at the setup's SDI cap. */
 function isAffectedByCap(
-  { sourceSocket }: ConnectionCheck,
+  { signal, sourceSocket, destinationSocket }: ConnectionCheck,
   { setup: previousSetup }: SetupGraph,
   { setup }: SetupGraph,
 ): boolean {
-  if (previousSetup.maxSdiRateGbps === setup.maxSdiRateGbps || !sourceSocket.passThrough) {
-    return false;
-  }
-  const rateGbps = listSpeeds(sourceSocket.signalTypeIds, 'sdi')[0]?.rateGbps;
-  return isAbove(rateGbps, previousSetup.maxSdiRateGbps) || isAbove(rateGbps, setup.maxSdiRateGbps);
+  if (previousSetup.maxSdiRateGbps === setup.maxSdiRateGbps) return false;
+  if (!sourceSocket.passThrough || signal?.standard !== 'sdi') return false;
+  const uncappedSignal = findCommonSignal(
+    sourceSocket.signalTypeIds,
+    destinationSocket.signalTypeIds,
+  );
+  return (
+    isAbove(signal.rateGbps, setup.maxSdiRateGbps) ||
+    isAbove(uncappedSignal?.rateGbps, previousSetup.maxSdiRateGbps)
+  );
 }
 
 /**
