@@ -1,7 +1,7 @@
 import type { SqlDriver, SqlStatement } from '../../types/services';
 
 /** The values that stay on this device. */
-export type LocalValueKey = 'preferences' | 'syncCheckpoint';
+type LocalValueKey = 'preferences' | 'syncCheckpoint';
 
 export async function queryLocalValue(
   driver: SqlDriver,

@@ -39,7 +39,7 @@ export async function pickImage({
   if (source === 'camera' && !(await requestCameraAccess())) return { status: 'permissionDenied' };
 
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
-  // A quality below 1 makes both platforms encode the picture again, which also converts HEIC.
+  // A quality below 1 makes both platforms encode the picture again: HEIC as JPEG, PNG as PNG.
   const { didCancel, errorCode, assets } = await launchPicker({
     mediaType: 'photo',
     maxWidth: maxSidePx,

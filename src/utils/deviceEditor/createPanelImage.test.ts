@@ -1,3 +1,5 @@
+import { PNG } from 'pngjs';
+
 import { createPanelImage } from './createPanelImage';
 
 const ORIENTATION_6_ENTRY_HEX = '011200030000000100060000';
@@ -38,10 +40,19 @@ describe('a JPEG with a location in EXIF and XMP', () => {
   });
 });
 
+it('accepts a PNG screenshot of 2.5 MB', () => {
+  const bytes = PNG.sync.write(new PNG({ width: 1600, height: 400 }), {
+    deflateLevel: 0,
+    filterType: 0,
+  });
+
+  expect(createPanelImage(new Uint8Array(bytes)).status).toBe('created');
+});
+
 it.each([
   ['unreadable', 'a GIF', Buffer.from('GIF89a......')],
   ['unreadable', 'a truncated JPEG', Buffer.from('ffd8ffe1ffff000000000000', 'hex')],
-  ['tooLarge', 'a JPEG of 1 MB', Buffer.alloc(1_000_000, 'ffd8ffe0', 'hex')],
+  ['tooLarge', 'a JPEG over 3 MB', Buffer.alloc(3_000_001, 'ffd8ffe0', 'hex')],
 ])('reports %s for %s', (status, _name, bytes) => {
   expect(createPanelImage(new Uint8Array(bytes))).toEqual({ status });
 });

@@ -7,8 +7,8 @@ import { createRecordMeta } from '../records/recordChanges';
 /** Gives about three pixels a millimetre on a 19-inch panel. */
 export const PANEL_IMAGE_OPTIONS = { maxSidePx: 1600, jpegQuality: 0.5 } as const;
 
-/** As base64, this stays below the 1 MB of an iCloud record. */
-const MAX_IMAGE_BYTES = 700_000;
+/** The picker keeps a PNG, such as a screenshot, lossless: about ten times the size of a JPEG. */
+const MAX_IMAGE_BYTES = 3_000_000;
 
 type PanelImageResult =
   { status: 'created'; image: PanelImage } | { status: 'unreadable' | 'tooLarge' };
