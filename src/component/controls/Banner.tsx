@@ -6,6 +6,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getToneColorName } from '../theme/colors';
 import { type IconComponent, STATUS_ICONS, type StatusTone } from '../theme/icons';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { BannerButton } from './BannerButton';
 import type { ButtonAction } from './Button';
@@ -22,6 +23,8 @@ interface BannerProps {
   icon?: IconComponent;
   action?: ButtonAction;
   onDismiss?: () => void;
+  /** Limits text scaling in a banner that does not scroll, and would displace the content. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,10 +35,12 @@ export function Banner({
   icon = STATUS_ICONS[tone],
   action,
   onDismiss,
+  isPinned = false,
   style,
 }: BannerProps): ReactElement {
   const { t: translate } = useTranslation();
   useAnnouncement(tone === 'error' ? title : undefined);
+  const maxFontScale = isPinned ? MAX_BAR_FONT_SCALE : undefined;
   return (
     <TintedView
       tone={tone}
@@ -45,8 +50,14 @@ export function Banner({
       <Icon icon={icon} color={getToneColorName(tone)} />
       <View style={styles.content}>
         <View style={[styles.texts, message ? styles.longTexts : undefined]}>
-          <AppText variant="bodyMedium">{title}</AppText>
-          {message ? <AppText variant="secondary">{message}</AppText> : null}
+          <AppText variant="bodyMedium" maxFontSizeMultiplier={maxFontScale}>
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="secondary" maxFontSizeMultiplier={maxFontScale}>
+              {message}
+            </AppText>
+          ) : null}
         </View>
         {action && <BannerButton {...action} />}
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -21,7 +22,7 @@ export function BannerButton({ label, icon, onPress }: ButtonAction): ReactEleme
     >
       <View style={styles.pill}>
         {icon && <Icon icon={icon} size={16} />}
-        <AppText variant="label" style={styles.label}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
           {label}
         </AppText>
       </View>

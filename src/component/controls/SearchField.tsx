@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -24,6 +25,7 @@ export function SearchField({ accessibilityLabel, ...inputProps }: SearchFieldPr
       {...inputProps}
       role="searchbox"
       accessibilityLabel={accessibilityLabel ?? placeholder}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       autoCapitalize="none"
       enterKeyHint="search"
       leading={<Icon icon={Search} color="textSecondary" size={18} />}

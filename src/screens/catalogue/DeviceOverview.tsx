@@ -80,5 +80,5 @@ export function DeviceOverview({ device, actions }: DeviceOverviewProps): ReactE
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.lg },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { PickerRow } from '../../component/controls/PickerRow';
+import { useAnnouncement } from '../../component/controls/useAnnouncement';
 import { CATEGORY_ICONS } from '../../component/theme/icons';
 import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
@@ -18,6 +19,9 @@ export function CategoryRow(): ReactElement {
     hasCategory ? device.category : undefined,
   );
   const isErrorVisible = useEditorState((state) => state.areFormErrorsVisible);
+  const errorMessage =
+    isErrorVisible && !category ? translate('editor.device.categoryMissing') : undefined;
+  useAnnouncement(errorMessage);
   const options = DEVICE_CATEGORIES.map((value) => ({
     value,
     label: translate(`common.category.${value}`),
@@ -34,15 +38,15 @@ export function CategoryRow(): ReactElement {
     <>
       <PickerRow
         title={translate('editor.device.category')}
-        subtitle={category ? undefined : translate('editor.device.categoryHint')}
+        subtitle={category || errorMessage ? undefined : translate('editor.device.categoryHint')}
         icon={category && CATEGORY_ICONS[category]}
         options={options}
         value={category}
         onChange={selectCategory}
       />
-      {isErrorVisible && !category && (
+      {errorMessage !== undefined && (
         <AppText role="alert" variant="secondary" color="error" style={styles.error}>
-          {translate('editor.device.categoryMissing')}
+          {errorMessage}
         </AppText>
       )}
     </>
@@ -50,5 +54,5 @@ export function CategoryRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  error: { marginTop: -SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -10,6 +10,8 @@ import { DEVICE_IDS } from '../../../dev/factories/testDeviceIds';
 import { DeviceEditButtons } from './DeviceEditButtons';
 import { DeviceEditorScreen } from './DeviceEditorScreen';
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 
 /** The custom device is cabled, and fills the lowest unit of its case. */

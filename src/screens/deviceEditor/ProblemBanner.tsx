@@ -18,7 +18,7 @@ export function ProblemBanner(): ReactElement | null {
   const tool = useEditorState((state) => state.tool);
   const device = useEditorState(selectPreviewDevice);
   const rowProblem = useEditorState(selectRowProblem);
-  const bannerProps = { tone: 'error', style: styles.banner } as const;
+  const bannerProps = { tone: 'error', isPinned: true, style: styles.banner } as const;
 
   const routeProblem =
     tool?.kind === 'route' && tool.isSubmitted && findRouteDraftProblem(tool.route);

@@ -39,6 +39,7 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactElem
         >
           {hasSaveFailed && (
             <Banner
+              isPinned
               tone="error"
               title={translate('common.app.saveFailed')}
               message={translate('common.app.saveFailedHint')}
@@ -50,6 +51,7 @@ export function StorageBanners({ children }: { children: ReactNode }): ReactElem
           )}
           {hasUnreadableRecords && (
             <Banner
+              isPinned
               tone="warning"
               title={translate('common.app.unreadable', { count: unreadableRecordCount })}
               message={translate('common.app.unreadableHint')}

@@ -6,6 +6,7 @@ import { Card } from '../../component/controls/Card';
 import { CloseSheetButton } from '../../component/controls/CloseSheetButton';
 import { Section } from '../../component/controls/Section';
 import { Sheet } from '../../component/controls/Sheet';
+import { MAX_BAR_FONT_SCALE } from '../../component/theme/typography';
 import { useLocalization } from '../../store/core/storeContext';
 import type { PickedStockFile } from '../../store/stock/pickStockFile';
 import { ImportPreview } from './ImportPreview';
@@ -29,7 +30,9 @@ export function ImportSheet({ fileName, result, onClose }: ImportSheetProps): Re
       <Banner tone="error" title={result.message} />
       <Section title={translate('stock.import.exampleTitle')}>
         <Card isPadded>
-          <AppText variant="mono">{translate('stock.import.example')}</AppText>
+          <AppText variant="mono" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {translate('stock.import.example')}
+          </AppText>
         </Card>
       </Section>
     </Sheet>

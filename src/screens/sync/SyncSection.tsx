@@ -34,7 +34,8 @@ export function SyncSection(): ReactElement {
   async function handleSync(syncController: SyncController): Promise<void> {
     await syncController.syncNow();
     const { problem } = syncController.stateStore.getState();
-    if (problem) showToast({ tone: 'warning', message: translate('sync.stillNotSynced') });
+    if (problem === status)
+      showToast({ tone: 'warning', message: translate('sync.stillNotSynced') });
   }
 
   if (!controller) {
