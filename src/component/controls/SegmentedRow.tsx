@@ -39,8 +39,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    padding: SPACING.sm,
-    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
   },
   // The title takes the free space of a shared line; on its own line the control fills it.
   title: { flexGrow: 1000 },

@@ -102,6 +102,7 @@ export function Sheet({
                 style={[
                   styles.surface,
                   isCentered ? styles.dialog : [styles.bottomSheet, { paddingBottom: bottomInset }],
+                  isDialog && styles.narrowDialog,
                   motionStyle,
                 ]}
               >
@@ -117,7 +118,7 @@ export function Sheet({
           {/* Takes the touches, so that a closing sheet runs no second action. */}
           {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </Animated.View>
-        {!isClosing && <ToastViewport edge="top" />}
+        {!isClosing && <ToastViewport />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -146,6 +147,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
+  // Narrower than the centred sheet that it may lie on.
+  narrowDialog: { maxWidth: 432 },
   bottomSheet: {
     maxHeight: '96%',
     borderTopWidth: 1,

@@ -129,7 +129,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: 'transparent',
   },
-  lowHeader: { paddingTop: SPACING.sm, paddingBottom: 0 },
+  lowHeader: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   hidden: { display: 'none' },
   topMargin: { height: SPACING.sm },
   titles: { flex: 1, paddingVertical: SPACING.xs },

@@ -8,31 +8,37 @@ import { getToneColorName } from '../theme/colors';
 import { STATUS_ICONS } from '../theme/icons';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING, TRANSITION_DURATION_MS } from '../theme/tokens';
+import { useIsLowLayout } from '../theme/useIsLowLayout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useToastViewportState } from './toastContext';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-/** Clears the tab bar and the floating toolbars. */
+/** Clears the tab bar, the floating toolbars and a sheet's footer. */
 const BOTTOM_OFFSET = 88;
+const LOW_BOTTOM_OFFSET = 72;
 
 /** Draws the current toast. A modal covers the app's own viewport, so each sheet has one too. */
-export function ToastViewport({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
+export function ToastViewport(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomOffset = useIsLowLayout() ? LOW_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const viewportId = useId();
   const { toast, hideToast, activeViewportId, registerViewport } = useToastViewportState();
-  // A toast from before a sheet opened would move onto that sheet's title.
+  // A toast from before a sheet opened would cover that sheet's content.
   const [earlierToast] = useState(toast);
 
   useEffect(() => registerViewport(viewportId), [registerViewport, viewportId]);
 
   if (!toast || toast === earlierToast || viewportId !== activeViewportId) return null;
   const { message, tone, action } = toast;
-  const position =
-    edge === 'top' ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const position = isKeyboardVisible
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + bottomOffset };
   return (
-    <View style={[styles.viewport, position]}>
+    <View style={[styles.viewport, position, !action && styles.inert]}>
       <Animated.View
         role="status"
         style={styles.frame}
@@ -69,6 +75,7 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  inert: { pointerEvents: 'none' },
   frame: { maxWidth: '100%' },
   toast: {
     flexDirection: 'row',

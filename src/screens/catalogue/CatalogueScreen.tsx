@@ -4,7 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { PatchedPanelsIllustration } from '../../component/canvas/PatchedPanelsIllustration';
 import { Button } from '../../component/controls/Button';
+import { EmptyState } from '../../component/controls/EmptyState';
 import { Icon } from '../../component/controls/Icon';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
@@ -14,10 +16,7 @@ import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
-import type { Catalogue } from '../../types/catalogue';
 import type { RootNavigation } from '../../types/navigation';
-import { memoizeByObject } from '../../utils/collections/memoize';
-import { EMPTY_DEVICE_QUERY, searchDevices } from '../../utils/search/searchDevices';
 import { DeviceEditButtons } from '../deviceEditor/DeviceEditButtons';
 import { AddToSetupButton } from './AddToSetupButton';
 import { DeviceBrowser } from './DeviceBrowser';
@@ -26,11 +25,6 @@ import { DeviceDetail } from './DeviceDetail';
 
 const CHEVRON_WIDTH = 24;
 
-const findFirstDevice = memoizeByObject((catalogue: Catalogue) => {
-  const [header] = searchDevices(catalogue, EMPTY_DEVICE_QUERY);
-  return header && catalogue.findDevice(header.id);
-});
-
 export function CatalogueScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
@@ -38,11 +32,14 @@ export function CatalogueScreen(): ReactElement {
   const catalogue = useAppState(selectCatalogue);
   const isLow = useIsLowLayout();
   const hasDetailColumn = useIsWideLayout() && !isLow;
-  const [selectedDeviceId, setSelectedDeviceId] = useState('');
-  const selectedDevice = catalogue.findDevice(selectedDeviceId) ?? findFirstDevice(catalogue);
+  const [chosenDeviceId, setChosenDeviceId] = useState<string>();
+  const [firstResultId, setFirstResultId] = useState<string>();
+  const [selectedDevice] = [chosenDeviceId, firstResultId].flatMap((id) =>
+    id ? (catalogue.findDevice(id) ?? []) : [],
+  );
 
   function showDevice(deviceId: string): void {
-    setSelectedDeviceId(deviceId);
+    setChosenDeviceId(deviceId);
     if (!hasDetailColumn) navigation.navigate('DeviceDetail', { deviceId });
   }
 
@@ -65,6 +62,7 @@ export function CatalogueScreen(): ReactElement {
           </ScreenHeader>
           <DeviceBrowser
             onCreateDevice={createDevice}
+            onFirstResultChange={hasDetailColumn ? setFirstResultId : undefined}
             renderCard={(device, width) => (
               <DeviceCard
                 device={device}
@@ -81,6 +79,17 @@ export function CatalogueScreen(): ReactElement {
             )}
           />
         </View>
+        {hasDetailColumn && !selectedDevice && (
+          <View style={styles.fill}>
+            <EmptyState
+              illustration={<PatchedPanelsIllustration />}
+              title={translate('common.deviceCount', {
+                count: catalogue.listDeviceHeaders().length,
+              })}
+              message={translate('catalogue.selectHint')}
+            />
+          </View>
+        )}
         {hasDetailColumn && selectedDevice && (
           <View style={styles.fill}>
             <DeviceDetail

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardGrid } from '../../component/controls/CardGrid';
@@ -25,6 +25,8 @@ interface DeviceBrowserProps {
   initialCategory?: DeviceCategory;
   /** Offered when nothing is found. */
   onCreateDevice?: (searchText: string) => void;
+  /** `deviceId` is undefined when nothing is found. */
+  onFirstResultChange?: (deviceId: string | undefined) => void;
   renderCard: (device: CatalogueDevice, cardWidth: number) => ReactElement;
 }
 
@@ -33,6 +35,7 @@ export function DeviceBrowser({
   recentDeviceIds,
   initialCategory,
   onCreateDevice,
+  onFirstResultChange,
   renderCard,
 }: DeviceBrowserProps): ReactElement {
   const { translate } = useLocalization();
@@ -44,8 +47,14 @@ export function DeviceBrowser({
 
   // Do not defer `query`: FlashList drops layouts during a render, and throws if a cell of the
   // previous results reports its size before that render commits.
+  const headers = useMemo(
+    () => sortRecentFirst(searchDevices(catalogue, query), recentDeviceIds ?? []),
+    [catalogue, query, recentDeviceIds],
+  );
+  const firstDeviceId = headers[0]?.id;
+  useLayoutEffect(() => onFirstResultChange?.(firstDeviceId), [onFirstResultChange, firstDeviceId]);
+
   const results = useMemo(() => {
-    const headers = sortRecentFirst(searchDevices(catalogue, query), recentDeviceIds ?? []);
     if (headers.length === 0) {
       const creationProps = onCreateDevice && {
         message: translate('editor.notFoundHint'),
@@ -68,7 +77,7 @@ export function DeviceBrowser({
         }}
       />
     );
-  }, [catalogue, query, recentDeviceIds, renderCard, onCreateDevice, translate]);
+  }, [catalogue, headers, query, renderCard, onCreateDevice, translate]);
 
   return (
     <>

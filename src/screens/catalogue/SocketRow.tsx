@@ -4,6 +4,8 @@ import { CardSegment } from '../../component/controls/CardSegment';
 import { Row } from '../../component/controls/Row';
 import { SocketBadge } from '../../component/panel/SocketBadge';
 import { createThemedStyles } from '../../component/theme/theme';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
+import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Socket } from '../../types/socket';
 import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
@@ -28,6 +30,9 @@ export function SocketRow({
   const cabling = describeSocketCabling(socket, localization);
   const direction = localization.translate(`common.direction.${socket.direction}`);
   const side = localization.translate(`common.panelSide.${socket.panel}`);
+  const position = `${direction} · ${side}`;
+  const isLow = useIsLowLayout();
+  const hasValueColumn = useIsWideLayout() && !isLow;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} style={isSelected && styles.selected}>
       <Row
@@ -36,7 +41,8 @@ export function SocketRow({
         isChecked={isSelected}
         leading={<SocketBadge socket={socket} />}
         title={socket.label}
-        subtitle={`${cabling}\n${direction} · ${side}`}
+        subtitle={hasValueColumn ? cabling : `${cabling}\n${position}`}
+        value={hasValueColumn ? position : undefined}
         onPress={onPress}
       />
     </CardSegment>

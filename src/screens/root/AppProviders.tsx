@@ -27,7 +27,7 @@ export function AppProviders({ store, children }: AppProvidersProps): ReactEleme
               <AppearanceProvider>
                 <ToastProvider>
                   <SheetQueueContext value={sheetQueue}>{children}</SheetQueueContext>
-                  <ToastViewport edge="bottom" />
+                  <ToastViewport />
                 </ToastProvider>
               </AppearanceProvider>
             </GradientContext>
