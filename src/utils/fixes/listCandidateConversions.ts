@@ -3,7 +3,7 @@ import type { FixSubject } from '../../types/fixes';
 import type { Setup } from '../../types/records';
 import type { RuleId } from '../../types/rules';
 import type { Socket } from '../../types/socket';
-import { findCommonSignal, isEthernetSocket } from '../graph/socketSignals';
+import { findCommonSignal, hasCommonSignal, isEthernetSocket } from '../graph/socketSignals';
 import { MAINS_VOLTAGE_V } from '../records/mainsRegion';
 import { listConversions, type Conversion } from './listConversions';
 
@@ -44,7 +44,8 @@ function canResolveRule(
   ruleId: RuleId,
   { device, inputSocket, outputSocket }: Conversion,
 ): boolean {
-  if (outputSocket.passThrough && !TRANSPORT_RULE_IDS.includes(ruleId)) return false;
+  const isSignalUnchanged = outputSocket.passThrough && hasCommonSignal(inputSocket, outputSocket);
+  if (isSignalUnchanged && !TRANSPORT_RULE_IDS.includes(ruleId)) return false;
   switch (ruleId) {
     case 'poe-class-exceeded':
       return outputSocket.poeSupplyClass !== undefined;
