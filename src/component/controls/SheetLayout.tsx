@@ -47,7 +47,7 @@ export function SheetLayout({
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = hasList || contentHeight - bodyHeight > 1;
   const isLow = useIsLowLayout();
-  // The keyboard leaves a low window just enough height for one field and the footer.
+  // The keyboard leaves a low window just enough height for one field and its list or the footer.
   const isHeaderHidden = useIsKeyboardVisible() && isLow;
   return (
     <>
@@ -106,7 +106,7 @@ export function SheetLayout({
         <View
           style={[
             styles.footer,
-            isHeaderHidden && styles.lowFooter,
+            isHeaderHidden && (hasList ? styles.hidden : styles.lowFooter),
             isOverflowing && styles.divided,
           ]}
         >
