@@ -30,11 +30,12 @@ const INLINE_CATEGORIES: readonly DeviceCategory[] = [
   'accessory',
 ];
 
-/** Of sockets with the same connector, signals and level, only the first is worth trying. */
+/** Of sockets with the same connector, signals, level and PoE class, only the first is worth trying. */
 function listDistinctSockets(device: CatalogueDevice, socketIds: readonly string[]): Socket[] {
   const socketsByKind = new Map<string, Socket>();
   for (const socket of device.sockets.filter(({ id }) => socketIds.includes(id))) {
-    const kind = [socket.connectorTypeId, socket.level, ...socket.signalTypeIds].join();
+    const { connectorTypeId, level, poeSupplyClass, signalTypeIds } = socket;
+    const kind = [connectorTypeId, level, poeSupplyClass, ...signalTypeIds].join();
     if (!socketsByKind.has(kind)) socketsByKind.set(kind, socket);
   }
   return [...socketsByKind.values()];

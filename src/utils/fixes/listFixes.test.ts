@@ -138,6 +138,19 @@ describe('Insert converter', () => {
     );
   });
 
+  it.each<[string, Wire]>([
+    ['generic-poe-injector', ['networkSwitch/port-1', 'poeCamera/ethernet']],
+    ['generic-usb-c-hdmi-adapter', ['laptop/usb-c-1', 'display/hdmi-in-1']],
+  ])('offers %s first for %j', (expectedId, wire) => {
+    expect(listConverters(wire)[0].id).toBe(expectedId);
+  });
+
+  it('offers an extender, although its output repeats its input', () => {
+    const devices = listConverters(['laptop/hdmi-out', 'epson-eb-l690u/hdbaset']);
+
+    expect(devices.map(({ id }) => id)).toContain('extron-dtp-hdmi-230-tx');
+  });
+
   it('offers no encoder for the sake of its monitor output', () => {
     expect(listConverters(TOO_FAST).map(({ category }) => category)).not.toContain('streaming');
   });
