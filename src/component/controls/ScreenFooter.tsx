@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { useIsLowLayout } from '../theme/useIsLowLayout';
 import { useIsWideLayout } from '../theme/useIsWideLayout';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
@@ -18,12 +19,16 @@ export function ScreenFooter({ accessory, children }: ScreenFooterProps): ReactE
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // With the keyboard, the footer would leave a low window no height for the content.
+  const isHidden = useIsLowLayout() && isKeyboardVisible;
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   return (
     <View
       style={[
         styles.footer,
         isWide && styles.wideFooter,
+        isHidden && styles.hidden,
         { paddingBottom: Math.max(bottomInset, SPACING.md) },
       ]}
     >
@@ -48,6 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     gap: SPACING.xl,
   },
+  hidden: { display: 'none' },
   wideAccessory: { flex: 1 },
   actions: { gap: SPACING.sm },
   wideActions: { width: 360, maxWidth: '100%' },
