@@ -44,6 +44,7 @@ export function DeviceDetail({ device, actions, footer }: DeviceDetailProps): Re
           ref={listRef}
           data={sockets}
           keyExtractor={(socket) => socket.id}
+          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<DeviceOverview device={device} actions={actions} />}
           renderItem={({ item: socket, index }) => (
             <SocketRow

@@ -115,6 +115,7 @@ export function TraceTree({ startNode, direction, children }: TraceTreeProps): R
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         renderItem={({ item: row }) => (
           <View style={[styles.column, styles.row]}>
