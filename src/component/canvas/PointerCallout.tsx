@@ -1,3 +1,4 @@
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -53,7 +54,13 @@ export function PointerCallout({
     >
       {caption ? (
         <View style={styles.caption}>
-          <AppText variant="label" color="textInverse" numberOfLines={1} ellipsizeMode="middle">
+          <AppText
+            variant="label"
+            color="textInverse"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {caption}
           </AppText>
         </View>

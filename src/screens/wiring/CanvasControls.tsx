@@ -1,3 +1,4 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,17 +31,21 @@ export const CanvasControls = memo(function CanvasControls({
 }: CanvasControlsProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
   const isWide = useIsWideLayout();
+  const isLow = useIsLowLayout();
   return (
     <View
       style={[
         StyleSheet.absoluteFill,
         styles.controls,
+        isLow && styles.lowControls,
         { paddingBottom },
         isHidden && styles.hidden,
       ]}
     >
-      <FirstCableHint />
-      <View style={styles.bottomStack}>
+      <View style={styles.notices}>
+        <View style={styles.hint}>
+          <FirstCableHint />
+        </View>
         {!connectionResult && <HighlightBar />}
         {connectionResult?.cable && (
           <NewCableBar cableId={connectionResult.cable.id} onDismiss={onDismissResult} />
@@ -48,22 +53,27 @@ export const CanvasControls = memo(function CanvasControls({
         {connectionResult && !connectionResult.cable && (
           <RefusalBar result={connectionResult} onDismiss={onDismissResult} />
         )}
-        <CanvasToolbar onFit={onFit} />
       </View>
-      {isWide && <ZoomButtons onZoom={onZoom} />}
+      <CanvasToolbar onFit={onFit} />
+      {isWide && !isLow && <ZoomButtons onZoom={onZoom} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  controls: { alignItems: 'center', padding: SPACING.md, pointerEvents: 'box-none' },
+  controls: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  lowControls: { flexDirection: 'row-reverse' },
   hidden: { opacity: 0 },
-  bottomStack: {
+  hint: { flex: 1, maxWidth: '100%', pointerEvents: 'none' },
+  notices: {
     flex: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.md,
     pointerEvents: 'box-none',
   },
 });

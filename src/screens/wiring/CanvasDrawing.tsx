@@ -9,7 +9,12 @@ import { PanelCaptions } from '../../component/canvas/PanelCaptions';
 import { SceneLayerView } from '../../component/canvas/SceneLayerView';
 import { SceneTexts } from '../../component/canvas/SceneTexts';
 import { applyOpacity, DARK_COLORS } from '../../component/theme/colors';
-import { createThemedStyles } from '../../component/theme/theme';
+import {
+  createThemedStyles,
+  DARK_THEME,
+  ThemeContext,
+  useTheme,
+} from '../../component/theme/theme';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import type { CanvasDrag } from '../../store/devices/canvasDrag';
@@ -56,7 +61,9 @@ export function CanvasDrawing({
   liveViewport,
 }: CanvasDrawingProps): ReactElement {
   const styles = useStyles();
+  const theme = useTheme();
   const store = useAppStore();
+  const isDarkened = drag?.subject.kind === 'cable';
   const { frame } = sceneInput;
   const { overlay } = scene;
   const highlight = useHighlight(scene, sceneInput, drag?.subject);
@@ -78,19 +85,15 @@ export function CanvasDrawing({
           </View>
         )}
         {(highlight ?? drag) && (
-          <View
-            style={[
-              StyleSheet.absoluteFill,
-              styles.dimming,
-              drag?.subject.kind === 'cable' && styles.darkening,
-            ]}
-          />
+          <View style={[StyleSheet.absoluteFill, styles.dimming, isDarkened && styles.darkening]} />
         )}
         {highlight && (
           <SceneLayerView layer={highlight} frame={frame} PanelPicture={CustomPanelPicture} />
         )}
         <SceneTexts texts={scene.texts} frame={frame} litKeys={highlight?.litKeys} />
-        <PanelCaptions captions={scene.captions} frame={frame} onActivate={openDevice} />
+        <ThemeContext value={isDarkened ? DARK_THEME : theme}>
+          <PanelCaptions captions={scene.captions} frame={frame} onActivate={openDevice} />
+        </ThemeContext>
         {highlight && <CableTags tags={highlight.tags} frame={frame} />}
       </FrameView>
       {drag?.subject.kind === 'device' && (

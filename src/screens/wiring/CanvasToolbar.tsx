@@ -1,3 +1,4 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -19,6 +20,7 @@ import { useUndoToast } from '../workspace/useUndoToast';
 import { FindSheet } from './FindSheet';
 import { SignalFilterSheet } from './SignalFilterSheet';
 
+/** A row below the drawing, or a column beside it where height is scarce. */
 export const CanvasToolbar = memo(function CanvasToolbar({
   onFit,
 }: {
@@ -29,23 +31,35 @@ export const CanvasToolbar = memo(function CanvasToolbar({
   const navigation = useNavigation<RootNavigation>();
   const { translate } = useLocalization();
   const showUndoToast = useUndoToast();
+  const isLow = useIsLowLayout();
   const [openSheet, setOpenSheet] = useState<'filter' | 'find'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const addButtonProps = {
+    icon: Plus,
+    accessibilityLabel: translate('wiring.addDevices'),
+    onPress: () => navigation.navigate('DevicePicker'),
+  };
 
   function arrangeWithUndo(): void {
     if (arrangeDevices(store).hasMovedDevices) showUndoToast(translate('wiring.arranged'));
   }
 
   return (
-    <View role="toolbar" aria-label={translate('wiring.toolbar')} style={styles.toolbar}>
-      <Button
-        label={translate('wiring.device')}
-        accessibilityLabel={translate('wiring.addDevices')}
-        icon={Plus}
-        size="compact"
-        style={styles.addButton}
-        onPress={() => navigation.navigate('DevicePicker')}
-      />
+    <View
+      role="toolbar"
+      aria-label={translate('wiring.toolbar')}
+      style={[styles.toolbar, isLow && styles.column]}
+    >
+      {isLow ? (
+        <IconButton {...addButtonProps} variant="primary" />
+      ) : (
+        <Button
+          {...addButtonProps}
+          label={translate('wiring.device')}
+          size="compact"
+          style={styles.addButton}
+        />
+      )}
       <IconButton icon={Maximize} accessibilityLabel={translate('wiring.fit')} onPress={onFit} />
       <IconButton
         icon={Layers}
@@ -78,5 +92,6 @@ const useStyles = createThemedStyles((theme) => ({
     padding: 6,
     borderRadius: RADIUS.pill,
   },
+  column: { flexDirection: 'column', gap: 0, padding: SPACING.xs },
   addButton: { flexShrink: 1 },
 }));

@@ -9,13 +9,14 @@ import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeC
 import { updateWorkspace } from '../../store/core/workspaceCommands';
 import type { ScreenSize } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
-import type { Selection } from '../../types/workspace';
+import type { InspectorTarget, Selection } from '../../types/workspace';
 import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
 import { isCompleteOverview } from '../../utils/canvas/scene/scenePanels';
 import { findRevealViewport, findSelectionBounds } from '../../utils/canvas/selectionBounds';
 import {
   fitViewport,
   keepInArea,
+  keepWidthInArea,
   resizeViewport,
   type ScreenRect,
   zoomViewport,
@@ -25,7 +26,10 @@ import { useIsFirstCableHintVisible } from './FirstCableHint';
 const SIDE_MARGIN = 20;
 const TOP_MARGIN = 36;
 const HINT_HEIGHT = 76;
+const HIGHLIGHT_BAR_HEIGHT = 56;
 const TOOLBAR_HEIGHT = 92;
+/** In the low layout, where the toolbar is a column. */
+const TOOLBAR_WIDTH = 64;
 /** The part of the view that the inspector covers at most, where it is a bottom sheet. */
 const SHEET_HEIGHT_FRACTION = 0.6;
 const MIN_AREA_HEIGHT = 60;
@@ -44,18 +48,23 @@ function useUncoveredArea({ width, height }: ScreenSize): ScreenRect {
   const hasInspector = useAppState(({ workspace }) => workspace.inspectorTarget !== undefined);
   const hasSheet = !useIsWideLayout() && hasInspector;
   const hasHint = useIsFirstCableHintVisible();
+  const isLow = useIsLowLayout();
+  const hasHighlight = useAppState(({ workspace }) => workspace.highlightedCableIds !== undefined);
+  const controlsHeight =
+    (isLow ? SIDE_MARGIN : TOOLBAR_HEIGHT) + (hasHighlight ? HIGHLIGHT_BAR_HEIGHT : 0);
+  const left = SIDE_MARGIN + (isLow ? TOOLBAR_WIDTH : 0);
   const top = TOP_MARGIN + (hasHint ? HINT_HEIGHT : 0);
   const bottom = hasSheet
     ? height * SHEET_HEIGHT_FRACTION + SIDE_MARGIN
-    : TOOLBAR_HEIGHT + insets.bottom;
+    : controlsHeight + insets.bottom;
   return useMemo(
     () => ({
-      x: SIDE_MARGIN,
+      x: left,
       y: top,
-      width: width - 2 * SIDE_MARGIN,
+      width: width - left - SIDE_MARGIN,
       height: Math.max(height - top - bottom, MIN_AREA_HEIGHT),
     }),
-    [width, height, top, bottom],
+    [width, height, left, top, bottom],
   );
 }
 
@@ -63,6 +72,25 @@ function useUncoveredArea({ width, height }: ScreenSize): ScreenRect {
 function extendArea(area: ScreenRect): ScreenRect {
   const y = area.y + (area.height - PORTRAIT_AREA_HEIGHT) / 2;
   return { ...area, y, height: PORTRAIT_AREA_HEIGHT };
+}
+
+/** Returns what the inspector describes on the canvas. */
+function listInspectedItems(target: InspectorTarget | undefined): Selection[] {
+  switch (target?.kind) {
+    case 'device':
+    case 'socket':
+    case 'cable':
+      return [target];
+    case 'repeat':
+      return [{ kind: 'cable', cableId: target.cableId }];
+    case 'refusal':
+      return [target.firstSocketRef, target.secondSocketRef].map((socketRef) => ({
+        kind: 'socket',
+        socketRef,
+      }));
+    default:
+      return [];
+  }
 }
 
 /** Connects the viewport to the workspace: restores and saves it, and moves it to what is revealed. */
@@ -102,12 +130,15 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
   }, [store, graph, revealRequest, area, animateTo]);
 
   useEffect(() => {
-    const { selection } = store.getState().workspace;
-    if (!selection || selection !== inspectorTarget) return;
-    const bounds = findSelectionBounds(getOpenGraph(store), [selection]);
+    if (inspectorTarget?.kind === 'setup' || inspectorTarget?.kind === 'problems') {
+      const layout = layoutCanvas(getOpenGraph(store));
+      animateTo(keepWidthInArea(getTargetViewport(), layout.bounds, area));
+      return;
+    }
+    const bounds = findSelectionBounds(getOpenGraph(store), listInspectedItems(inspectorTarget));
     if (!bounds) return;
     // A side inspector narrows the area only after the reveal, so the item is centred again.
-    const isRevealed = selection === revealedSelection.current;
+    const isRevealed = inspectorTarget === revealedSelection.current;
     animateTo(
       isRevealed ? fitViewport(bounds, area) : keepInArea(getTargetViewport(), bounds, area),
     );

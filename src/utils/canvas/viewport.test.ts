@@ -1,4 +1,11 @@
-import { convertToCanvas, fitViewport, keepInArea, resizeViewport, zoomViewport } from './viewport';
+import {
+  convertToCanvas,
+  fitViewport,
+  keepInArea,
+  keepWidthInArea,
+  resizeViewport,
+  zoomViewport,
+} from './viewport';
 
 const viewport = { pointsPerMm: 1, offsetX: 0, offsetY: 0 };
 const area = { x: 20, y: 20, width: 400, height: 200 };
@@ -31,4 +38,13 @@ it('moves nothing when only the width changes', () => {
   expect(resizeViewport(viewport, { width: 1180, height: 700 }, { width: 840, height: 700 })).toBe(
     viewport,
   );
+});
+
+it.each([
+  [300, -80],
+  [500, 0],
+])('keeps a width of %d mm in the area with an offsetX of %d', (widthMm, offsetX) => {
+  const bounds = { xMm: 200, yMm: 900, widthMm, heightMm: 40 };
+
+  expect(keepWidthInArea(viewport, bounds, area)).toEqual({ ...viewport, offsetX });
 });

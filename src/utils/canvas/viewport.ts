@@ -89,6 +89,12 @@ function panIntoArea(viewport: Viewport, bounds: RectMm, area: ScreenRect): View
   );
 }
 
+/** Pans horizontally until `bounds` is inside `area`, unless it is wider than `area`. */
+export function keepWidthInArea(viewport: Viewport, bounds: RectMm, area: ScreenRect): Viewport {
+  if (bounds.widthMm * viewport.pointsPerMm > area.width) return viewport;
+  return { ...viewport, offsetX: panIntoArea(viewport, bounds, area).offsetX };
+}
+
 /** A rotation keeps the centre. A side inspector changes one dimension, and moves nothing. */
 export function resizeViewport(viewport: Viewport, from: ScreenSize, to: ScreenSize): Viewport {
   if (from.width === to.width || from.height === to.height) return viewport;

@@ -58,15 +58,21 @@ function drawLitDevices(
   return { backgroundPaths: [], panels };
 }
 
-function drawHandles(anchors: readonly SocketAnchor[], { frame, palette }: SceneInput): PathShape {
+/** The dark outline keeps a handle visible on the light canvas. */
+function drawHandles(
+  anchors: readonly SocketAnchor[],
+  { frame, palette }: SceneInput,
+): PathShape[] {
   const diameterMm = HANDLE_DIAMETER / frame.pointsPerMm;
-  return {
-    pathData: formatPathData(anchors.map(({ xMm, yMm }) => createCircle(diameterMm, xMm, yMm))),
-    fillColor: palette.cable.handle,
-    fillOpacity: GLOW_OPACITY,
-    strokeColor: palette.cable.handle,
-    strokeWidthMm: SELECTION_OUTLINE_WIDTH / frame.pointsPerMm,
-  };
+  const pathData = formatPathData(
+    anchors.map(({ xMm, yMm }) => createCircle(diameterMm, xMm, yMm)),
+  );
+  const strokeWidthMm = SELECTION_OUTLINE_WIDTH / frame.pointsPerMm;
+  const { handle, outline } = palette.cable;
+  return [
+    { pathData, strokeColor: outline, strokeWidthMm: 2 * strokeWidthMm },
+    { pathData, fillColor: handle, fillOpacity: GLOW_OPACITY, strokeColor: handle, strokeWidthMm },
+  ];
 }
 
 /** Outlines a selected device, and circles a selected socket or both ends of a selected cable. */
@@ -74,7 +80,7 @@ function drawSelectionMark(selection: Selection, input: SceneInput): PathShape[]
   const { layout, frame, palette } = input;
   if (selection.kind === 'cable') {
     const cable = layout.cablesById.get(selection.cableId);
-    return cable ? [drawHandles([cable.from, cable.to], input)] : [];
+    return cable ? drawHandles([cable.from, cable.to], input) : [];
   }
   const device = layout.devicesById.get(findSelectedInstanceId(selection) ?? '');
   if (!device) return [];
@@ -82,7 +88,7 @@ function drawSelectionMark(selection: Selection, input: SceneInput): PathShape[]
     const node = getSocketNodesById(device.instance, device.device).get(
       selection.socketRef.socketId,
     );
-    return node ? [drawHandles([getSocketAnchor(device, node)], input)] : [];
+    return node ? drawHandles([getSocketAnchor(device, node)], input) : [];
   }
   const { pathData } = drawDeviceRects([device], frame);
   const strokeWidthMm = SELECTION_OUTLINE_WIDTH / frame.pointsPerMm;
