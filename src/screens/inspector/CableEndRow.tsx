@@ -26,17 +26,27 @@ export function CableEndRow({ cable, end }: CableEndRowProps): ReactElement {
   const farNode = findSocketNode(graph, getFarSocketRef(cable, socketRef));
   const caption = translate(`inspector.cable.${end}`);
   const name = node ? formatSocketName(node) : translate('inspector.cable.missingSocket');
+  const texts = (
+    <>
+      <AppText variant="secondary">{caption}</AppText>
+      <AppText variant="bodyStrong" color={node ? 'text' : 'error'}>
+        {name}
+      </AppText>
+    </>
+  );
   return (
     <View style={styles.row}>
-      <Touchable
-        accessibilityLabel={`${caption} ${name}`}
-        isDisabled={!node}
-        onPress={() => openInspector(store, { kind: 'socket', socketRef })}
-        style={styles.texts}
-      >
-        <AppText variant="secondary">{caption}</AppText>
-        <AppText variant="bodyStrong">{name}</AppText>
-      </Touchable>
+      {node ? (
+        <Touchable
+          accessibilityLabel={`${caption} ${name}`}
+          onPress={() => openInspector(store, { kind: 'socket', socketRef })}
+          style={styles.texts}
+        >
+          {texts}
+        </Touchable>
+      ) : (
+        <View style={styles.texts}>{texts}</View>
+      )}
       {farNode && (
         <Chip
           label={translate('inspector.cable.move')}

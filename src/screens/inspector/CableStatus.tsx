@@ -1,3 +1,4 @@
+import { Chip } from '../../component/controls/Chip';
 import { type ReactElement, useMemo } from 'react';
 
 import { Banner } from '../../component/controls/Banner';
@@ -28,6 +29,7 @@ export function CableStatus({ cable, check }: CableStatusProps): ReactElement {
     [graph, check, cable, localization],
   );
   const { violations, acceptedViolations } = check;
+  const warnLabel = translate('inspector.cable.warnAgain');
 
   function revokeAcceptance(ruleId: RuleId): void {
     updateCable(store, cable.id, {
@@ -51,9 +53,13 @@ export function CableStatus({ cable, check }: CableStatusProps): ReactElement {
                 key={violation.ruleId}
                 title={title}
                 subtitle={reason}
-                value={translate('inspector.cable.warnAgain')}
-                hasChevron={false}
-                onPress={() => revokeAcceptance(violation.ruleId)}
+                trailing={
+                  <Chip
+                    label={warnLabel}
+                    accessibilityLabel={`${warnLabel}: ${title}`}
+                    onPress={() => revokeAcceptance(violation.ruleId)}
+                  />
+                }
               />
             );
           })}

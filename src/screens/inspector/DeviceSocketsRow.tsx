@@ -1,5 +1,4 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { SocketBadge } from '../../component/panel/SocketBadge';
 import { type ReactElement, useState } from 'react';
 
 import { OptionPicker } from '../../component/controls/OptionPicker';
@@ -11,7 +10,6 @@ import type { SocketNode } from '../../types/graph';
 import type { DeviceInstance } from '../../types/records';
 import { describeSocketCabling } from '../../utils/deviceText/describeSocketCabling';
 import { listSocketNodes } from '../../utils/graph/socketNodes';
-import { getSocketFamily } from '../../utils/graph/socketSignals';
 import { describeFarEnd } from '../../utils/patching/describeFarEnd';
 
 /** Lists every socket with its far end. For a screen reader, this is the way to a socket. */
@@ -35,8 +33,7 @@ export function DeviceSocketsRow({ instance }: { instance: DeviceInstance }): Re
             (cable) => `${cable.cableNumber} · ${describeFarEnd(graph, cable, node, localization)}`,
           )
           .join('\n') ?? describeSocketCabling(node.socket, localization),
-      icon: cables ? CircleDot : Circle,
-      iconColor: getSocketFamily(node.socket),
+      picture: <SocketBadge socket={node.socket} />,
     };
   }
 

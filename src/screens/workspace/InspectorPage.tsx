@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../component/controls/useAnnouncement';
 import type { ReactElement } from 'react';
 
 import { SheetLayout, type SheetLayoutProps } from '../../component/controls/SheetLayout';
@@ -6,5 +7,7 @@ import { closeInspector } from '../../store/core/workspaceCommands';
 
 export function InspectorPage(props: Omit<SheetLayoutProps, 'onClose'>): ReactElement {
   const store = useAppStore();
+  // The inspector is not modal, so a screen reader would not notice that it has opened.
+  useAnnouncement(props.title);
   return <SheetLayout {...props} onClose={() => closeInspector(store)} />;
 }

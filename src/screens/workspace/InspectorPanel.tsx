@@ -45,6 +45,7 @@ export function InspectorPanel({ children }: { children: ReactNode }): ReactElem
   return (
     <Animated.View
       exiting={isWide ? undefined : EXIT_ANIMATION}
+      onAccessibilityEscape={() => closeInspector(store)}
       role="complementary"
       aria-label={translate('workspace.inspector')}
       style={[
