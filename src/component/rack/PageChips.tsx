@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   chips: { gap: SPACING.sm, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.xl },
-  chip: { maxWidth: 180 },
+  chip: { maxWidth: 150 },
 });

@@ -7,6 +7,8 @@ import { clampValue, getEdgeProximity } from '../../utils/canvas/viewport';
 
 /** The visible range is reported in steps of this size, so that scrolling seldom renders. */
 export const SCROLL_STEP = 60;
+/** The placement notice can cover this much of the bottom of the view. */
+export const NOTICE_CLEARANCE = 72;
 const EDGE_ZONE_HEIGHT = 40;
 const MAX_POINTS_PER_MS = 0.7;
 
@@ -45,12 +47,8 @@ export function useCaseScroll(unitHeight: number, revealYs: readonly number[]): 
   const [firstRevealY] = revealYs;
   const revealFirstY = useEffectEvent(() => {
     if (firstRevealY === undefined || frame.height === 0) return;
-    if (
-      revealYs.some(
-        (y) => y >= offset.current && y <= offset.current + frame.height - unitHeight / 2,
-      )
-    )
-      return;
+    const bottomY = offset.current + frame.height - NOTICE_CLEARANCE;
+    if (revealYs.some((y) => y >= offset.current && y <= bottomY)) return;
     ref.current?.scrollTo({
       y: Math.max(0, firstRevealY - frame.height / 4),
       animated: !isMotionReduced,

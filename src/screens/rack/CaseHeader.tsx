@@ -1,3 +1,4 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ export const CaseHeader = memo(function CaseHeader({
   const store = useAppStore();
   const localization = useLocalization();
   const { translate } = localization;
+  const isLow = useIsLowLayout();
   const totals = calculateCaseTotals(useSetupGraph(), rackCase);
   const [usedUnits, ...figures] = listTotalTexts(rackCase, totals, localization);
   return (
@@ -50,16 +52,22 @@ export const CaseHeader = memo(function CaseHeader({
           onPress={() => flipCase(store, rackCase.id)}
         />
       </View>
-      <View style={styles.figures}>
-        {figures.length > 0 && (
-          <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {figures.join(' · ')}
+      {!isLow && (
+        <View style={styles.figures}>
+          {figures.length > 0 && (
+            <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {figures.join(' · ')}
+            </AppText>
+          )}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {describeMissingFigures(totals, localization)}
           </AppText>
-        )}
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {describeMissingFigures(totals, localization)}
-        </AppText>
-      </View>
+        </View>
+      )}
     </View>
   );
 });

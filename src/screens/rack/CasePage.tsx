@@ -4,8 +4,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DropHighlight } from '../../component/rack/DropHighlight';
-import { SCROLL_STEP, useCaseScroll } from '../../component/rack/useCaseScroll';
-import { SPACING } from '../../component/theme/tokens';
+import { NOTICE_CLEARANCE, SCROLL_STEP, useCaseScroll } from '../../component/rack/useCaseScroll';
 import { useAppState, useSetupGraph } from '../../store/core/storeContext';
 import { selectViewSide } from '../../store/rack/rackViewCommands';
 import type { CaseDrop } from '../../types/rack';
@@ -116,6 +115,5 @@ export const CasePage = memo(function CasePage({
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  // The lowest units can be scrolled clear of the placement notice.
-  content: { alignItems: 'center', paddingBottom: 3 * SPACING.xl },
+  content: { alignItems: 'center', paddingBottom: NOTICE_CLEARANCE },
 });

@@ -27,12 +27,14 @@ import { usePendingPlacement } from './usePendingPlacement';
 
 interface LocationPageProps {
   location: Location;
+  bottomInset: number;
   isDropTarget: boolean;
   isScrollEnabled: boolean;
 }
 
 export const LocationPage = memo(function LocationPage({
   location,
+  bottomInset,
   isDropTarget,
   isScrollEnabled,
 }: LocationPageProps): ReactElement {
@@ -51,7 +53,11 @@ export const LocationPage = memo(function LocationPage({
   });
 
   return (
-    <View role="group" aria-label={location.name} style={styles.page}>
+    <View
+      role="group"
+      aria-label={location.name}
+      style={[styles.page, { marginBottom: bottomInset }]}
+    >
       <View style={styles.header}>
         <PageTitle
           name={location.name}
@@ -75,7 +81,6 @@ export const LocationPage = memo(function LocationPage({
       <Card style={[styles.list, isDropTarget && styles.dropTarget]}>
         {devices.length === 0 ? (
           <EmptyState
-            icon={MapPin}
             title={translate('rack.location.empty')}
             message={translate('rack.location.emptyHint')}
           />

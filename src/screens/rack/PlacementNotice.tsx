@@ -13,7 +13,7 @@ import {
 } from '../../store/core/storeContext';
 import { selectViewSide, stopPlacement } from '../../store/rack/rackViewCommands';
 import type { Localization } from '../../types/localization';
-import type { DragItem, Drop, RackPage } from '../../types/rack';
+import type { DragItem, Drop, RackContent, RackPage } from '../../types/rack';
 import { describeDrop } from '../../utils/rack/describeDrop';
 import { describeRefusal } from '../../utils/rack/describeIssue';
 import { layoutCase } from '../../utils/rack/layoutCase';
@@ -68,24 +68,32 @@ export function PlacementNotice({
     };
   }
 
+  function describeNextTap(content: RackContent): string {
+    const hasFreeSlot = visiblePages.some(
+      (page) =>
+        page.kind === 'case' &&
+        listSlotCells(graph, layoutCase(graph, page.rackCase, viewSide), content).some(
+          ({ drop }) => !drop.conflict,
+        ),
+    );
+    if (hasFreeSlot) return translate('rack.placement.tapHint');
+    const hasLocation =
+      content.kind === 'device' && visiblePages.some(({ kind }) => kind === 'location');
+    return translate(hasLocation ? 'rack.placement.locationHint' : 'rack.placement.noFreeSlot');
+  }
+
   function selectNotice(): Notice | undefined {
-    if (hoveredDrop) return createDropNotice(hoveredDrop, localization);
+    // During a drag, the message would cover the lowest units.
+    if (hoveredDrop) return { ...createDropNotice(hoveredDrop, localization), message: undefined };
     if (dragItem)
       return { tone: 'neutral', icon: Move, title: translate('rack.placement.dragHint') };
     if (refusal && visiblePages.some(({ id }) => id === refusal.drop.rackCase.id))
       return createRefusalNotice(refusal);
     if (!placement) return undefined;
-    const areCasesFull = visiblePages.every(
-      (page) =>
-        page.kind === 'case' &&
-        listSlotCells(graph, layoutCase(graph, page.rackCase, viewSide), placement.content).every(
-          ({ drop }) => drop.conflict,
-        ),
-    );
     return {
       tone: 'neutral',
       icon: Pointer,
-      title: translate(areCasesFull ? 'rack.placement.noFreeSlot' : 'rack.placement.tapHint'),
+      title: describeNextTap(placement.content),
       action: { label: translate('common.cancel'), onPress: () => stopPlacement(store) },
     };
   }

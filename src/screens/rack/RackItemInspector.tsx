@@ -45,7 +45,7 @@ export function RackItemInspector({ rackItemId }: { rackItemId: string }): React
   return (
     <InspectorPage
       title={name}
-      subtitle={`${rackCase.name} · ${describeUnits(rackItem, localization)}`}
+      subtitle={`${describeUnits(rackItem, localization)} · ${rackCase.name}`}
     >
       {issue && <RackIssueBanner issue={issue} />}
       <RowGroup>

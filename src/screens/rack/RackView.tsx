@@ -1,3 +1,4 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,7 @@ export function RackView(): ReactElement {
   const graph = useSetupGraph();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
+  const isLow = useIsLowLayout();
   const hasSideTray = windowSize.width > windowSize.height;
   const hasInspector = useAppState(({ workspace }) => workspace.inspectorTarget !== undefined);
   const isTrayHidden =
@@ -82,6 +84,7 @@ export function RackView(): ReactElement {
         return (
           <LocationPage
             location={page.location}
+            bottomInset={hasSideTray ? insets.bottom : 0}
             isDropTarget={drop?.kind === 'location' && drop.location.id === page.id}
             isScrollEnabled={isScrollEnabled}
           />
@@ -102,6 +105,8 @@ export function RackView(): ReactElement {
   }
 
   const noticeBottom = insets.bottom + (hasSideTray ? SPACING.sm : TRAY_LIST_HEIGHT + SPACING.xs);
+  // A low window has no units to spare, and its toolbar is of no use during a drag.
+  const noticePosition = isLow && activeDrag ? { top: SPACING.xs } : { bottom: noticeBottom };
   return (
     <RackActionsContext value={actions}>
       <View ref={rootRef} collapsable={false} style={[styles.fill, hasSideTray && styles.row]}>
@@ -134,7 +139,7 @@ export function RackView(): ReactElement {
           </View>
         </View>
         {!isTrayHidden && <RackTray isAtSide={hasSideTray} isScrollEnabled={isScrollEnabled} />}
-        <View style={[styles.notice, { left: pagerFrame.x, bottom: noticeBottom }]}>
+        <View style={[styles.notice, { left: pagerFrame.x }, noticePosition]}>
           <PlacementNotice
             visiblePages={paging.visiblePages}
             dragItem={activeDrag?.item}

@@ -21,18 +21,39 @@ export function getContentName(content: RackContent, { translate }: Translation)
     : translate(`rack.itemKind.${content.rackItem.kind}`);
 }
 
-export function describeRackPosition(
-  rackCase: RackCase,
-  occupant: RackOccupant,
-  localization: Translation,
-): string {
-  const parts = [rackCase.name, describeUnits(occupant, localization)];
+function describeSlot(occupant: RackOccupant, localization: Translation): string {
+  const parts = [describeUnits(occupant, localization)];
   if (occupant.kind === 'rackItem') parts.push(getContentName(occupant, localization));
   if (occupant.side === 'rear') parts.push(localization.translate('rack.rearMounted'));
   return parts.join(' · ');
 }
 
-/** Returns "Video case · U 8", "Video case · U 8 · rear", "Video case · U 3 · Shelf" or "Stage". */
+export function describeRackPosition(
+  rackCase: RackCase,
+  occupant: RackOccupant,
+  localization: Translation,
+): string {
+  return `${rackCase.name} · ${describeSlot(occupant, localization)}`;
+}
+
+/** Returns "U 8", "U 8 · rear" or "U 3 · Shelf"; undefined for a device outside the cases. */
+export function describeDeviceSlot(
+  graph: SetupGraph,
+  instance: DeviceInstance,
+  localization: Translation,
+): string | undefined {
+  const position = findDevicePosition(graph, instance);
+  if (position?.kind !== 'rack') return undefined;
+
+  const shelf = instance.shelfId ? graph.rackItems.get(instance.shelfId) : undefined;
+  const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
+  const occupant = shelf
+    ? createItemOccupant(shelf)
+    : createDeviceOccupant(instance, device, position.rackUnitTop);
+  return describeSlot(occupant, localization);
+}
+
+/** Returns a text such as "Video case · U 8" or "Stage". */
 export function describePosition(
   graph: SetupGraph,
   instance: DeviceInstance,
@@ -41,11 +62,5 @@ export function describePosition(
   const position = findDevicePosition(graph, instance);
   if (!position) return localization.translate('rack.notInCase');
   if (position.kind === 'location') return position.location.name;
-
-  const shelf = instance.shelfId ? graph.rackItems.get(instance.shelfId) : undefined;
-  const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
-  const occupant = shelf
-    ? createItemOccupant(shelf)
-    : createDeviceOccupant(instance, device, position.rackUnitTop);
-  return describeRackPosition(position.rackCase, occupant, localization);
+  return `${position.rackCase.name} · ${describeDeviceSlot(graph, instance, localization)}`;
 }
