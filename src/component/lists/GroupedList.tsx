@@ -67,7 +67,9 @@ export function GroupedList({ groups, header, footer }: GroupedListProps): React
       data={items}
       keyExtractor={({ group, rowIndex }) => `${group.id}/${rowIndex}`}
       renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
+      ListHeaderComponent={
+        header ? <View style={[styles.column, styles.header]}>{header}</View> : null
+      }
       ListFooterComponent={<View style={[styles.column, styles.footer]}>{footer}</View>}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -31,7 +31,7 @@ export function CableEndCard({ row, end }: CableEndCardProps): ReactElement {
     <Card>
       <View style={styles.header}>
         <View style={styles.names}>
-          <AppText variant="heading" style={styles.device}>
+          <AppText variant="heading" numberOfLines={2} style={styles.device}>
             {getEndDeviceName(row[end], localization)}
           </AppText>
           <AppText variant="heading" color={row.family} style={styles.socket}>

@@ -1,6 +1,8 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
+import { FieldPair } from '../../component/controls/FieldPair';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
@@ -36,6 +38,7 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
   const localization = useLocalization();
   const { translate } = localization;
   const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
+  const EndsLayout = useIsLowLayout() ? FieldPair : Fragment;
   const [sequenceIndex, setSequenceIndex] = useState(sequence.startIndex);
   const [confirmedAt, setConfirmedAt] = useState<number>();
   const hasJustConfirmed = useIsRecent(confirmedAt, DOUBLE_TAP_GUARD_MS);
@@ -118,8 +121,10 @@ export function InstallSheet({ sequence, onClose }: InstallSheetProps): ReactEle
       onClose={onClose}
     >
       <PatchStatusLine row={row} />
-      <CableEndCard row={row} end="from" />
-      <CableEndCard row={row} end="to" />
+      <EndsLayout>
+        <CableEndCard row={row} end="from" />
+        <CableEndCard row={row} end="to" />
+      </EndsLayout>
       {cable.note ? <AppText color="textSecondary">{cable.note}</AppText> : null}
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,8 @@ import { formatSocketName } from '../../utils/graph/socketNodes';
 import { MarkedPanel } from './MarkedPanel';
 
 const HEIGHT = 156;
-const STACKED_OVERVIEW_HEIGHT = 56;
+const LOW_HEIGHT = 112;
+const STACKED_OVERVIEW_FRACTION = 0.36;
 const SIDE_OVERVIEW_FRACTION = 0.45;
 /** From this ratio of width to height, the overview is above the close-up rather than beside it. */
 const MIN_STACKED_ASPECT_RATIO = 3.5;
@@ -40,6 +42,7 @@ export function SocketLocator({ node, panel, family }: SocketLocatorProps): Reac
   const styles = useStyles();
   const { translate } = useLocalization();
   const [measuredWidth, handleLayout] = useMeasuredWidth();
+  const height = useIsLowLayout() ? LOW_HEIGHT : HEIGHT;
   const isStacked = panel.widthMm / panel.heightMm >= MIN_STACKED_ASPECT_RATIO;
 
   function renderPanel(size: ScreenSize, pointsPerMm = getFittedScale(panel, size)): ReactElement {
@@ -55,14 +58,14 @@ export function SocketLocator({ node, panel, family }: SocketLocatorProps): Reac
   }
 
   function renderPanels(width: number): ReactElement {
-    const fullSize = { width, height: HEIGHT };
+    const fullSize = { width, height };
     if (getFittedScale(panel, fullSize) >= MIN_LEGIBLE_POINTS_PER_MM) return renderPanel(fullSize);
     const overviewSize = isStacked
-      ? { width, height: STACKED_OVERVIEW_HEIGHT }
-      : { width: width * SIDE_OVERVIEW_FRACTION, height: HEIGHT };
+      ? { width, height: height * STACKED_OVERVIEW_FRACTION }
+      : { width: width * SIDE_OVERVIEW_FRACTION, height };
     const closeUpSize = isStacked
-      ? { width, height: HEIGHT - overviewSize.height }
-      : { width: width - overviewSize.width, height: HEIGHT };
+      ? { width, height: height - overviewSize.height }
+      : { width: width - overviewSize.width, height };
     return (
       <>
         {renderPanel(overviewSize)}
@@ -76,7 +79,7 @@ export function SocketLocator({ node, panel, family }: SocketLocatorProps): Reac
       accessible
       role="img"
       aria-label={translate('install.markedSocket', { socket: formatSocketName(node) })}
-      style={[styles.locator, !isStacked && styles.sideBySide]}
+      style={[styles.locator, { height }, !isStacked && styles.sideBySide]}
       onLayout={handleLayout}
     >
       {measuredWidth !== undefined && renderPanels(measuredWidth)}
@@ -85,6 +88,6 @@ export function SocketLocator({ node, panel, family }: SocketLocatorProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  locator: { height: HEIGHT, backgroundColor: colors.canvas },
+  locator: { backgroundColor: colors.canvas },
   sideBySide: { flexDirection: 'row' },
 }));

@@ -6,7 +6,7 @@ import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/st
 import { openInspector } from '../../store/core/workspaceCommands';
 import type { DeviceRow } from '../../types/lists';
 import { getModelName } from '../../utils/lists/describeRows';
-import { describePosition } from '../../utils/rack/describePosition';
+import { describeDeviceSlot } from '../../utils/rack/describePosition';
 
 export function DeviceListRow({ row }: { row: DeviceRow }): ReactElement {
   const store = useAppStore();
@@ -16,12 +16,12 @@ export function DeviceListRow({ row }: { row: DeviceRow }): ReactElement {
   const product = [!device?.isGeneric && device?.maker, getModelName(row, localization)]
     .filter(Boolean)
     .join(' ');
-  const position = describePosition(graph, instance, localization);
+  const slot = describeDeviceSlot(graph, instance, localization);
   const cables = localization.translate('common.cableCount', { count: cableCount });
   return (
     <Row
       title={instance.name}
-      subtitle={`${product}\n${position} · ${cables}`}
+      subtitle={`${product}\n${[slot, cables].filter(Boolean).join(' · ')}`}
       icon={device ? CATEGORY_ICONS[device.category] : STATUS_ICONS.error}
       iconColor={device ? 'textSecondary' : 'error'}
       onPress={() => openInspector(store, { kind: 'device', instanceId: instance.id })}

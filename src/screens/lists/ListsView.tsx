@@ -1,3 +1,4 @@
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,12 @@ import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisi
 import { MAX_LIST_WIDTH } from '../../component/lists/GroupedList';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
-import { useAppState, useAppStore, useLocalization } from '../../store/core/storeContext';
+import {
+  useAppState,
+  useAppStore,
+  useLocalization,
+  useSetupGraph,
+} from '../../store/core/storeContext';
 import { selectListOptions, updateListOptions } from '../../store/lists/listOptions';
 import { LIST_KINDS, type ListKind } from '../../types/lists';
 import { DeviceList } from './DeviceList';
@@ -30,9 +36,15 @@ export function ListsView(): ReactElement {
   const selectedKind = useAppState((state) => selectListOptions(state).kind);
   const isOnSite = useAppState((state) => selectListOptions(state).isOnSite);
   const isWide = useIsWideLayout();
+  const isLow = useIsLowLayout();
+  const hasInspector = useAppState(({ workspace }) => workspace.inspectorTarget !== undefined);
+  const hasDevices = useSetupGraph().instances.size > 0;
   const isKeyboardVisible = useIsKeyboardVisible();
   const SelectedList = LIST_COMPONENTS[selectedKind];
-  const hasFooter = !isWide && !isKeyboardVisible && !(isOnSite && selectedKind === 'patch');
+  // Beside the inspector the buttons need a second line, which a low window cannot spare.
+  const hasToolbarButtons = hasDevices && isWide && !(isLow && hasInspector);
+  const hasFooter =
+    hasDevices && !isWide && !isKeyboardVisible && !(isOnSite && selectedKind === 'patch');
   return (
     <View style={styles.fill}>
       <View style={styles.toolbar}>
@@ -49,7 +61,7 @@ export function ListsView(): ReactElement {
             ))}
           </ChipBar>
         </View>
-        {isWide && (
+        {hasToolbarButtons && (
           <View style={styles.toolbarButtons}>
             <ExportButtons kind={selectedKind} size="compact" />
           </View>

@@ -1,3 +1,4 @@
+import { TEXT_STYLES } from '../../component/theme/typography';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -51,7 +52,7 @@ export function PatchListRow({
         onPress={onPress}
         style={styles.content}
       >
-        <View style={styles.line}>
+        <View style={[styles.line, hasColumns && styles.columns]}>
           {number}
           {hasColumns && ends}
           <AppText variant="secondary" style={styles.cableName}>
@@ -85,10 +86,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 24 },
+  columns: { alignItems: 'flex-start', minHeight: 0 },
   number: { maxWidth: '60%' },
   numberColumn: { width: NUMBER_COLUMN_WIDTH },
-  endColumns: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  cableName: { flex: 1, textAlign: 'right' },
+  endColumns: { flex: 3.3, flexDirection: 'row', gap: SPACING.md },
+  cableName: { flex: 1, lineHeight: TEXT_STYLES.body.lineHeight, textAlign: 'right' },
   label: { paddingLeft: END_MARKER_SIZE + SPACING.sm },
   indentedRemarks: { paddingLeft: NUMBER_COLUMN_WIDTH + SPACING.md },
 });

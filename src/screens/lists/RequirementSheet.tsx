@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { RowGroup } from '../../component/controls/RowGroup';
+import { Fragment, type ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
 import { Sheet } from '../../component/controls/Sheet';
@@ -6,9 +7,12 @@ import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { createListGroup, GroupedList } from '../../component/lists/GroupedList';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { highlightCablesOnCanvas, openInspector } from '../../store/core/workspaceCommands';
-import type { RequirementRow } from '../../types/lists';
+import type { PatchRow, RequirementRow } from '../../types/lists';
 import { formatCableName } from '../../utils/lists/describeRows';
 import { PatchListRow } from './PatchListRow';
+
+/** A virtualised list takes the full height of the sheet, however few rows it has. */
+const MIN_VIRTUALIZED_ROW_COUNT = 7;
 
 interface RequirementSheetProps {
   row: RequirementRow;
@@ -22,21 +26,20 @@ export function RequirementSheet({ row, onClose }: RequirementSheetProps): React
   const { translate } = localization;
   const { dismissalProps, dismissSheet } = useSheetDismissal(onClose);
   const cableIds = row.patchRows.map(({ id }) => id);
+  const isVirtualized = cableIds.length >= MIN_VIRTUALIZED_ROW_COUNT;
 
   function openCable(cableId: string): void {
     dismissSheet(() => openInspector(store, { kind: 'cable', cableId }));
   }
 
-  const group = createListGroup(
-    row.id,
-    () => null,
-    row.patchRows,
-    (patchRow) => <PatchListRow row={patchRow} onPress={() => openCable(patchRow.id)} />,
-  );
+  function renderRow(patchRow: PatchRow): ReactElement {
+    return <PatchListRow row={patchRow} onPress={() => openCable(patchRow.id)} />;
+  }
+
   return (
     <Sheet
       {...dismissalProps}
-      hasList
+      hasList={isVirtualized}
       title={formatCableName(row, localization)}
       subtitle={translate('common.cableCount', { count: cableIds.length })}
       footer={
@@ -48,7 +51,15 @@ export function RequirementSheet({ row, onClose }: RequirementSheetProps): React
       }
       onClose={onClose}
     >
-      <GroupedList groups={[group]} />
+      {isVirtualized ? (
+        <GroupedList groups={[createListGroup(row.id, () => null, row.patchRows, renderRow)]} />
+      ) : (
+        <RowGroup>
+          {row.patchRows.map((patchRow) => (
+            <Fragment key={patchRow.id}>{renderRow(patchRow)}</Fragment>
+          ))}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -50,7 +50,7 @@ export function ExportPdfSheet(): ReactElement {
       <ExportProgress progress={state.progress} onCancel={cancelExport} />
     ) : (
       <>
-        {state.status === 'failed' && (
+        {state.status === 'failed' && hasDocuments && (
           <Banner
             tone="error"
             title={translate('pdf.failed')}

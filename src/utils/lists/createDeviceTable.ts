@@ -23,16 +23,16 @@ export function createDeviceTable(graph: SetupGraph, localization: Localization)
         device ? localizeMaker(device.maker, localization) : '',
       ),
       defineColumn(modelTitle, 'text', 6.5, (row) => getModelName(row, localization)),
-      defineColumn(translate('lists.columns.position'), 'text', 5.5, ({ instance }) =>
+      defineColumn(translate('lists.columns.position'), 'text', 5, ({ instance }) =>
         describePosition(graph, instance, localization),
       ),
       defineColumn(translate('lists.columns.rackUnits'), 'number', 1, ({ device }) =>
         formatFigure(device?.rackUnits),
       ),
-      defineColumn(translate('lists.columns.weight'), 'number', 2, ({ device }) =>
+      defineColumn(translate('lists.columns.weight'), 'number', 2.4, ({ device }) =>
         formatFigure(device?.weightKg),
       ),
-      defineColumn(translate('lists.columns.power'), 'number', 2, ({ device }) =>
+      defineColumn(translate('lists.columns.power'), 'number', 2.4, ({ device }) =>
         formatFigure(device?.powerW),
       ),
       defineColumn(translate('common.note'), 'text', 5, ({ instance }) => instance.note ?? ''),

@@ -67,9 +67,10 @@ export function drawSheetIndex(
     MAX_BALLOON_DIAMETER_MM,
   );
   for (const { sheetNumber, rect } of outlines) {
+    // Device names are at the top of an outline.
     const center = {
       xMm: rect.xMm + rect.widthMm - diameterMm / 3,
-      yMm: rect.yMm + diameterMm / 3,
+      yMm: rect.yMm + rect.heightMm - diameterMm / 3,
     };
     drawBalloon(content, sheetNumber, center, diameterMm);
   }
