@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   notice: { paddingLeft: SPACING.lg, paddingTop: SPACING.md },
   cause: { paddingRight: SPACING.lg },
   retryRow: { flexDirection: 'row', alignItems: 'center' },
-  retryText: { flex: 1 },
+  retryText: { flex: 1, paddingVertical: SPACING.sm },
   retryButton: { maxWidth: '60%' },
 });

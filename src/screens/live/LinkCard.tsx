@@ -44,7 +44,7 @@ export const LinkCard = memo(function LinkCard({ router, endpoint }: LinkCardPro
             <AppText variant="bodyStrong" numberOfLines={2}>
               {router.name}
             </AppText>
-            <AppText variant="secondary" numberOfLines={1}>
+            <AppText variant="secondary" numberOfLines={2}>
               {modelName || protocolName}
             </AppText>
           </View>

@@ -27,15 +27,14 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const urgentWarnings = warnings.filter((warning) => !isUnusedOutputsWarning(warning));
   const minorWarnings = warnings.filter(isUnusedOutputsWarning);
-  const hasMinorWarnings = minorWarnings.length > 0;
   return (
     <View style={styles.panel}>
       <SectionHeading title={translate('live.warning.title')} />
       <View style={styles.banners}>
-        {urgentWarnings.length === 0 && (
+        {warnings.length === 0 && (
           <Banner
             tone={isReceiving ? 'success' : 'neutral'}
-            title={translate(hasMinorWarnings ? 'live.warning.noneUrgent' : 'live.warning.none')}
+            title={translate('live.warning.none')}
           />
         )}
         {urgentWarnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
@@ -49,7 +48,7 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
             onPress={() => setIsSheetOpen(true)}
           />
         )}
-        {hasMinorWarnings && <UnusedOutputsNote warnings={minorWarnings} ports={ports} />}
+        {minorWarnings.length > 0 && <UnusedOutputsNote warnings={minorWarnings} ports={ports} />}
       </View>
       {isSheetOpen && (
         <Sheet

@@ -1,3 +1,4 @@
+import { formatLabelRanges } from '../../utils/deviceText/formatLabelRanges';
 import { FlashList } from '@shopify/flash-list';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
@@ -71,7 +72,7 @@ export function TraceTree({ startNode, direction, children }: TraceTreeProps): R
           title={localization.translate(`signalPath.${direction}.uncabledCount`, {
             count: labels.length,
           })}
-          detail={row.isExpanded ? labels.join(', ') : undefined}
+          detail={row.isExpanded ? formatLabelRanges(labels) : undefined}
           onToggle={() => toggleRow(row.id)}
         />
       );
@@ -91,7 +92,7 @@ export function TraceTree({ startNode, direction, children }: TraceTreeProps): R
     <View style={[styles.column, styles.header]}>
       {children}
       <View style={styles.summary}>
-        <AppText role="heading" variant="label" color="textSecondary" style={styles.fill}>
+        <AppText role="heading" variant="label" color="textSecondary" style={styles.summaryText}>
           {summary.text}
         </AppText>
         {trace.hops.length > 0 && (
@@ -152,6 +153,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
+  summaryText: { flex: 1, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row' },
   child: { paddingTop: SPACING.sm },
 });
