@@ -4,8 +4,11 @@ import { STUDIO_DEVICE_IDS } from '../../factories/studio';
 import { FakeRouter } from '../../router/FakeRouter';
 import { test } from '../fixtures';
 
-const router = new FakeRouter();
+let router: FakeRouter;
 
+test.beforeEach(() => {
+  router = new FakeRouter();
+});
 test.afterEach(() => router.stopServer());
 
 test('live', async ({ page, app, content }) => {
@@ -21,6 +24,7 @@ test('live', async ({ page, app, content }) => {
 
   router.isSilent = true;
   await page.context().setOffline(true);
+  await app.captureScreen('live-form-offline');
   await app.connectRouter(await router.startServer());
   await app.captureScreen('live-offline');
   await page.context().setOffline(false);
@@ -31,13 +35,14 @@ test('live', async ({ page, app, content }) => {
   router.closeConnections();
   await captureStatus('live');
   await router.stopServer();
+  await app.captureScreen('live-closed');
   await captureStatus('stale');
   await captureStatus('error');
 });
 
 test('router picker', async ({ app, content }) => {
   const studio = content.createStudio();
-  const secondRouter = createInstance('Videohub', STUDIO_DEVICE_IDS.router);
+  const secondRouter = createInstance('Videohub', STUDIO_DEVICE_IDS.router, { canvasYMm: 700 });
   await app.openSetup({ ...studio, instances: [...studio.instances!, secondRouter] });
   await app.tapControl('tab', 'workspace.views.live');
   await app.getControl('button', content.getName('router')).tap();
@@ -47,9 +52,33 @@ test('router picker', async ({ app, content }) => {
 test('warning sheet', async ({ page, app, content }) => {
   await app.openSetup(content.createFlypack());
   await app.tapControl('tab', 'workspace.views.live');
-  for (let outputIndex = 0; outputIndex < 8; outputIndex++) router.setCrosspoint(outputIndex, 9);
+  for (let outputIndex = 0; outputIndex < 8; outputIndex++)
+    router.setCrosspoint(outputIndex, 9 + (outputIndex % 2));
   await app.connectRouter(await router.startServer());
   const labelPattern = app.translate('live.warning.showAll', { count: 8 }).replace('8', '\\d+');
   await page.getByRole('button', { name: new RegExp(labelPattern) }).tap();
   await app.captureScreen('live-warnings');
+});
+
+test('unused outputs and planned routing', async ({ page, app, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapControl('tab', 'workspace.views.live');
+  await app.connectRouter(await router.startServer());
+  await app.tapControl('button', 'live.warning.unusedOutputs', { count: 11 });
+  await app.captureScreen('live-unused-outputs');
+
+  await app.tapButtons('live.planned.title', 'live.planned.save');
+  await app.captureAndCloseSheet('live-planned-routing');
+  await page.getByText(app.translate('live.planned.saved')).waitFor({ state: 'detached' });
+  await app.scrollToText('live.table.asPlanned');
+  router.setCrosspoint(0, 2);
+  await app.captureScreen('live-difference');
+});
+
+test('router of another size', async ({ app, content }) => {
+  await app.openSetup(content.createStudio());
+  await app.tapControl('tab', 'workspace.views.live');
+  await app.connectRouter(await router.startServer());
+  await app.waitForText('live.size.title');
+  await app.captureScreen('live-size');
 });
