@@ -15,12 +15,11 @@ import {
   type DeviceQuery,
   EMPTY_DEVICE_QUERY,
   searchDevices,
-  sortRecentFirst,
 } from '../../utils/search/searchDevices';
 import { FacetFilter } from './FacetFilter';
 
 interface DeviceBrowserProps {
-  /** These devices are listed first. */
+  /** These devices are listed first among equally good matches. */
   recentDeviceIds?: readonly string[];
   initialCategory?: DeviceCategory;
   /** Offered when nothing is found. */
@@ -48,7 +47,7 @@ export function DeviceBrowser({
   // Do not defer `query`: FlashList drops layouts during a render, and throws if a cell of the
   // previous results reports its size before that render commits.
   const headers = useMemo(
-    () => sortRecentFirst(searchDevices(catalogue, query), recentDeviceIds ?? []),
+    () => searchDevices(catalogue, query, recentDeviceIds),
     [catalogue, query, recentDeviceIds],
   );
   const firstDeviceId = headers[0]?.id;

@@ -14,7 +14,7 @@ interface PickedDeviceChipsProps {
   onRemove: (deviceId: string) => void;
 }
 
-/** Keeps the selection in view while a new search hides its cards. */
+/** Keeps the selection in view, latest pick first, while a new search hides its cards. */
 export function PickedDeviceChips({
   pickedDevices,
   onRemove,
@@ -23,7 +23,7 @@ export function PickedDeviceChips({
   return (
     <View style={styles.bar}>
       <ChipBar>
-        {pickedDevices.map(({ device, count }) => {
+        {[...pickedDevices].reverse().map(({ device, count }) => {
           const label = `${count} × ${localizeModel(device, language)}`;
           return (
             <FilterChip

@@ -25,13 +25,13 @@ interface SearchField {
 }
 
 export interface DeviceSearchIndex {
-  /** Custom devices, then products, then generic items; each group by maker and model. */
+  /** Products, then generic items; each group by maker and model. */
   entries: readonly DeviceSearchEntry[];
   fields: readonly SearchField[];
 }
 
-function getSortText({ isCustom, isGeneric, maker, model }: DeviceHeader): string {
-  return `${Number(!isCustom)} ${Number(isGeneric)} ${maker} ${model}`;
+function getSortText({ isGeneric, maker, model }: DeviceHeader): string {
+  return `${Number(isGeneric)} ${maker} ${model}`;
 }
 
 function listNameTexts({ maker, model, modelDe = '', searchAliases = [] }: DeviceHeader): string[] {

@@ -1,11 +1,7 @@
 import { createCustomDevice } from '../../../dev/factories/devices';
 import { createCatalogue } from '../catalogue/createCatalogue';
-import {
-  countFacetValues,
-  EMPTY_DEVICE_QUERY,
-  searchDevices,
-  sortRecentFirst,
-} from './searchDevices';
+import { COMMON_DEVICE_IDS } from './commonDeviceIds';
+import { countFacetValues, EMPTY_DEVICE_QUERY, searchDevices } from './searchDevices';
 
 const catalogue = createCatalogue([
   createCustomDevice('tally-box', { category: 'control', sockets: [{ id: 'in' }] }),
@@ -69,12 +65,32 @@ describe('the counts of a facet', () => {
   });
 });
 
-it('sorts recent devices first, in their order of use', () => {
-  const headers = ['a', 'b', 'c'].map((id) => ({ id }));
+describe('the order of equally good matches', () => {
+  function searchIds(text, recentDeviceIds) {
+    const query = { ...EMPTY_DEVICE_QUERY, text };
+    return searchDevices(catalogue, query, recentDeviceIds).map(({ id }) => id);
+  }
 
-  expect(sortRecentFirst(headers, ['c', 'deleted', 'b']).map(({ id }) => id)).toEqual([
-    'c',
-    'b',
-    'a',
-  ]);
+  it('is recent, then custom, then common devices', () => {
+    const expectedIds = ['shure-sm57', 'aja-3gda', 'cue-light', 'tally-box', ...COMMON_DEVICE_IDS];
+
+    const ids = searchIds('', ['shure-sm57', 'deleted', 'aja-3gda']);
+
+    expect(ids.slice(0, expectedIds.length)).toEqual(expectedIds);
+  });
+
+  it('does not rank a recent device above a better match', () => {
+    const ids = searchIds('monitor', ['genelec-8030a']);
+
+    expect(ids.indexOf('genelec-8030a')).toBeGreaterThan(ids.indexOf('sony-pvm-1741'));
+  });
+
+  it.each(['camera', 'router', 'switcher', 'recorder', 'monitor'])(
+    'starts with a 12G-SDI device for "%s"',
+    (text) => {
+      const { sockets } = catalogue.findDevice(searchIds(text)[0]);
+
+      expect(sockets.flatMap(({ signalTypeIds }) => signalTypeIds)).toContain('sdi-12g');
+    },
+  );
 });

@@ -1,5 +1,6 @@
 import type { Catalogue, DeviceCategory, DeviceHeader } from '../../types/catalogue';
 import { sumBy } from '../collections/sumBy';
+import { COMMON_DEVICE_IDS } from './commonDeviceIds';
 import {
   type DeviceSearchEntry,
   type DeviceSearchIndex,
@@ -48,9 +49,28 @@ function scoreTerm(index: DeviceSearchIndex, term: string): Scores {
     : scores;
 }
 
-function rankEntries(index: DeviceSearchIndex, text: string): readonly DeviceSearchEntry[] {
+/** The order of equally good matches: recent, custom and common devices, then the rest. */
+function sortByFamiliarity(
+  entries: readonly DeviceSearchEntry[],
+  recentDeviceIds: readonly string[],
+): DeviceSearchEntry[] {
+  const entriesById = new Map(entries.map((entry) => [entry.header.id, entry]));
+  return [
+    ...new Set([
+      ...recentDeviceIds.flatMap((id) => entriesById.get(id) ?? []),
+      ...entries.filter(({ header }) => header.isCustom),
+      ...COMMON_DEVICE_IDS.flatMap((id) => entriesById.get(id) ?? []),
+      ...entries,
+    ]),
+  ];
+}
+
+function rankEntries(
+  index: DeviceSearchIndex,
+  text: string,
+  recentDeviceIds: readonly string[],
+): DeviceSearchEntry[] {
   const terms = parseSearchTerms(text);
-  if (terms.length === 0) return index.entries;
   const termScores = terms.map((term) => scoreTerm(index, term));
   // Neighbouring terms score again as one word, so "x 32" prefers "X32" to any X with a 32.
   const pairScores = terms
@@ -58,7 +78,7 @@ function rankEntries(index: DeviceSearchIndex, text: string): readonly DeviceSea
     .map((term, previousIndex) => scoreTerm(index, `${terms[previousIndex]}${term}`));
   const allScores = [...termScores, ...pairScores];
 
-  return index.entries
+  return sortByFamiliarity(index.entries, recentDeviceIds)
     .filter((entry) => termScores.every((scores) => scores.has(entry)))
     .map((entry) => ({
       entry,
@@ -68,8 +88,12 @@ function rankEntries(index: DeviceSearchIndex, text: string): readonly DeviceSea
     .map(({ entry }) => entry);
 }
 
-function searchEntries(catalogue: Catalogue, query: DeviceQuery): readonly DeviceSearchEntry[] {
-  let entries = rankEntries(getDeviceSearchIndex(catalogue), query.text);
+function searchEntries(
+  catalogue: Catalogue,
+  query: DeviceQuery,
+  recentDeviceIds: readonly string[] = [],
+): DeviceSearchEntry[] {
+  let entries = rankEntries(getDeviceSearchIndex(catalogue), query.text, recentDeviceIds);
   for (const facet of DEVICE_FACETS) {
     const selectedValues = new Set<string>(query[facet]);
     if (selectedValues.size === 0) continue;
@@ -81,8 +105,12 @@ function searchEntries(catalogue: Catalogue, query: DeviceQuery): readonly Devic
 }
 
 /** Returns the matching devices, best match first. */
-export function searchDevices(catalogue: Catalogue, query: DeviceQuery): DeviceHeader[] {
-  return searchEntries(catalogue, query).map(({ header }) => header);
+export function searchDevices(
+  catalogue: Catalogue,
+  query: DeviceQuery,
+  recentDeviceIds?: readonly string[],
+): DeviceHeader[] {
+  return searchEntries(catalogue, query, recentDeviceIds).map(({ header }) => header);
 }
 
 /** Counts the devices that each value of `facet` would match, given the rest of `query`. */
@@ -99,17 +127,4 @@ export function countFacetValues(
     }
   }
   return countsByValue;
-}
-
-/** Moves the devices of `recentDeviceIds` to the front, in that order. */
-export function sortRecentFirst(
-  headers: readonly DeviceHeader[],
-  recentDeviceIds: readonly string[],
-): DeviceHeader[] {
-  const recentHeaders = headers
-    .filter(({ id }) => recentDeviceIds.includes(id))
-    .sort(
-      (first, second) => recentDeviceIds.indexOf(first.id) - recentDeviceIds.indexOf(second.id),
-    );
-  return [...new Set([...recentHeaders, ...headers])];
 }
