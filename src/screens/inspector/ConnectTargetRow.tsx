@@ -12,7 +12,10 @@ import type { SocketNode } from '../../types/graph';
 import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
 import { localizeModel } from '../../utils/catalogue/localizeName';
 import { formatSocketName } from '../../utils/graph/socketNodes';
-import { listConnectionTargets } from '../../utils/patching/listConnectionTargets';
+import {
+  findRefusalTarget,
+  listConnectionTargets,
+} from '../../utils/patching/listConnectionTargets';
 import { describeViolation } from '../../utils/rules/describeViolation';
 
 interface ConnectTargetRowProps {
@@ -48,14 +51,15 @@ export function ConnectTargetRow({
     return violation && describeViolation(violation, localization).title;
   }
 
-  if (compatibleTargets.length === 0) {
+  const refusalTarget = compatibleTargets.length === 0 && findRefusalTarget(graph, targets);
+  if (refusalTarget) {
     return (
       <Row
         icon={STATUS_ICONS.error}
         title={instance.name}
         titleColor="textSecondary"
-        subtitle={getViolationTitle(firstTarget.check)}
-        onPress={() => onSelect(firstTarget.node)}
+        subtitle={getViolationTitle(refusalTarget.check)}
+        onPress={() => onSelect(refusalTarget.node)}
       />
     );
   }

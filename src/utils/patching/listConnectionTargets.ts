@@ -16,6 +16,8 @@ interface ConnectionTarget {
   check: ConnectionCheck;
 }
 
+const DEVICE_SCORES = { unrelated: 0, related: 1, direct: 2 };
+
 function hasMatchingDirection(first: Socket, second: Socket): boolean {
   const direction = getSocketDirection(first);
   return direction === 'bidi' || direction !== getSocketDirection(second);
@@ -33,28 +35,38 @@ function isRelatedSocket(first: Socket, second: Socket): boolean {
   );
 }
 
+/** Patch points add nothing to the score, since a patch panel would outrank every other device. */
+function scoreDevice({ sockets }: CatalogueDevice, originSocket: Socket): number {
+  const directSockets = sockets.filter((socket) => canConnectDirectly(originSocket, socket));
+  if (directSockets.length > 0) {
+    return DEVICE_SCORES.direct + directSockets.filter((socket) => !isPassiveSocket(socket)).length;
+  }
+  return sockets.some((socket) => isRelatedSocket(originSocket, socket))
+    ? DEVICE_SCORES.related
+    : DEVICE_SCORES.unrelated;
+}
+
 /**
- * Returns the devices worth offering for `originNode`, those with a common signal first. No rule
- * runs here, so a list can check each device only when it scrolls into view.
+ * Returns the devices worth offering for `originNode`. Those with the most sockets for its signal
+ * come first: the mixer for a microphone, the switch for a network port. No rule runs here, so a
+ * list can check each device only when it scrolls into view.
  */
 export function listTargetInstances(graph: SetupGraph, originNode: SocketNode): DeviceInstance[] {
-  const classifyDevice = memoizeByObject(({ sockets }: CatalogueDevice) => {
-    if (sockets.some((socket) => canConnectDirectly(originNode.socket, socket))) return 'direct';
-    return sockets.some((socket) => isRelatedSocket(originNode.socket, socket))
-      ? 'related'
-      : undefined;
-  });
-  const instancesByKind = groupBy(
-    sortNaturally(graph.instances.values(), ({ name }) => name),
-    (instance) => {
-      if (instance.id === originNode.instance.id) {
-        return isPassiveSocket(originNode.socket) ? 'related' : undefined;
-      }
-      const device = graph.catalogue.findDevice(instance.catalogueDeviceId);
-      return device && classifyDevice(device);
-    },
+  const getScore = memoizeByObject((device: CatalogueDevice) =>
+    scoreDevice(device, originNode.socket),
   );
-  return [...(instancesByKind.get('direct') ?? []), ...(instancesByKind.get('related') ?? [])];
+  function scoreInstance({ id, catalogueDeviceId }: DeviceInstance): number {
+    if (id === originNode.instance.id) {
+      return isPassiveSocket(originNode.socket) ? DEVICE_SCORES.related : DEVICE_SCORES.unrelated;
+    }
+    const device = graph.catalogue.findDevice(catalogueDeviceId);
+    return device ? getScore(device) : DEVICE_SCORES.unrelated;
+  }
+  return sortNaturally(graph.instances.values(), ({ name }) => name)
+    .map((instance) => ({ instance, score: scoreInstance(instance) }))
+    .filter(({ score }) => score > DEVICE_SCORES.unrelated)
+    .sort((first, second) => second.score - first.score)
+    .map(({ instance }) => instance);
 }
 
 /** Checks the sockets of one device that are related to `originNode`, those with a common signal first. */
@@ -76,4 +88,20 @@ export function listConnectionTargets(
     ...relatedNodes.filter((node) => !isDirect(node)),
   ];
   return nodes.map((node) => ({ node, check: checkConnection(graph, originNode, node, options) }));
+}
+
+/**
+ * Returns the target that stands for a device which refuses all of `targets`. A fix connects that
+ * socket, so a free one is preferred among those refused for the same reason as the first.
+ */
+export function findRefusalTarget(
+  graph: SetupGraph,
+  targets: readonly ConnectionTarget[],
+): ConnectionTarget | undefined {
+  const ruleId = targets[0]?.check.violations[0]?.ruleId;
+  const freeTarget = targets.find(
+    ({ node, check }) =>
+      !graph.cablesBySocketKey.has(node.key) && check.violations[0]?.ruleId === ruleId,
+  );
+  return freeTarget ?? targets[0];
 }
