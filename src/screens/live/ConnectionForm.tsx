@@ -21,6 +21,7 @@ import { type DeviceInstance, ROUTER_PROTOCOLS, type RouterProtocol } from '../.
 import {
   DEFAULT_PORTS,
   getRouterEndpoint,
+  isUnsupportedRouter,
   parseHost,
   parsePort,
 } from '../../utils/live/routerEndpoint';
@@ -33,11 +34,12 @@ interface ConnectionFormProps {
 
 export function ConnectionForm({ router, onSelectRouter }: ConnectionFormProps): ReactElement {
   const store = useAppStore();
+  const graph = useSetupGraph();
   const link = useRouterLink();
   const localization = useLocalization();
   const { translate } = localization;
   const isOnline = useLinkState((state) => state.isOnline);
-  const savedEndpoint = getRouterEndpoint(useSetupGraph(), router);
+  const savedEndpoint = getRouterEndpoint(graph, router);
   const [protocol, setProtocol] = useState(savedEndpoint.protocol);
   const hostField = useFormField(savedEndpoint.host, (text) => parseHost(text, localization));
   const portField = useFormField(String(savedEndpoint.port), (text) =>
@@ -63,6 +65,13 @@ export function ConnectionForm({ router, onSelectRouter }: ConnectionFormProps):
     <ScrollColumn>
       <View style={styles.form}>
         <RouterPickerCard router={router} onSelect={onSelectRouter} />
+        {isUnsupportedRouter(graph, router) && (
+          <Banner
+            tone="neutral"
+            title={translate('live.form.unsupported')}
+            message={translate('live.form.unsupportedHint')}
+          />
+        )}
         {!isOnline && (
           <Banner
             tone="warning"

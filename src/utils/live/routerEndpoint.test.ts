@@ -1,6 +1,6 @@
 import { createLocalization } from '../../../dev/factories/localization';
 import { createWiredGraph } from '../../../dev/factories/wiring';
-import { getRouterEndpoint, parseHost, parsePort } from './routerEndpoint';
+import { getRouterEndpoint, isUnsupportedRouter, parseHost, parsePort } from './routerEndpoint';
 
 const localization = createLocalization();
 
@@ -34,4 +34,14 @@ it.each([
     host: '',
     port,
   });
+});
+
+it.each([
+  ['aja-kumo-1616', true],
+  ['blackmagic-videohub-10x10-12g', false],
+  ['lightware-mx2-8x8-hdmi20-l', false],
+])('reports whether %s is unsupported', (deviceId, expected) => {
+  const graph = createWiredGraph({ Router: deviceId });
+
+  expect(isUnsupportedRouter(graph, graph.instances.get('Router'))).toBe(expected);
 });
