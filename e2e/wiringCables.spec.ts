@@ -93,7 +93,7 @@ test('a cable can be drawn from an input to an output', async ({ page, touch }) 
 
   await wiring.dragCable(touch, 'Router/sdi-in-3', 'Camera/sdi-out');
 
-  await expect(page.getByRole('status')).toContainText(/V001 connected.*BNC · 2.75 m/);
+  await expect(page.getByRole('status')).toContainText(/V001 connected.*BNC 3 m · 2.75 m run/);
 });
 
 test('a release away from every socket changes nothing', async ({ page, touch }) => {

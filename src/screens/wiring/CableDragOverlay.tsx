@@ -8,10 +8,12 @@ import { DraggedCable } from '../../component/canvas/DraggedCable';
 import { PointerCallout } from '../../component/canvas/PointerCallout';
 import { useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { ScreenPoint, SocketAnchor, Viewport } from '../../types/canvas';
+import type { RenderFrame } from '../../types/scene';
 import {
   type CableDragSubject,
   checkDragTarget,
   getOriginFamily,
+  hasAcceptingSocket,
 } from '../../utils/canvas/cableDrag';
 import { formatSocketName } from '../../utils/graph/socketNodes';
 import { describeCheck } from './describeCheck';
@@ -19,6 +21,7 @@ import { describeCheck } from './describeCheck';
 interface CableDragOverlayProps {
   subject: CableDragSubject;
   target: SocketAnchor | undefined;
+  frame: RenderFrame;
   pointer: SharedValue<ScreenPoint>;
   liveViewport: SharedValue<Viewport>;
   canvasWidth: number;
@@ -28,6 +31,7 @@ interface CableDragOverlayProps {
 export function CableDragOverlay({
   subject,
   target,
+  frame,
   pointer,
   liveViewport,
   canvasWidth,
@@ -60,6 +64,11 @@ export function CableDragOverlay({
             title={localization.translate('wiring.dragPrompt', {
               socket: formatSocketName(subject.origin.node),
             })}
+            message={
+              hasAcceptingSocket(graph, subject, frame)
+                ? undefined
+                : localization.translate('wiring.noLitSocket')
+            }
           />
         )}
       </PointerCallout>

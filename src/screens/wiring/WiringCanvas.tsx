@@ -43,6 +43,7 @@ export function WiringCanvas({ size }: { size: ScreenSize }): ReactElement {
         <CableDragOverlay
           subject={drag.subject}
           target={drag.target}
+          frame={frame}
           pointer={pointer}
           liveViewport={liveViewport}
           canvasWidth={size.width}

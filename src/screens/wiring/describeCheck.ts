@@ -3,6 +3,8 @@ import type { Localization } from '../../types/localization';
 import type { ConnectionCheck } from '../../types/rules';
 import { localizeName } from '../../utils/catalogue/localizeName';
 import { formatLength } from '../../utils/format/formatNumber';
+import { getPackLengthM } from '../../utils/length/lengthBuckets';
+import { formatCableName } from '../../utils/lists/describeRows';
 import { describeConnection } from '../../utils/rules/describeConnection';
 import { describeViolation } from '../../utils/rules/describeViolation';
 
@@ -17,11 +19,16 @@ export function describeCheck(check: ConnectionCheck, localization: Localization
     : { tone: 'warning', title: connectionText, message: reason };
 }
 
-/** Returns a text such as "BNC · 2.75 m". */
+/** Returns the cable to pack and the length of its run, such as "BNC 1 m · 0.82 m run". */
 export function describeTypeAndLength(
-  { cableType, lengthM }: ConnectionCheck,
+  { cableType, lengthM, limitM }: ConnectionCheck,
   localization: Localization,
 ): string {
-  const typeName = cableType && localizeName(cableType, localization.language);
-  return [typeName, lengthM && formatLength(lengthM, localization)].filter(Boolean).join(' · ');
+  if (!cableType) return '';
+  if (lengthM === undefined) return localizeName(cableType, localization.language);
+  const packLengthM = cableType.isPacked ? getPackLengthM(lengthM, limitM) : undefined;
+  return localization.translate('wiring.cableAndRun', {
+    cable: formatCableName({ cableTypeId: cableType.id, lengthM: packLengthM }, localization),
+    length: formatLength(lengthM, localization),
+  });
 }

@@ -1,4 +1,5 @@
 import type { SignalFamily } from '../../types/cabling';
+import type { VisibleSocket } from '../../types/canvas';
 import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { ConnectionCheck } from '../../types/rules';
 import type { CanvasPalette, Highlight, RenderFrame } from '../../types/scene';
@@ -50,6 +51,24 @@ export function getOriginFamily({ origin }: CableDragSubject): SignalFamily {
   return getSocketFamily(origin.node.socket);
 }
 
+function listCheckedSockets(graph: SetupGraph, frame: RenderFrame): readonly VisibleSocket[] {
+  const layout = layoutCanvas(graph);
+  const frameSockets = listSocketsInRegion(layout, frame.region);
+  return frameSockets.length <= MAX_CHECKED_SOCKET_COUNT
+    ? frameSockets
+    : listSocketsInRegion(layout, frame.visibleRegion);
+}
+
+export function hasAcceptingSocket(
+  graph: SetupGraph,
+  subject: CableDragSubject,
+  frame: RenderFrame,
+): boolean {
+  return listCheckedSockets(graph, frame).some(
+    ({ node }) => node.key !== subject.origin.node.key && findAcceptingCheck(graph, subject, node),
+  );
+}
+
 /** Returns the drag's origin and the sockets in `frame` that accept the cable. */
 export function listLitSockets(
   graph: SetupGraph,
@@ -57,13 +76,7 @@ export function listLitSockets(
   frame: RenderFrame,
   colors: CanvasPalette['cable'],
 ): LitSocket[] {
-  const layout = layoutCanvas(graph);
-  const frameSockets = listSocketsInRegion(layout, frame.region);
-  const sockets =
-    frameSockets.length <= MAX_CHECKED_SOCKET_COUNT
-      ? frameSockets
-      : listSocketsInRegion(layout, frame.visibleRegion);
-  return sockets.flatMap((socket): LitSocket[] => {
+  return listCheckedSockets(graph, frame).flatMap((socket): LitSocket[] => {
     if (socket.node.key === subject.origin.node.key) {
       return [{ socket, ringColor: colors[getOriginFamily(subject)] }];
     }
