@@ -33,6 +33,12 @@ it('gives both ends of a cable with their positions', () => {
   });
 });
 
+it('remarks on a cable that was ticked off on site', () => {
+  const cables = [createCable('Camera/sdi-out', 'Router/sdi-in-1', { isInstalled: true })];
+
+  expect(listRecords(createTable('patch', { content: { cables } }))[0].Remarks).toBe('Plugged in');
+});
+
 it('counts the requirements by type and bucket', () => {
   expect(createTable('requirements').rows).toEqual([
     ['BNC', '2', '3'],

@@ -64,7 +64,12 @@ export function createPatchTable(graph: SetupGraph, localization: Localization):
         row.packLengthM === undefined ? '' : formatLengthValue(row.packLengthM, localization),
       ),
       defineColumn(translate('lists.columns.remarks'), 'text', 4, (row) =>
-        [describePatchStatus(row, localization), row.cable.label, row.cable.note]
+        [
+          describePatchStatus(row, localization),
+          row.cable.label,
+          row.cable.note,
+          row.cable.isInstalled && translate('install.pluggedIn'),
+        ]
           .filter(Boolean)
           .join('; '),
       ),
