@@ -33,7 +33,11 @@ export function describeFix(fix: Fix, { translate, language }: Localization): Fi
     case 'insertConverter': {
       const model = localizeModel(fix.device, language);
       return {
-        title: translate('problems.fixes.insertConverter'),
+        title: translate(
+          fix.device.category === 'power'
+            ? 'problems.fixes.insertPowerSupply'
+            : 'problems.fixes.insertConverter',
+        ),
         detail: fix.device.isGeneric ? model : `${fix.device.maker} ${model}`.trim(),
       };
     }

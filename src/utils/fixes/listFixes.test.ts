@@ -13,6 +13,7 @@ import type { Fix, FixSubject } from '../../types/fixes';
 import { previewChanges } from '../graph/createSetupGraph';
 import { listSetupProblems } from '../problems/listSetupProblems';
 import { checkCable } from '../rules/checkConnection';
+import { describeFix } from './describeFix';
 import { listFixes } from './listFixes';
 
 const localization = createLocalization();
@@ -130,6 +131,12 @@ describe('Insert converter', () => {
     const fixIds = listFixes(subject, localization).map(({ id }) => id);
 
     expect(fixIds.includes('insertConverter/dbx-286s')).toBe(isExpected);
+  });
+
+  it('is titled "Insert power supply" between mains and DC', () => {
+    const [fix] = listFixes(createRefusal(['powerStrip/out-1', 'poeCamera/dc-in']), localization);
+
+    expect(describeFix(fix!, localization).title).toBe('Insert power supply');
   });
 
   it('offers a stage box between a microphone and an AES50 port', () => {
