@@ -4,14 +4,15 @@ import iconUrl from '../assets/icon/icon.svg';
 import { App } from '../src/App';
 import { createAppStore } from '../src/store/core/createAppStore';
 import { loadLibrary } from '../src/store/core/loadLibrary';
+import { emulatePressCancellation } from './emulatePressCancellation';
 import { emulateScrollLock } from './emulateScrollLock';
 import { saveRequestedSample } from './samples/saveRequestedSample';
 import { createBrowserServices } from './services/createBrowserServices';
 import { emulateTrackpadPan } from './services/emulateTrackpadPan';
 
 document.querySelector('link[rel=icon]')!.setAttribute('href', iconUrl);
+emulatePressCancellation();
 emulateScrollLock();
-
 emulateTrackpadPan();
 
 const services = createBrowserServices();
