@@ -19,6 +19,7 @@ import {
   convertToCanvas,
   createViewport,
   fitViewport,
+  SINGLE_DEVICE_POINTS_PER_MM,
   TOUCH_POINTS_PER_MM,
   zoomViewport,
 } from '../../utils/canvas/viewport';
@@ -69,7 +70,7 @@ export function ZoomablePanels({
     [width, height],
   );
   const layout = useMemo(() => layoutPanels(device, area), [device, area]);
-  const fittedViewport = fitViewport(layout.bounds, area);
+  const fittedViewport = fitViewport(layout.bounds, area, SINGLE_DEVICE_POINTS_PER_MM);
   const controller = useViewport(fittedViewport, size);
   const { liveViewport, frame, animateTo } = controller;
 

@@ -11,6 +11,7 @@ import {
   convertToScreen,
   fitViewport,
   keepInArea,
+  SINGLE_DEVICE_POINTS_PER_MM,
   TOUCH_POINTS_PER_MM,
   zoomViewport,
 } from '../../utils/canvas/viewport';
@@ -39,7 +40,10 @@ export function usePanelViewport(size: ScreenSize): PanelViewport {
       width: size.width - 2 * SCREEN_MARGIN,
       height: size.height - HINT_MARGIN - BUTTON_MARGIN,
     };
-    return { area: rect, fittedViewport: fitViewport(getPanelRect(panel), rect) };
+    return {
+      area: rect,
+      fittedViewport: fitViewport(getPanelRect(panel), rect, SINGLE_DEVICE_POINTS_PER_MM),
+    };
   }, [size, panel]);
   const controller = useViewport(fittedViewport, size);
 

@@ -63,12 +63,19 @@ export function zoomViewport(
   return createViewport(point, focalPoint, viewport.pointsPerMm * factor);
 }
 
-/** Centres `bounds` in `area`, as large as fits but never beyond `TOUCH_POINTS_PER_MM`. */
-export function fitViewport(bounds: RectMm, area: ScreenRect): Viewport {
+/** The fit limit of a view that shows one device. */
+export const SINGLE_DEVICE_POINTS_PER_MM = 4;
+
+/** Centres `bounds` in `area`, as large as fits but never beyond `maxPointsPerMm`. */
+export function fitViewport(
+  bounds: RectMm,
+  area: ScreenRect,
+  maxPointsPerMm = TOUCH_POINTS_PER_MM,
+): Viewport {
   return createViewport(
     getRectCenter(bounds),
     { x: area.x + area.width / 2, y: area.y + area.height / 2 },
-    Math.min(area.width / bounds.widthMm, area.height / bounds.heightMm, TOUCH_POINTS_PER_MM),
+    Math.min(area.width / bounds.widthMm, area.height / bounds.heightMm, maxPointsPerMm),
   );
 }
 
