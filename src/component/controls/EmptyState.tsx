@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   },
   lowContainer: { flexDirection: 'row', paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   iconTile: { padding: 18, borderRadius: RADIUS.sheet },
-  content: { width: '100%', maxWidth: 380, alignItems: 'center', gap: SPACING.lg },
+  content: { width: '100%', maxWidth: 360, alignItems: 'center', gap: SPACING.lg },
   lowContent: { flexShrink: 1, maxWidth: 420, gap: SPACING.sm },
   texts: { width: '100%', gap: SPACING.sm },
   centered: { textAlign: 'center' },

@@ -17,8 +17,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** `tab` switches between views; `radio` sets a value. */
   segmentRole?: 'radio' | 'tab';
-  /** Gives short labels segments of one width. */
-  hasEvenSegments?: boolean;
+  /** For a control that is sized by its labels instead of its parent. */
+  hasWideSegments?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   segmentRole = 'radio',
-  hasEvenSegments = false,
+  hasWideSegments = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -58,7 +58,7 @@ export function SegmentedControl<Value extends string | number>({
               aria-selected={isTabList ? isSelected : undefined}
               aria-checked={isTabList ? undefined : isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.target, hasEvenSegments && styles.evenTarget]}
+              style={[styles.target, hasWideSegments && styles.wideTarget]}
               highlightStyle={styles.highlight}
             >
               <View style={[styles.segment, isSelected && styles.selected]}>
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0 },
   segments: { flexGrow: 1, paddingHorizontal: SEGMENT_INSET },
   target: { flexGrow: 1, paddingVertical: SEGMENT_INSET },
-  evenTarget: { minWidth: 58 },
+  wideTarget: { minWidth: 58 },
   highlight: { top: SEGMENT_INSET, bottom: SEGMENT_INSET, borderRadius: SEGMENT_RADIUS },
   segment: {
     flexGrow: 1,

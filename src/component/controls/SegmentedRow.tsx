@@ -24,7 +24,7 @@ export function SegmentedRow<Value extends string | number>({
       </AppText>
       <SegmentedControl
         {...controlProps}
-        hasEvenSegments
+
         accessibilityLabel={title}
         style={styles.control}
       />

@@ -38,7 +38,7 @@ export function PanelStage(): ReactElement {
       />
       {hintKey !== 'row' && (
         <SegmentedControl
-          hasEvenSegments
+          hasWideSegments
           accessibilityLabel={translate('editor.panel.side')}
           options={panels.map((panel) => ({
             value: panel.side,

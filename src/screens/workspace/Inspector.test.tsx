@@ -88,7 +88,7 @@ describe("a cable's sheet", () => {
 
     await enterText('Real length', '-3');
 
-    expect(screen.getByText('Enter a length of at least 0.05 m.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter at least 0.05 m.')).toBeOnTheScreen();
   });
 
   it('leads to the distances of its location', async () => {
