@@ -122,6 +122,18 @@ test('warning without a fix', async ({ app, content }) => {
   await app.captureScreen('inspector-no-fix');
 });
 
+test('refusal without a fix', async ({ app, touch, content }) => {
+  const wiring = await app.openSetup(content.createStudio());
+  await wiring.dragCable(
+    touch,
+    `${content.getName('router')}/sdi-in-3`,
+    `${content.getName('floor-monitor')}/sdi-in-2`,
+  );
+  await app.tapButtons('wiring.details');
+  await app.waitForText('inspector.refusal.noFix');
+  await app.captureScreen('inspector-refusal-no-fix');
+});
+
 test('refusal of a long run', async ({ app, touch, content }) => {
   const locations = [createLocation({ name: content.getName('stage'), localRunM: 400 })];
   const wiring = await app.openSetup({ ...content.createStudio(), locations });

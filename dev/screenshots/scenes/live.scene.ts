@@ -1,5 +1,5 @@
 import type { LinkStatus } from '../../../src/types/live';
-import { createInstance } from '../../factories/records';
+import { createCable, createInstance } from '../../factories/records';
 import { STUDIO_DEVICE_IDS } from '../../factories/studio';
 import { FakeRouter } from '../../router/FakeRouter';
 import { test } from '../fixtures';
@@ -81,4 +81,27 @@ test('router of another size', async ({ app, content }) => {
   await app.connectRouter(await router.startServer());
   await app.waitForText('live.size.title');
   await app.captureScreen('live-size');
+});
+
+test('router without warnings', async ({ app, content }) => {
+  const size = 10;
+  router = new FakeRouter({ size });
+  const studio = content.createStudio();
+  const secondRouter = createInstance('Videohub', STUDIO_DEVICE_IDS.router, { canvasYMm: 700 });
+  const outputCables = Array.from({ length: size }, (_, index) =>
+    createCable(`Router/sdi-out-${index + 1}`, `Videohub/sdi-in-${index + 1}`, {
+      cableNumber: `V${101 + index}`,
+    }),
+  );
+  await app.openSetup({
+    ...studio,
+    instances: [...studio.instances!, secondRouter],
+    cables: [...studio.cables!, ...outputCables],
+  });
+  for (let outputIndex = 0; outputIndex < size; outputIndex++) router.setCrosspoint(outputIndex, 0);
+  await app.tapControl('tab', 'workspace.views.live');
+  await app.connectRouter(await router.startServer());
+  await app.waitForLinkStatus('live');
+  await app.waitForText('live.warning.none');
+  await app.captureScreen('live-no-warnings');
 });
