@@ -1,6 +1,6 @@
-import { createLocation } from '../../factories/records';
 import type { Route } from '@playwright/test';
 
+import { createLocation } from '../../factories/records';
 import { test } from '../fixtures';
 
 test('lists, on-site mode and PDF export', async ({ page, app, content }) => {

@@ -1,4 +1,3 @@
-import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -12,6 +11,7 @@ import { clampValue } from '../../utils/canvas/viewport';
 import { AppText } from '../controls/AppText';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 
 const MARGIN = SPACING.sm;
 const FINGER_CLEARANCE = 60;

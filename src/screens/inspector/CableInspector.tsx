@@ -1,4 +1,3 @@
-import { describeTypeAndLength } from '../wiring/describeCheck';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -18,6 +17,7 @@ import { localizeName } from '../../utils/catalogue/localizeName';
 import { parseName, parseOptional } from '../../utils/format/parseInput';
 import { listRangePairs } from '../../utils/patching/planCableRange';
 import { checkCable } from '../../utils/rules/checkConnection';
+import { describeTypeAndLength } from '../wiring/describeCheck';
 import { InspectorPage } from '../workspace/InspectorPage';
 import { MissingTarget } from '../workspace/MissingTarget';
 import { useUndoToast } from '../workspace/useUndoToast';

@@ -1,7 +1,7 @@
-import { Chip } from '../../component/controls/Chip';
 import { type ReactElement, useMemo } from 'react';
 
 import { Banner } from '../../component/controls/Banner';
+import { Chip } from '../../component/controls/Chip';
 import { Row } from '../../component/controls/Row';
 import { RowGroup } from '../../component/controls/RowGroup';
 import { updateCable } from '../../store/cables/cableCommands';

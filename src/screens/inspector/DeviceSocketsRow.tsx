@@ -1,9 +1,9 @@
-import { SocketBadge } from '../../component/panel/SocketBadge';
 import { type ReactElement, useState } from 'react';
 
 import { OptionPicker } from '../../component/controls/OptionPicker';
 import type { PickerOption } from '../../component/controls/OptionSheet';
 import { Row } from '../../component/controls/Row';
+import { SocketBadge } from '../../component/panel/SocketBadge';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import type { SocketNode } from '../../types/graph';

@@ -1,4 +1,3 @@
-import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useMeasuredWidth } from '../../component/controls/useMeasuredWidth';
 import { CABLE_COLORS } from '../../component/theme/colors';
 import { createThemedStyles } from '../../component/theme/theme';
 import { SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useLocalization } from '../../store/core/storeContext';
 import type { SignalFamily } from '../../types/cabling';
 import type { ScreenSize } from '../../types/canvas';

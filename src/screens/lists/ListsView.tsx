@@ -1,4 +1,3 @@
-import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { ScreenFooter } from '../../component/controls/ScreenFooter';
 import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisible';
 import { MAX_LIST_WIDTH } from '../../component/lists/GroupedList';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import {
   useAppState,

@@ -1,10 +1,10 @@
-import { TEXT_STYLES } from '../../component/theme/typography';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { Touchable } from '../../component/controls/Touchable';
 import { SPACING } from '../../component/theme/tokens';
+import { TEXT_STYLES } from '../../component/theme/typography';
 import { useLocalization } from '../../store/core/storeContext';
 import type { PatchRow } from '../../types/lists';
 import { describePatchRow, formatPatchCableName } from '../../utils/lists/describeRows';

@@ -1,7 +1,7 @@
-import { RowGroup } from '../../component/controls/RowGroup';
 import { Fragment, type ReactElement } from 'react';
 
 import { Button } from '../../component/controls/Button';
+import { RowGroup } from '../../component/controls/RowGroup';
 import { Sheet } from '../../component/controls/Sheet';
 import { useSheetDismissal } from '../../component/controls/useSheetDismissal';
 import { createListGroup, GroupedList } from '../../component/lists/GroupedList';

@@ -1,4 +1,3 @@
-import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
 import { FlashList } from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -9,6 +8,7 @@ import { Row } from '../../component/controls/Row';
 import { Sheet } from '../../component/controls/Sheet';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { savePlannedRouting } from '../../store/live/liveCommands';
+import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
 import type { DeviceInstance } from '../../types/records';
 import { describePort, listPortOptions } from '../../utils/live/describeComparison';
 import { getCabledPorts } from '../../utils/live/getCabledPorts';

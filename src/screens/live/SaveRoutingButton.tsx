@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { savePlannedRouting } from '../../store/live/liveCommands';
-import type { Crosspoints } from '../../types/router';
 import type { DeviceInstance } from '../../types/records';
+import type { Crosspoints } from '../../types/router';
 import { equalsPlannedRouting } from '../../utils/live/liveRows';
 import { useUndoToast } from '../workspace/useUndoToast';
 

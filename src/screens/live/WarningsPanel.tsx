@@ -1,4 +1,3 @@
-import { isUnusedOutputsWarning, UnusedOutputsNote } from './UnusedOutputsNote';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { selectIsReceiving, useLinkState } from '../../store/live/routerLinkContext';
 import type { CabledPorts, LiveWarning } from '../../types/live';
+import { isUnusedOutputsWarning, UnusedOutputsNote } from './UnusedOutputsNote';
 import { WarningBanner } from './WarningBanner';
 
 /** More than this would push the table off a phone's screen. */

@@ -1,4 +1,3 @@
-import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { IconButton } from '../../component/controls/IconButton';
 import { PageTitle } from '../../component/rack/PageTitle';
 import { SPACING } from '../../component/theme/tokens';
 import { MAX_BAR_FONT_SCALE, TEXT_STYLES } from '../../component/theme/typography';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import { flipCase } from '../../store/rack/caseCommands';

@@ -1,5 +1,3 @@
-import { usePendingPlacement } from './usePendingPlacement';
-import { useUnitPitchMm } from './useUnitPitchMm';
 import { memo, type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,6 +13,8 @@ import { listSlotCells, resolveCaseDrop } from '../../utils/rack/resolveDrop';
 import { CaseElevation } from './CaseElevation';
 import { CaseHeader } from './CaseHeader';
 import { useDropZone } from './rackContext';
+import { usePendingPlacement } from './usePendingPlacement';
+import { useUnitPitchMm } from './useUnitPitchMm';
 
 /** How far beyond the viewport a visible case is drawn, so that scrolling meets no blank units. */
 const OVERSCAN = 120;

@@ -1,6 +1,5 @@
-import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
-import { RACK_UNIT_MM } from '../../utils/length/listRouteLegs';
 import Cable from 'lucide-react-native/icons/cable';
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import {
   useSetupGraph,
 } from '../../store/core/storeContext';
 import { showRackPage, updateRackView } from '../../store/rack/rackViewCommands';
+import { RACK_UNIT_MM } from '../../utils/length/listRouteLegs';
 import { listRackPages } from '../../utils/rack/rackPages';
 import { AddMenu } from './AddMenu';
 import { ViewSideSwitch } from './ViewSideSwitch';

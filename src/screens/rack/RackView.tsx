@@ -1,4 +1,3 @@
-import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DragOverlay } from '../../component/rack/DragOverlay';
 import { Pager } from '../../component/rack/Pager';
 import { SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';

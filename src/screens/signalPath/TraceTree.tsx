@@ -1,12 +1,12 @@
-import { formatLabelRanges } from '../../utils/deviceText/formatLabelRanges';
 import { FlashList } from '@shopify/flash-list';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Chip } from '../../component/controls/Chip';
 import { AppText } from '../../component/controls/AppText';
+import { Chip } from '../../component/controls/Chip';
+import { DisclosureNote } from '../../component/lists/DisclosureNote';
 import {
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_SIZE,
@@ -17,6 +17,7 @@ import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/st
 import { highlightCablesOnCanvas } from '../../store/core/workspaceCommands';
 import type { SocketNode } from '../../types/graph';
 import type { FlowDirection } from '../../types/trace';
+import { formatLabelRanges } from '../../utils/deviceText/formatLabelRanges';
 import { getSocketFamily } from '../../utils/graph/socketSignals';
 import { checkTrace } from '../../utils/trace/checkTrace';
 import { describeBranch } from '../../utils/trace/describeTrace';
@@ -26,7 +27,6 @@ import { HopActions } from './HopActions';
 import { HopCard } from './HopCard';
 import { RootCard } from './RootCard';
 import { TreeLines } from './TreeLines';
-import { DisclosureNote } from '../../component/lists/DisclosureNote';
 
 interface TraceTreeProps {
   startNode: SocketNode;

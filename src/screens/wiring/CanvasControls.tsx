@@ -1,9 +1,9 @@
-import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import type { ConnectionResult } from '../../store/devices/canvasDrag';
 import { CanvasToolbar } from './CanvasToolbar';

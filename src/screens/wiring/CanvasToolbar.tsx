@@ -1,4 +1,3 @@
-import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -13,6 +12,7 @@ import { Button } from '../../component/controls/Button';
 import { IconButton } from '../../component/controls/IconButton';
 import { createThemedStyles } from '../../component/theme/theme';
 import { RADIUS, SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { arrangeDevices } from '../../store/devices/deviceCommands';
 import type { RootNavigation } from '../../types/navigation';

@@ -1,7 +1,7 @@
-import { useAnnouncement } from '../../component/controls/useAnnouncement';
 import type { ReactElement } from 'react';
 
 import { SheetLayout, type SheetLayoutProps } from '../../component/controls/SheetLayout';
+import { useAnnouncement } from '../../component/controls/useAnnouncement';
 import { useAppStore } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';
 

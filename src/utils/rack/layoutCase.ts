@@ -1,9 +1,9 @@
-import { RACK_UNIT_MM } from '../length/listRouteLegs';
 import type { RectMm } from '../../types/drawing';
 import type { SetupGraph } from '../../types/graph';
 import type { CaseLayout, CaseLayoutItem, RackOccupant, VisiblePanel } from '../../types/rack';
 import type { RackCase, RackSide } from '../../types/records';
 import { getOppositeSide } from '../length/cableEndpoints';
+import { RACK_UNIT_MM } from '../length/listRouteLegs';
 import { CASE_WIDTH_MM, getCaseHeightMm, getFootprintRect } from './caseGeometry';
 import { getVisiblePanelSide, layoutShelf } from './layoutShelf';
 import { listOccupants } from './rackIndex';
