@@ -1,6 +1,6 @@
 import type { CableType, SignalType } from './cabling';
 import type { CatalogueDevice } from './catalogue';
-import type { SetupGraph } from './graph';
+import type { SetupGraph, SocketNode } from './graph';
 import type { Cable, DeviceInstance, RecordChange } from './records';
 import type { ConnectionCheck } from './rules';
 
@@ -19,6 +19,7 @@ export type Fix = { id: string; changes: readonly RecordChange[] } & (
   | { kind: 'capDeviceRate'; signal: SignalType; instance: DeviceInstance }
   | { kind: 'capSetupRate'; signal: SignalType }
   | { kind: 'changeCableType'; cableType: CableType }
+  | { kind: 'moveCable'; cable: Cable; node: SocketNode }
   | { kind: 'insertConverter'; device: CatalogueDevice }
   | { kind: 'connectAnyway' | 'keepAnyway' }
 );

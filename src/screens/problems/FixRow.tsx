@@ -2,6 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Cable from 'lucide-react-native/icons/cable';
 import Check from 'lucide-react-native/icons/check';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Plug from 'lucide-react-native/icons/plug';
 import type { ReactElement } from 'react';
 
 import { Row } from '../../component/controls/Row';
@@ -16,6 +17,7 @@ const FIX_ICONS: Record<Fix['kind'], IconComponent> = {
   capDeviceRate: Gauge,
   capSetupRate: Gauge,
   changeCableType: Cable,
+  moveCable: Plug,
   insertConverter: ArrowRightLeft,
   connectAnyway: Check,
   keepAnyway: Check,

@@ -2,6 +2,7 @@ import type { SignalType } from '../../types/cabling';
 import type { Fix } from '../../types/fixes';
 import type { Localization } from '../../types/localization';
 import { localizeModel, localizeName } from '../catalogue/localizeName';
+import { formatSocketName } from '../graph/socketNodes';
 
 interface FixText {
   title: string;
@@ -29,6 +30,11 @@ export function describeFix(fix: Fix, { translate, language }: Localization): Fi
       return {
         title: translate('problems.fixes.changeCableType'),
         detail: localizeName(fix.cableType, language),
+      };
+    case 'moveCable':
+      return {
+        title: translate('problems.fixes.moveCable', { cableNumber: fix.cable.cableNumber }),
+        detail: formatSocketName(fix.node),
       };
     case 'insertConverter': {
       const model = localizeModel(fix.device, language);

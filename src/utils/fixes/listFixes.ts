@@ -7,6 +7,7 @@ import { checkConnection } from '../rules/checkConnection';
 import { createKeepAnywayFix, listAcceptanceFixes } from './acceptanceFixes';
 import { getSubjectOptions, isResolved } from './fixSubjects';
 import { listConverterFixes } from './listConverterFixes';
+import { listFreeSocketFixes } from './listFreeSocketFixes';
 import { listRateFixes } from './listRateFixes';
 
 /** A refused connection has already tried every cable type. */
@@ -33,6 +34,7 @@ export function listFixes(subject: FixSubject, localization: Localization): Fix[
   return [
     ...listRateFixes(subject),
     ...listCableTypeFixes(subject),
+    ...listFreeSocketFixes(subject.graph, subject.cable, subject.check.violations),
     ...listConverterFixes(subject, localization),
     ...listAcceptanceFixes(subject),
   ];
@@ -44,9 +46,13 @@ export function listProblemFixes(
   localization: Localization,
 ): Fix[] {
   const { cables, violations, severity } = problem;
-  // No change to one cable resolves a shared cause, and accepting it applies to all of its cables.
+  // Of the shared causes, only a double patch is resolved by changing one cable. Accepting a shared
+  // cause applies to all of its cables.
   if (violations[0].causeKey !== undefined) {
-    return [createKeepAnywayFix(cables, violations[0].ruleId)];
+    return [
+      ...listFreeSocketFixes(graph, cables.at(-1), violations),
+      createKeepAnywayFix(cables, violations[0].ruleId),
+    ];
   }
   const check = { ...problem.check, violations, status: severity };
   return listFixes({ graph, check, cable: cables[0] }, localization);

@@ -9,7 +9,7 @@ import { putRecord } from '../records/recordChanges';
 import { checkCable } from '../rules/checkConnection';
 
 /** Returns the sockets of the same kind that follow `firstNode` in its device's socket order. */
-function listFollowingSockets(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
+export function listFollowingSockets(graph: SetupGraph, firstNode: SocketNode): SocketNode[] {
   const { panel, connectorTypeId, direction, networkRole, passThrough } = firstNode.socket;
   const similarNodes = listSocketNodes(graph, firstNode.instance).filter(
     ({ socket }) =>
