@@ -3,7 +3,6 @@ import type { SetupGraph, SocketNode } from '../../types/graph';
 import type { DeviceInstance } from '../../types/records';
 import type { ConnectionCheck, ConnectionOptions } from '../../types/rules';
 import type { Socket } from '../../types/socket';
-import { groupBy } from '../collections/groupBy';
 import { memoizeByObject } from '../collections/memoize';
 import { sortNaturally } from '../format/textOrder';
 import { listSocketNodes } from '../graph/socketNodes';
