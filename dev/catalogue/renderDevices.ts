@@ -12,7 +12,6 @@ import { PANEL_SIDES } from '../../src/types/socket';
 import { expandDevice } from '../../src/utils/catalogue/expandDevice';
 import { indexById } from '../../src/utils/collections/indexById';
 import { drawPanel } from '../../src/utils/drawing/drawPanel';
-import { drawPanelOutline } from '../../src/utils/drawing/drawPanelOutline';
 import { readDeviceEntries } from './deviceDirectory';
 import { formatSheetSvgs, type Tile } from './formatSheetSvgs';
 
@@ -28,7 +27,6 @@ const optionsSchema = z.object({
     .string()
     .regex(/\.(png|jpe?g)$/)
     .optional(),
-  outline: z.boolean().default(false),
 });
 type Options = z.infer<typeof optionsSchema>;
 
@@ -61,7 +59,7 @@ function createTiles(entries: readonly DeviceEntry[], options: Options): Tile[] 
       .filter(({ side }) => options.side === undefined || side === options.side)
       .map(({ side, layoutAccuracy }) => ({
         caption: `${device.id} · ${side}${layoutAccuracy === 'measured' ? '' : ' ~'}`,
-        drawing: options.outline ? drawPanelOutline(device, side) : drawPanel(device, side, 'full'),
+        drawing: drawPanel(device, side, 'full'),
         pictureUri,
       })),
   );
@@ -75,7 +73,6 @@ function renderDevices(): void {
       scale: { type: 'string' },
       side: { type: 'string' },
       over: { type: 'string' },
-      outline: { type: 'boolean' },
     },
   });
   const options = optionsSchema.parse(values);

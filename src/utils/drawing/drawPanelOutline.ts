@@ -1,6 +1,6 @@
 import type { CatalogueDevice, Panel, PanelElement } from '../../types/catalogue';
 import type { Drawing, PathShape } from '../../types/drawing';
-import type { PanelSide } from '../../types/socket';
+import type { PanelSide, Socket } from '../../types/socket';
 import type { ConnectorLayer } from './connectors/connectorShapes';
 import type { Contour } from './contour';
 import { drawPanelElements } from './drawPanelElements';
@@ -11,6 +11,7 @@ import { memoizeDrawing } from './memoizeDrawing';
 import { mergeFills } from './mergeFills';
 import { MATERIAL_COLORS } from './panelColors';
 import { createPanelGeometry } from './panelGeometry';
+import { getSocketRectMm } from './socketGeometry';
 
 const { black, white } = MATERIAL_COLORS;
 const FACEPLATE_LINE_WIDTH_MM = 0.7;
@@ -39,21 +40,29 @@ function replaceDisplays(panel: Panel): Panel {
   return { ...panel, panelElements };
 }
 
-/** Returns the geometry of `drawPanel` as black lines on white, for print. */
+/** Returns a socket's connector as black lines on white, within its own bounding rectangle. */
+export function drawSocketOutline(panel: Panel, socket: Socket): Drawing {
+  const { widthMm, heightMm } = getSocketRectMm(panel, socket);
+  const fills = drawSockets({ widthMm, heightMm }, [{ ...socket, x: 0.5, y: 0.5 }]);
+  const solidFills = fills.filter((fill) => SOLID_LAYERS.includes(fill.layer));
+  const outlinedFills = fills.filter((fill) => !SOLID_LAYERS.includes(fill.layer));
+  const paths = [
+    ...outlineShapes(outlinedFills, SOCKET_LINE_WIDTH_MM),
+    ...mergeFills(solidFills.map((fill) => ({ ...fill, zIndex: 0, color: black }))),
+  ];
+  return { widthMm, heightMm, paths, texts: [] };
+}
+
+/** Returns the geometry of `drawPanel`, without its sockets, as black lines on white for print. */
 export function drawPanelOutline(device: CatalogueDevice, side: PanelSide): Drawing {
   return memoizeDrawing(device, `${side} outline`, () => {
     const geometry = createPanelGeometry(device, side);
-    const { panel, sockets, faceplate, ears, earHoles } = geometry;
-    const socketFills = drawSockets(panel, sockets);
-    const solidFills = socketFills.filter((fill) => SOLID_LAYERS.includes(fill.layer));
-    const outlinedFills = socketFills.filter((fill) => !SOLID_LAYERS.includes(fill.layer));
+    const { panel, faceplate, ears, earHoles } = geometry;
     const earContours = [...ears.map((ear) => createSilhouette(ear)), ...earHoles];
     const paths = [
       ...outlineShapes([{ zIndex: 0, contours: [faceplate] }], FACEPLATE_LINE_WIDTH_MM),
       ...outlineShapes([{ zIndex: 0, contours: earContours }], SOCKET_LINE_WIDTH_MM),
       ...outlineShapes(drawPanelElements(replaceDisplays(panel)), ELEMENT_LINE_WIDTH_MM),
-      ...outlineShapes(outlinedFills, SOCKET_LINE_WIDTH_MM),
-      ...mergeFills(solidFills.map((fill) => ({ ...fill, zIndex: 0, color: black }))),
     ];
     return {
       widthMm: panel.widthMm,

@@ -75,6 +75,13 @@ it('prints every ASCII character as text, including PDF syntax', async () => {
   expect((await printSetupName(name)).join('')).toContain(name);
 });
 
+it('prints more distinct characters than a 7-bit glyph code can number', async () => {
+  const listCodes = (first, length) => Array.from({ length }, (_, index) => first + index);
+  const name = String.fromCharCode(...listCodes(0x21, 94), ...listCodes(0xc0, 64));
+
+  expect((await printSetupName(name)).join('')).toContain(name);
+});
+
 it('replaces each character that the fonts lack with a question mark', async () => {
   expect((await printSetupName('Studio東京🎥1')).join('')).toContain('Studio???1');
 });

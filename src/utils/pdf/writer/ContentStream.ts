@@ -80,7 +80,7 @@ export class ContentStream {
 
   /** `formName` is a result of `PdfWriter.defineForm`. */
   drawForm(formName: string, { xMm, yMm }: PointMm, scale: number): void {
-    const factor = scale.toFixed(5);
+    const factor = Number(scale.toFixed(5));
     const origin = formatCoordinates(xMm, yMm);
     this.formNames.add(formName);
     this.operators.push(`q ${factor} 0 0 ${factor} ${origin} cm /${formName} Do Q`);

@@ -31,10 +31,12 @@ interface EmbeddedFont {
   encodedTexts: Map<string, EncodedText>;
 }
 
+/** Returns ASCII only, so that encoding a content stream as UTF-8 keeps every byte. */
 function escapeBytes(bytes: Uint8Array): string {
-  return String.fromCharCode(...bytes)
-    .replace(/[()\\]/g, '\\$&')
-    .replace(/\r/g, '\\r');
+  return String.fromCharCode(...bytes).replace(
+    /[()\\\r\x80-\xff]/g,
+    (character) => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
+  );
 }
 
 /**

@@ -1,12 +1,5 @@
 import * as fontkit from '@cantoo/fontkit';
-import {
-  type PDFContext,
-  PDFDocument,
-  PDFName,
-  type PDFPage,
-  type PDFRef,
-  typedArrayFor,
-} from '@cantoo/pdf-lib';
+import { type PDFContext, PDFDocument, PDFName, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 import { zlibSync } from 'fflate';
 
 import type { SizeMm } from '../../../types/drawing';
@@ -72,7 +65,10 @@ export class PdfWriter {
       Type: 'XObject',
       Subtype: 'Form',
       BBox: [-FORM_MARGIN_MM, -FORM_MARGIN_MM, widthMm + FORM_MARGIN_MM, heightMm + FORM_MARGIN_MM],
-      Resources: { Font: this.fontResourcesRef },
+      Resources: {
+        Font: this.fontResourcesRef,
+        XObject: Object.fromEntries(this.listFormRefs(content)),
+      },
     });
     const name = `Form${this.formNamesByKey.size}`;
     this.formNamesByKey.set(key, name);
@@ -87,9 +83,7 @@ export class PdfWriter {
   }
 
   appendContent(page: PDFPage, content: ContentStream): void {
-    for (const name of content.formNames) {
-      const formRef = this.formRefsByName.get(name);
-      if (!formRef) throw new Error(`content uses the undefined form ${name}`);
+    for (const [name, formRef] of this.listFormRefs(content)) {
       page.node.setXObject(PDFName.of(name), formRef);
     }
     // Millimetres from the top left corner, with round line joins.
@@ -103,9 +97,17 @@ export class PdfWriter {
     return this.document.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
   }
 
+  private listFormRefs({ formNames }: ContentStream): [string, PDFRef][] {
+    return Array.from(formNames, (name) => {
+      const formRef = this.formRefsByName.get(name);
+      if (!formRef) throw new Error(`content uses the undefined form ${name}`);
+      return [name, formRef];
+    });
+  }
+
   private registerStream(operators: string, entries?: Parameters<PDFContext['stream']>[1]): PDFRef {
     const { context } = this.document;
-    const bytes = zlibSync(typedArrayFor(operators), { level: COMPRESSION_LEVEL });
+    const bytes = zlibSync(new TextEncoder().encode(operators), { level: COMPRESSION_LEVEL });
     return context.register(context.stream(bytes, { ...entries, Filter: 'FlateDecode' }));
   }
 }
