@@ -62,7 +62,8 @@ export function PackingList(): ReactElement {
         part={coveredCount}
         total={requiredCount}
         caption={translate('lists.packing.summary', { count: requiredCount })}
-        remainderColor="warning"
+        // A bar in one colour would read as complete.
+        remainderColor={coveredCount > 0 ? 'warning' : undefined}
       />
       <UnconfirmedLengthsBanner />
     </>

@@ -20,6 +20,11 @@ interface PatchListRowProps {
   onPress: () => void;
 }
 
+/** Replaces the last space with a no-break space, so that a length and its unit share a line. */
+function joinLastWords(text: string): string {
+  return text.replace(/ (\S+)$/, '\u00a0$1');
+}
+
 export function PatchListRow({
   row,
   hasColumns = false,
@@ -28,7 +33,7 @@ export function PatchListRow({
 }: PatchListRowProps): ReactElement {
   const localization = useLocalization();
   const { cable, family } = row;
-  const cableName = formatPatchCableName(row, localization);
+  const cableName = joinLastWords(formatPatchCableName(row, localization));
 
   const number = (
     <AppText
