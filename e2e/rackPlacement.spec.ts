@@ -8,10 +8,18 @@ import { createInstance, createRackCase } from '../dev/factories/records';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/launchApp';
 import { RackPage } from './support/RackPage';
+import { resolvePoint } from './support/TouchInput';
 import { WiringPage } from './support/WiringPage';
 
 const { router, switcher, halfWidthRecorder } = RACK_DEVICE_IDS;
 const RIGHT_EDGE_X = 382;
+
+/** Returns the distance from the bottom of the item `label` down to the inspector sheet. */
+async function measureGapToSheet(rack: RackPage, label: string): Promise<number> {
+  const itemBox = (await rack.getItem(label).boundingBox())!;
+  const sheetBox = (await rack.inspector.boundingBox())!;
+  return sheetBox.y - itemBox.y - itemBox.height;
+}
 
 test('acceptance 5: a cable between devices 10 RU apart is 0.82 m, packed as 1 m', async ({
   page,
@@ -244,5 +252,32 @@ test.describe('on a tablet', () => {
 
     await expect(rack.getItem('Router, U 4')).toBeVisible();
     await expect(rack.inspector).toBeHidden();
+  });
+});
+
+test.describe('with the sheet of a device in the lowest unit open', () => {
+  test.beforeEach(async ({ page }) => {
+    const instances = [createMountedInstance('Router', router, 1)];
+    const rack = await RackPage.openSetup(page, createRackContent({ instances }));
+    await rack.getItem('Router, U 1').tap();
+  });
+
+  test('the device scrolls above the sheet', async ({ page }) => {
+    const rack = new RackPage(page);
+
+    await expect.poll(() => measureGapToSheet(rack, 'Router, U 1')).toBeGreaterThan(0);
+  });
+
+  test('lifting the device and releasing it leaves it in its unit', async ({ page, touch }) => {
+    const rack = new RackPage(page);
+    await expect.poll(() => measureGapToSheet(rack, 'Router, U 1')).toBeGreaterThan(0);
+    await rack.getItem('Router, U 1').tap({ trial: true });
+    const point = await resolvePoint(rack.getItem('Router, U 1'));
+
+    await touch.longPressAndDrag(point, { x: point.x + 4, y: point.y });
+    await expect(rack.inspector).toBeHidden();
+    await touch.release();
+
+    await expect(rack.getItem('Router, U 1')).toBeVisible();
   });
 });

@@ -39,6 +39,13 @@ test('rack', async ({ app, content }) => {
   await app.captureScreen('rack-location-details');
 });
 
+test('selecting a device in a low unit', async ({ page, app, content }) => {
+  await app.openSetup(content.createFlypack());
+  await app.tapControl('tab', 'workspace.views.rack');
+  await page.getByTestId('case-elevation').getByLabel(content.getName('power')).tap();
+  await app.captureScreen('rack-device');
+});
+
 test('moving devices to a location', async ({ page, app, content }) => {
   await app.openSetup(content.createFlypack());
   await app.tapControl('tab', 'workspace.views.rack');

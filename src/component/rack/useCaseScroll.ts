@@ -7,8 +7,6 @@ import { clampValue, getEdgeProximity } from '../../utils/canvas/viewport';
 
 /** The visible range is reported in steps of this size, so that scrolling seldom renders. */
 export const SCROLL_STEP = 60;
-/** The placement notice can cover this much of the bottom of the view. */
-export const NOTICE_CLEARANCE = 72;
 const EDGE_ZONE_HEIGHT = 40;
 const MAX_POINTS_PER_MS = 0.7;
 
@@ -27,9 +25,13 @@ interface CaseScroll {
 /**
  * Tracks the vertical scroll view of a case, for culling and for drags. The top unit stays in view
  * when `unitHeight` changes. When the first of the content coordinates `revealYs` changes and none
- * of them is in view, the view scrolls to it.
+ * of them is in view above the bottom `coveredHeight`, the view scrolls to it.
  */
-export function useCaseScroll(unitHeight: number, revealYs: readonly number[]): CaseScroll {
+export function useCaseScroll(
+  unitHeight: number,
+  revealYs: readonly number[],
+  coveredHeight: number,
+): CaseScroll {
   const isMotionReduced = useReducedMotion();
   const ref = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
@@ -45,16 +47,17 @@ export function useCaseScroll(unitHeight: number, revealYs: readonly number[]): 
   }, [unitHeight]);
 
   const [firstRevealY] = revealYs;
+  const uncoveredHeight = frame.height - coveredHeight;
   const revealFirstY = useEffectEvent(() => {
-    if (firstRevealY === undefined || frame.height === 0) return;
-    const bottomY = offset.current + frame.height - NOTICE_CLEARANCE;
+    if (firstRevealY === undefined || uncoveredHeight <= 0) return;
+    const bottomY = offset.current + uncoveredHeight - unitHeight / 2;
     if (revealYs.some((y) => y >= offset.current && y <= bottomY)) return;
     ref.current?.scrollTo({
-      y: Math.max(0, firstRevealY - frame.height / 4),
+      y: Math.max(0, firstRevealY - uncoveredHeight / 3),
       animated: !isMotionReduced,
     });
   });
-  useEffect(() => revealFirstY(), [firstRevealY, frame.height]);
+  useEffect(() => revealFirstY(), [firstRevealY, uncoveredHeight]);
 
   function scrollAtEdge(point: ScreenPoint, elapsedMs: number): void {
     const proximity = getEdgeProximity(point.y - frame.y, frame.height, EDGE_ZONE_HEIGHT);

@@ -8,6 +8,8 @@ export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const MAX_CONTENT_WIDTH = 680;
 export const ICON_STROKE_WIDTH = 1.8;
 export const DISABLED_OPACITY = 0.38;
+/** The part of a view's height that the inspector covers at most, where it is a bottom sheet. */
+export const INSPECTOR_HEIGHT_FRACTION = 0.6;
 export const TRANSITION_DURATION_MS = 200;
 export const EXIT_DURATION_MS = 140;
 export const FLOATING_SHADOW = '0 4px 24px rgba(0, 0, 0, 0.22)';

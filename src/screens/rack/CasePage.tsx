@@ -2,7 +2,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DropHighlight } from '../../component/rack/DropHighlight';
-import { NOTICE_CLEARANCE, SCROLL_STEP, useCaseScroll } from '../../component/rack/useCaseScroll';
+import { SCROLL_STEP, useCaseScroll } from '../../component/rack/useCaseScroll';
 import { useAppState, useSetupGraph } from '../../store/core/storeContext';
 import { selectViewSide } from '../../store/rack/rackViewCommands';
 import type { CaseDrop } from '../../types/rack';
@@ -18,6 +18,8 @@ import { useUnitPitchMm } from './useUnitPitchMm';
 
 /** How far beyond the viewport a visible case is drawn, so that scrolling meets no blank units. */
 const OVERSCAN = 120;
+/** The placement notice can cover this much of the bottom of the view. */
+const NOTICE_CLEARANCE = 72;
 
 interface CasePageProps {
   rackCase: RackCase;
@@ -25,6 +27,8 @@ interface CasePageProps {
   pointsPerMm: number;
   /** The hovered or refused drop in this case. */
   drop: CaseDrop | undefined;
+  /** The height of the bottom part that the inspector sheet covers. */
+  sheetOverlap: number;
   hasSideSwitch: boolean;
   isVisible: boolean;
   isScrollEnabled: boolean;
@@ -35,6 +39,7 @@ export const CasePage = memo(function CasePage({
   width,
   pointsPerMm,
   drop,
+  sheetOverlap,
   hasSideSwitch,
   isVisible,
   isScrollEnabled,
@@ -52,16 +57,19 @@ export const CasePage = memo(function CasePage({
     [graph, layout, placement],
   );
 
-  const selectedId = useAppState(({ workspace: { selection } }) =>
-    selection?.kind === 'device' ? selection.instanceId : undefined,
-  );
+  const selectedId = useAppState(({ workspace: { selection, inspectorTarget } }) => {
+    if (inspectorTarget?.kind === 'rackItem') return inspectorTarget.rackItemId;
+    return selection?.kind === 'device' ? selection.instanceId : undefined;
+  });
   const revealedItems =
     cells?.filter((cell) => !cell.drop.conflict) ??
     layout.items.filter(({ id }) => id === selectedId);
+  const coveredHeight = Math.max(sheetOverlap, NOTICE_CLEARANCE);
   const { scrollViewProps, steppedOffset, viewportHeight, getContentY, scrollAtEdge } =
     useCaseScroll(
       unitPitchMm * pointsPerMm,
       revealedItems.map(({ rect }) => getRectCenter(rect).yMm * pointsPerMm),
+      coveredHeight,
     );
   const { widthMm, heightMm } = layout;
   const margin = (width - widthMm * pointsPerMm) / 2;
@@ -96,7 +104,7 @@ export const CasePage = memo(function CasePage({
         scrollEventThrottle={16}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: coveredHeight }]}
       >
         <View testID="case-elevation">
           <CaseElevation
@@ -115,5 +123,5 @@ export const CasePage = memo(function CasePage({
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { alignItems: 'center', paddingBottom: NOTICE_CLEARANCE },
+  content: { alignItems: 'center' },
 });

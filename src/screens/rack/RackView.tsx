@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DragOverlay } from '../../component/rack/DragOverlay';
 import { Pager } from '../../component/rack/Pager';
-import { SPACING } from '../../component/theme/tokens';
+import { INSPECTOR_HEIGHT_FRACTION, SPACING } from '../../component/theme/tokens';
 import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useAppState, useAppStore, useSetupGraph } from '../../store/core/storeContext';
@@ -38,13 +38,12 @@ export function RackView(): ReactElement {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isLow = useIsLowLayout();
+  const isWide = useIsWideLayout();
   const hasSideTray = windowSize.width > windowSize.height;
   const hasInspector = useAppState(({ workspace }) => workspace.inspectorTarget !== undefined);
+  const hasSheet = hasInspector && !isWide;
   const isTrayHidden =
-    useIsWideLayout() &&
-    hasSideTray &&
-    hasInspector &&
-    windowSize.width < MIN_TRAY_AND_INSPECTOR_WIDTH;
+    isWide && hasSideTray && hasInspector && windowSize.width < MIN_TRAY_AND_INSPECTOR_WIDTH;
   const [pagerLayout, setPagerLayout] = useState<LayoutRectangle>({
     x: 0,
     y: 0,
@@ -53,6 +52,13 @@ export function RackView(): ReactElement {
   });
   const pagerFrame = { ...pagerLayout, x: hasSideTray && !isTrayHidden ? SIDE_TRAY_WIDTH : 0 };
   const hasWideToolbar = pagerFrame.width >= MIN_WIDE_TOOLBAR_WIDTH;
+
+  const [viewHeight, setViewHeight] = useState(0);
+  // A drag closes the sheet. Its scroll range stays, or the case would shift under the finger.
+  const [hasDragClosedSheet, setHasDragClosedSheet] = useState(false);
+  const sheetTop = viewHeight * (1 - INSPECTOR_HEIGHT_FRACTION);
+  const sheetOverlap =
+    hasSheet || hasDragClosedSheet ? pagerFrame.y + pagerFrame.height - sheetTop : 0;
 
   const paging = useRackPaging(pagerFrame);
   const { pageWidth, pointsPerMm } = paging;
@@ -63,8 +69,10 @@ export function RackView(): ReactElement {
     onFrame: scrollAtEdges,
     onStart: () => {
       clearRefusal();
+      setHasDragClosedSheet(hasSheet);
       closeInspector(store);
     },
+    onEnd: () => setHasDragClosedSheet(false),
     onDrop: ({ subject }, drop) => applyDrop(subject, drop),
   });
   const actions = useMemo(
@@ -96,6 +104,7 @@ export function RackView(): ReactElement {
             width={pageWidth}
             pointsPerMm={pointsPerMm}
             drop={drop?.kind === 'case' && drop.rackCase.id === page.id ? drop : undefined}
+            sheetOverlap={sheetOverlap}
             hasSideSwitch={!hasWideToolbar}
             isVisible={isVisible}
             isScrollEnabled={isScrollEnabled}
@@ -109,7 +118,12 @@ export function RackView(): ReactElement {
   const noticePosition = isLow && activeDrag ? { top: SPACING.xs } : { bottom: noticeBottom };
   return (
     <RackActionsContext value={actions}>
-      <View ref={rootRef} collapsable={false} style={[styles.fill, hasSideTray && styles.row]}>
+      <View
+        ref={rootRef}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+        style={[styles.fill, hasSideTray && styles.row]}
+      >
         <View style={styles.fill}>
           <RackToolbar
             firstIndex={paging.firstIndex}

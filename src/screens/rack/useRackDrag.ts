@@ -32,6 +32,8 @@ interface RackDragOptions {
   /** Runs on every frame of a drag, also while the finger rests. */
   onFrame: (point: ScreenPoint, elapsedMs: number) => void;
   onStart: () => void;
+  /** Runs after every drag, also a cancelled one. */
+  onEnd: () => void;
   onDrop: (item: DragItem, drop: Drop) => void;
 }
 
@@ -113,6 +115,7 @@ export function useRackDrag(options: RackDragOptions): RackDrag {
       sessionRef.current = undefined;
       setActiveDrag(undefined);
       setHoveredDrop(undefined);
+      optionsRef.current.onEnd();
       if (session?.drop && !isCancelled) optionsRef.current.onDrop(session.item, session.drop);
     }
 

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useViewport, type ViewportController } from '../../component/canvas/useViewport';
+import { INSPECTOR_HEIGHT_FRACTION } from '../../component/theme/tokens';
 import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { getOpenGraph } from '../../store/core/selectors';
@@ -30,8 +31,6 @@ const HIGHLIGHT_BAR_HEIGHT = 56;
 const TOOLBAR_HEIGHT = 92;
 /** In the low layout, where the toolbar is a column. */
 const TOOLBAR_WIDTH = 64;
-/** The part of the view that the inspector covers at most, where it is a bottom sheet. */
-const SHEET_HEIGHT_FRACTION = 0.6;
 const MIN_AREA_HEIGHT = 60;
 const PORTRAIT_AREA_HEIGHT = 480;
 const MIN_LEGIBLE_POINTS_PER_MM = 0.25;
@@ -55,7 +54,7 @@ function useUncoveredArea({ width, height }: ScreenSize): ScreenRect {
   const left = SIDE_MARGIN + (isLow ? TOOLBAR_WIDTH : 0);
   const top = TOP_MARGIN + (hasHint ? HINT_HEIGHT : 0);
   const bottom = hasSheet
-    ? height * SHEET_HEIGHT_FRACTION + SIDE_MARGIN
+    ? height * INSPECTOR_HEIGHT_FRACTION + SIDE_MARGIN
     : controlsHeight + insets.bottom;
   return useMemo(
     () => ({

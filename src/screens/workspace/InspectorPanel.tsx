@@ -8,7 +8,12 @@ import { SheetHandle } from '../../component/controls/SheetHandle';
 import { useIsKeyboardVisible } from '../../component/controls/useIsKeyboardVisible';
 import { useSheetMotion } from '../../component/controls/useSheetMotion';
 import { createThemedStyles } from '../../component/theme/theme';
-import { EXIT_DURATION_MS, FLOATING_SHADOW, RADIUS } from '../../component/theme/tokens';
+import {
+  EXIT_DURATION_MS,
+  FLOATING_SHADOW,
+  INSPECTOR_HEIGHT_FRACTION,
+  RADIUS,
+} from '../../component/theme/tokens';
 import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { closeInspector } from '../../store/core/workspaceCommands';
@@ -69,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: '60%',
+    maxHeight: `${INSPECTOR_HEIGHT_FRACTION * 100}%`,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
