@@ -110,3 +110,12 @@ test('full, flipped case with an overlap', async ({ app, touch, content }) => {
   await app.getControl('button', content.getName('stage')).tap();
   await app.captureScreen('rack-location-empty');
 });
+
+test('location with assumed distances', async ({ app, content }) => {
+  const locations = [createLocation({ name: content.getName('stage') })];
+  await app.openSetup({ ...content.createStudio(), locations });
+  await app.tapControl('tab', 'workspace.views.rack');
+  await app.getControl('button', content.getName('stage')).tap();
+  await app.waitForText('rack.location.unconfirmed');
+  await app.captureScreen('rack-location-unconfirmed');
+});

@@ -12,6 +12,7 @@ import { PageTitle } from '../../component/rack/PageTitle';
 import { applyOpacity } from '../../component/theme/colors';
 import { createThemedStyles } from '../../component/theme/theme';
 import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useIsLowLayout } from '../../component/theme/useIsLowLayout';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import type { Location } from '../../types/records';
@@ -47,6 +48,8 @@ export const LocationPage = memo(function LocationPage({
   const placement = usePendingPlacement();
   const pendingDrop = placement && resolveLocationDrop(location, placement.content);
   const devices = useMemo(() => listContainedDevices(graph, location.id), [graph, location.id]);
+  // In the low layout, a fixed banner would leave no room for the list.
+  const isBannerInList = useIsLowLayout() && !location.isConfirmed && !pendingDrop;
 
   useDropZone(location.id, {
     resolveDrop: ({ content }) => resolveLocationDrop(location, content),
@@ -76,7 +79,7 @@ export const LocationPage = memo(function LocationPage({
           onPress={() => applyDrop(placement.subject, pendingDrop)}
         />
       ) : (
-        <UnconfirmedBanner location={location} />
+        !isBannerInList && <UnconfirmedBanner location={location} />
       )}
       <Card style={[styles.list, isDropTarget && styles.dropTarget]}>
         {devices.length === 0 ? (
@@ -90,6 +93,13 @@ export const LocationPage = memo(function LocationPage({
             keyExtractor={({ id }) => id}
             scrollEnabled={isScrollEnabled}
             maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              isBannerInList ? (
+                <View style={styles.listHeader}>
+                  <UnconfirmedBanner location={location} />
+                </View>
+              ) : null
+            }
             ItemSeparatorComponent={Divider}
             renderItem={({ item: content }) => (
               <DragSource tracker={tracker} onStart={() => startDrag(createDragItem(content))}>
@@ -107,6 +117,7 @@ const useStyles = createThemedStyles(({ colors, tintOpacity }) => ({
   page: { flex: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   list: { flex: 1 },
+  listHeader: { padding: SPACING.xs },
   dropTarget: {
     borderColor: colors.success,
     backgroundColor: applyOpacity(colors.success, tintOpacity),
