@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text } from 'react-native';
 
 import type { PanelCaption, RenderFrame } from '../../types/scene';
-import { CAPTION_HEIGHT } from '../../utils/canvas/scene/sceneLabels';
+import { CAPTION_FONT_SIZE, CAPTION_HEIGHT } from '../../utils/canvas/scene/sceneLabels';
 import { measureCaption, shortenCaption } from '../../utils/canvas/scene/shortenCaption';
 import { applyOpacity } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
@@ -11,7 +11,6 @@ import { FONTS } from '../theme/typography';
 import { createFrameRectStyle } from './framePosition';
 
 const MIN_LARGE_CAPTION_POINTS_PER_MM = 0.6;
-const FONT_SIZE = 10;
 const LARGE_FONT_SIZE = 12;
 
 interface PanelCaptionsProps {
@@ -51,7 +50,7 @@ export const PanelCaptions = memo(function PanelCaptions({
           style={[styles.name, isLarge && styles.large, { width, maxWidth: width }]}
         >
           <Text style={styles.backing}>
-            {shortenCaption(name, width, isLarge ? LARGE_FONT_SIZE : FONT_SIZE)}
+            {shortenCaption(name, width, isLarge ? LARGE_FONT_SIZE : CAPTION_FONT_SIZE)}
             {hasSide && <Text style={styles.side}>{sideSuffix}</Text>}
           </Text>
         </Text>
@@ -66,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     top: -CAPTION_HEIGHT,
     lineHeight: CAPTION_HEIGHT,
     fontFamily: FONTS.semiBold,
-    fontSize: FONT_SIZE,
+    fontSize: CAPTION_FONT_SIZE,
     textAlign: 'left',
     color: colors.text,
     userSelect: 'none',

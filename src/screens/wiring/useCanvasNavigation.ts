@@ -11,6 +11,7 @@ import { updateWorkspace } from '../../store/core/workspaceCommands';
 import type { ScreenSize } from '../../types/canvas';
 import type { RectMm } from '../../types/drawing';
 import type { InspectorTarget, Selection } from '../../types/workspace';
+import { fitLayout } from '../../utils/canvas/fitLayout';
 import { layoutCanvas } from '../../utils/canvas/layoutCanvas';
 import { isCompleteOverview } from '../../utils/canvas/scene/scenePanels';
 import { findRevealViewport, findSelectionBounds } from '../../utils/canvas/selectionBounds';
@@ -104,10 +105,10 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
   const [initialViewport] = useState(() => {
     const position = store.getState().workspace.canvasPosition;
     if (position) return resizeViewport(position.viewport, position.size, size);
-    const { bounds } = layoutCanvas(graph);
-    const viewport = fitViewport(bounds, area);
+    const layout = layoutCanvas(graph);
+    const viewport = fitLayout(layout, area);
     const isLegible = viewport.pointsPerMm >= MIN_LEGIBLE_POINTS_PER_MM;
-    return isLow && !isLegible ? fitViewport(bounds, extendArea(area)) : viewport;
+    return isLow && !isLegible ? fitLayout(layout, extendArea(area)) : viewport;
   });
   const controller = useViewport(initialViewport, size, (frame) =>
     isCompleteOverview(layoutCanvas(graph), frame),
@@ -151,8 +152,8 @@ export function useCanvasNavigation(size: ScreenSize): CanvasNavigation {
     };
   }, [area, animateTo, getTargetViewport]);
   const fitSetup = useCallback(
-    () => commands.fitBounds(layoutCanvas(getOpenGraph(store)).bounds),
-    [store, commands],
+    () => animateTo(fitLayout(layoutCanvas(getOpenGraph(store)), area)),
+    [store, area, animateTo],
   );
 
   return { ...controller, ...commands, fitSetup };

@@ -8,6 +8,7 @@ import { MAX_CAPTION_COUNT } from './budgets';
 import { measureCenterOffset } from './renderFrame';
 
 export const CAPTION_HEIGHT = 18;
+export const CAPTION_FONT_SIZE = 10;
 const MAX_CAPTION_WIDTH = 220;
 const CAPTION_GAP = 6;
 
