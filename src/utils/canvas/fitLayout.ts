@@ -1,4 +1,5 @@
-import type { CanvasLayout, Viewport } from '../../types/canvas';
+import type { Viewport } from '../../types/canvas';
+import type { CanvasLayout } from './layoutCanvas';
 import { CAPTION_FONT_SIZE } from './scene/sceneLabels';
 import { getMinPointsPerMm } from './scene/scenePanels';
 import { measureCaption } from './scene/shortenCaption';
