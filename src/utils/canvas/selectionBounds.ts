@@ -31,9 +31,19 @@ export function findSelectionBounds(
   return rects.length > 0 ? getBounds(rects) : undefined;
 }
 
+function listEndDevices(graph: SetupGraph, item: Selection): Selection[] {
+  const layout = item.kind === 'cable' && layoutCanvas(graph).cablesById.get(item.cableId);
+  if (!layout) return [];
+  return [layout.from, layout.to].map(({ node }) => ({
+    kind: 'device',
+    instanceId: node.instance.id,
+  }));
+}
+
 /**
  * Returns the viewport that shows `revealRequest` in `area`. Items that are not in focus, such as
- * new devices, are shown with the whole setup for as long as that stays legible.
+ * new devices, are shown with the whole setup for as long as that stays legible. Highlighted cables
+ * are shown with their devices.
  */
 export function findRevealViewport(
   graph: SetupGraph,
@@ -43,6 +53,9 @@ export function findRevealViewport(
   const wholeViewport = fitViewport(layoutCanvas(graph).bounds, area);
   const isLegible = wholeViewport.pointsPerMm >= MIN_WHOLE_SETUP_POINTS_PER_MM;
   if (isLegible && !selection && !highlightedCableIds) return wholeViewport;
-  const bounds = findSelectionBounds(graph, revealRequest);
+  const endDevices = highlightedCableIds
+    ? revealRequest.flatMap((item) => listEndDevices(graph, item))
+    : [];
+  const bounds = findSelectionBounds(graph, [...revealRequest, ...endDevices]);
   return bounds && fitViewport(bounds, area);
 }
