@@ -5,6 +5,7 @@ import type { ColorName } from '../theme/colors';
 import type { IconComponent } from '../theme/icons';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -63,7 +64,12 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={content} />
       )}
-      <AppText variant="bodyStrong" color={content} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={content}
+        maxFontSizeMultiplier={size === 'compact' ? MAX_BAR_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

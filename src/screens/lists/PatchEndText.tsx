@@ -1,18 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { Icon } from '../../component/controls/Icon';
 import { FamilyDot } from '../../component/lists/FamilyDot';
 import { SPACING } from '../../component/theme/tokens';
-import { TEXT_STYLES } from '../../component/theme/typography';
+import { useLineHeight } from '../../component/theme/useLineHeight';
 import { useLocalization } from '../../store/core/storeContext';
 import type { PatchRow } from '../../types/lists';
 import { getEndDeviceName, getEndSocketLabel } from '../../utils/lists/describeRows';
@@ -27,10 +21,10 @@ interface PatchEndTextProps {
 
 export function PatchEndText({ row, end, style }: PatchEndTextProps): ReactElement {
   const localization = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const lineHeight = useLineHeight('bodyMedium');
   return (
     <View style={[styles.end, style]}>
-      <View style={[styles.marker, { height: TEXT_STYLES.bodyMedium.lineHeight * fontScale }]}>
+      <View style={[styles.marker, { height: lineHeight }]}>
         {end === 'from' ? (
           <FamilyDot family={row.family} />
         ) : (

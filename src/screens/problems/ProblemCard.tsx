@@ -12,6 +12,7 @@ import { Icon } from '../../component/controls/Icon';
 import { Touchable } from '../../component/controls/Touchable';
 import { STATUS_ICONS } from '../../component/theme/icons';
 import { SPACING } from '../../component/theme/tokens';
+import { useLineHeight } from '../../component/theme/useLineHeight';
 import { showProblemTarget } from '../../store/core/showProblemTarget';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import type { Problem } from '../../types/problems';
@@ -29,6 +30,7 @@ export function ProblemCard({ problem, isExpanded, onToggle }: ProblemCardProps)
   const store = useAppStore();
   const localization = useLocalization();
   const { translate } = localization;
+  const titleHeight = useLineHeight('bodyStrong');
   const { title, reasons, subject } = describeProblem(useSetupGraph(), problem, localization);
   return (
     <Card style={styles.card}>
@@ -37,7 +39,9 @@ export function ProblemCard({ problem, isExpanded, onToggle }: ProblemCardProps)
         onPress={() => showProblemTarget(store, problem.target)}
         style={styles.summary}
       >
-        <Icon icon={STATUS_ICONS[problem.severity]} color={problem.severity} />
+        <View style={[styles.icon, { height: titleHeight }]}>
+          <Icon icon={STATUS_ICONS[problem.severity]} color={problem.severity} />
+        </View>
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="secondary" color="text">
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  icon: { justifyContent: 'center' },
   texts: { flex: 1, gap: 2 },
   chevron: { alignSelf: 'center' },
   toggle: {

@@ -19,11 +19,14 @@ export function ProblemFixes({ problem }: { problem: RuleProblem }): ReactElemen
 
   if (fixes.length === 0) {
     return (
-      <Row
-        icon={STATUS_ICONS.neutral}
-        title={translate('problems.noFixTitle')}
-        subtitle={translate('problems.noFixMessage')}
-      />
+      <>
+        <Divider />
+        <Row
+          icon={STATUS_ICONS.neutral}
+          title={translate('problems.noFixTitle')}
+          subtitle={translate('problems.noFixMessage')}
+        />
+      </>
     );
   }
   return (

@@ -100,7 +100,7 @@ export function PlacementNotice({
 
   const notice = selectNotice();
   useAnnouncement(notice?.title);
-  return notice && <Banner {...notice} style={styles.banner} />;
+  return notice && <Banner {...notice} isPinned style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ export function UnconfirmedBanner({ location }: { location: Location }): ReactEl
   if (location.isConfirmed) return null;
   return (
     <Banner
+      isPinned
       tone="warning"
       title={translate('rack.location.unconfirmed')}
       message={translate('rack.location.unconfirmedHint')}

@@ -10,6 +10,7 @@ import { Touchable } from '../../component/controls/Touchable';
 import { CATEGORY_ICONS, STATUS_ICONS } from '../../component/theme/icons';
 import { createThemedStyles } from '../../component/theme/theme';
 import { SPACING } from '../../component/theme/tokens';
+import { useLineHeight } from '../../component/theme/useLineHeight';
 import { useLocalization } from '../../store/core/storeContext';
 import type { TraceHop } from '../../types/trace';
 import type { CheckedTrace } from '../../utils/trace/checkTrace';
@@ -27,6 +28,7 @@ export function HopCard({ trace, hop, isExpanded, onToggle, onPress }: HopCardPr
   const styles = useStyles();
   const localization = useLocalization();
   const { translate } = localization;
+  const titleHeight = useLineHeight('bodyStrong');
   const { instance, device } = hop.node;
   const { status = 'ok', family } = trace.checksByHop.get(hop) ?? {};
   const hasChildren = hop.children.length > 0;
@@ -43,11 +45,13 @@ export function HopCard({ trace, hop, isExpanded, onToggle, onPress }: HopCardPr
         onPress={onPress}
         style={styles.summary}
       >
-        {status === 'ok' ? (
-          <Icon icon={CATEGORY_ICONS[device.category]} color={family} />
-        ) : (
-          <Icon icon={STATUS_ICONS[status]} color={status} />
-        )}
+        <View style={[styles.icon, { height: titleHeight }]}>
+          {status === 'ok' ? (
+            <Icon icon={CATEGORY_ICONS[device.category]} color={family} />
+          ) : (
+            <Icon icon={STATUS_ICONS[status]} color={status} />
+          )}
+        </View>
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.name}>
@@ -95,6 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
+  icon: { justifyContent: 'center' },
   texts: { flex: 1 },
   titleRow: {
     flexDirection: 'row',

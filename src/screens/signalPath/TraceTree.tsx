@@ -149,11 +149,14 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingTop: SPACING.sm },
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
-  summaryText: { flex: 1, paddingVertical: SPACING.sm },
+  summaryText: { maxWidth: '100%', paddingVertical: SPACING.sm },
   row: { flexDirection: 'row' },
   child: { paddingTop: SPACING.sm },
 });
