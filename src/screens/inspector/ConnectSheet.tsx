@@ -14,7 +14,8 @@ import type { SocketNode } from '../../types/graph';
 import type { RootNavigation } from '../../types/navigation';
 import type { Cable } from '../../types/records';
 import { getMoveOptions } from '../../utils/cables/planConnection';
-import { formatSocketName, getSocketRef } from '../../utils/graph/socketNodes';
+import { formatSocketSubtitle } from '../../utils/format/formatSubtitle';
+import { getSocketRef } from '../../utils/graph/socketNodes';
 import { listTargetInstances } from '../../utils/patching/listConnectionTargets';
 import { ConnectTargetRow } from './ConnectTargetRow';
 
@@ -61,7 +62,7 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
     title: movedCable
       ? translate('inspector.connect.moveTitle', { number: movedCable.cableNumber })
       : translate('inspector.connect.title'),
-    subtitle: formatSocketName(originNode),
+    subtitle: formatSocketSubtitle(originNode),
     onClose,
   };
   if (deviceOptions.length === 0) {
@@ -85,6 +86,7 @@ export function ConnectSheet({ originNode, movedCable, onClose }: ConnectSheetPr
       footer={
         occupyingCable && (
           <Banner
+            isPinned
             tone="warning"
             title={translate('inspector.connect.occupied', {
               socket: originNode.socket.label,

@@ -8,7 +8,8 @@ import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/st
 import { closeInspector } from '../../store/core/workspaceCommands';
 import type { InspectorTarget } from '../../types/workspace';
 import { listFixes } from '../../utils/fixes/listFixes';
-import { findSocketNode, formatSocketName } from '../../utils/graph/socketNodes';
+import { formatConnectionSubtitle } from '../../utils/format/formatSubtitle';
+import { findSocketNode } from '../../utils/graph/socketNodes';
 import { checkConnection } from '../../utils/rules/checkConnection';
 import { InspectorPage } from '../workspace/InspectorPage';
 import { MissingTarget } from '../workspace/MissingTarget';
@@ -48,7 +49,7 @@ export function RefusalInspector({ target }: { target: RefusalTarget }): ReactEl
   return (
     <InspectorPage
       title={translate('inspector.refusal.title')}
-      subtitle={`${formatSocketName(check.fromNode)} → ${formatSocketName(check.toNode)}`}
+      subtitle={formatConnectionSubtitle(check)}
       footer={
         !isRefused && (
           <Button label={translate('inspector.connect.confirm')} onPress={createCable} />

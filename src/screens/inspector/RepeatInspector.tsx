@@ -12,6 +12,7 @@ import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/st
 import { clearSelection } from '../../store/core/workspaceCommands';
 import type { SocketNode } from '../../types/graph';
 import type { SocketRef } from '../../types/records';
+import { formatConnectionSubtitle } from '../../utils/format/formatSubtitle';
 import { formatSocketName } from '../../utils/graph/socketNodes';
 import {
   countFreeRangePairs,
@@ -66,7 +67,7 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
   return (
     <InspectorPage
       title={translate('inspector.repeat.title', { number: cable.cableNumber })}
-      subtitle={`${formatSocketName(firstCheck.fromNode)} → ${formatSocketName(firstCheck.toNode)}`}
+      subtitle={formatConnectionSubtitle(firstCheck)}
       footer={
         <Button
           label={translate('inspector.repeat.confirm', { count: newCables.length })}
@@ -101,7 +102,8 @@ export function RepeatInspector({ cableId }: { cableId: string }): ReactElement 
         {plans.map(({ check, cable: newCable }) => (
           <PlannedCableRow
             key={check.fromNode.key}
-            title={`${formatRangeEnd(check.fromNode, cable.fromSocketRef)} → ${formatRangeEnd(check.toNode, cable.toSocketRef)}`}
+            fromLabel={formatRangeEnd(check.fromNode, cable.fromSocketRef)}
+            toLabel={formatRangeEnd(check.toNode, cable.toSocketRef)}
             cableNumber={newCable?.cableNumber}
             check={check}
           />

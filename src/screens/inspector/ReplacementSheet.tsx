@@ -98,7 +98,8 @@ export function ReplacementSheet({
               result && (
                 <PlannedCableRow
                   key={cable.id}
-                  title={`${oldSocketLabels.join(', ')} → ${result.socketLabels.join(', ')}`}
+                  fromLabel={oldSocketLabels.join(', ')}
+                  toLabel={result.socketLabels.join(', ')}
                   cableNumber={cable.cableNumber}
                   check={result.check}
                 />

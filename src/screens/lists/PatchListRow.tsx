@@ -7,6 +7,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { TEXT_STYLES } from '../../component/theme/typography';
 import { useLocalization } from '../../store/core/storeContext';
 import type { PatchRow } from '../../types/lists';
+import { joinLastWords } from '../../utils/format/lineBreaks';
 import { describePatchRow, formatPatchCableName } from '../../utils/lists/describeRows';
 import { InstallCheckbox } from '../install/InstallCheckbox';
 import { END_MARKER_SIZE, PatchEndText } from './PatchEndText';
@@ -18,11 +19,6 @@ interface PatchListRowProps {
   hasColumns?: boolean;
   hasCheckbox?: boolean;
   onPress: () => void;
-}
-
-/** Replaces the last space with a no-break space, so that a length and its unit share a line. */
-function joinLastWords(text: string): string {
-  return text.replace(/ (\S+)$/, '\u00a0$1');
 }
 
 export function PatchListRow({

@@ -5,6 +5,7 @@ import type { Severity } from '../../types/rules';
 import type { TraceBranch, TraceHop } from '../../types/trace';
 import { localizeName } from '../catalogue/localizeName';
 import { formatLength } from '../format/formatNumber';
+import { joinLabelWords, joinLastWords } from '../format/lineBreaks';
 import { describeViolation } from '../rules/describeViolation';
 import { findOriginSignal } from '../rules/originSignals';
 import { isListedElsewhere, summarizeBranch, type CheckedTrace } from './checkTrace';
@@ -46,7 +47,7 @@ export function describeHop(
 ): TextLine[] {
   const { translate, language } = localization;
   const { signal, lengthM, violations = [] } = trace.checksByHop.get(hop) ?? {};
-  const labels = [hop.nearNode.socket.label, hop.node.socket.label];
+  const labels = [hop.nearNode.socket.label, hop.node.socket.label].map(joinLabelWords);
   const cableFacts = [
     signal && localizeName(signal, language),
     lengthM !== undefined && formatLength(lengthM, localization),
@@ -59,7 +60,7 @@ export function describeHop(
     { text: cableFacts.filter(Boolean).join(' · ') },
     ...(isListedElsewhere(trace, hop) ? [{ text: translate('signalPath.listedElsewhere') }] : []),
     ...violations.map((violation) => ({
-      text: describeViolation(violation, localization).reason,
+      text: joinLastWords(describeViolation(violation, localization).reason),
       severity: violation.severity,
     })),
   ];
