@@ -9,7 +9,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization, useSetupGraph } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
 import type { LengthEstimate } from '../../types/length';
-import { formatDecimal, formatLength } from '../../utils/format/formatNumber';
+import { formatDecimal, formatLength, formatLengthTerms } from '../../utils/format/formatNumber';
 import { MM_PER_M } from '../../utils/length/listRouteLegs';
 
 /** Explains an estimate leg by leg, and leads to the locations that it depends on. */
@@ -30,15 +30,19 @@ export function EstimateSection({ estimate }: { estimate: LengthEstimate }): Rea
       lengthM: estimate.slackM,
     },
   ];
+  const termTexts = formatLengthTerms(
+    terms.map(({ lengthM }) => lengthM),
+    localization,
+  );
   return (
     <RowGroup title={translate('inspector.length.route')}>
       <View style={styles.terms}>
-        {terms.map(({ label, lengthM }, index) => (
+        {terms.map(({ label }, index) => (
           <View key={index} style={styles.term}>
             <AppText color="textSecondary" style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="mono">{formatLength(lengthM, localization)}</AppText>
+            <AppText variant="mono">{termTexts[index]}</AppText>
           </View>
         ))}
         <View style={styles.term}>
