@@ -1,5 +1,5 @@
 import {
-  createFlypack,
+  createRackedSetup,
   createMountedInstance,
   createRackContent,
   RACK_DEVICE_IDS,
@@ -51,7 +51,7 @@ test('a device deeper than its case is placed with a warning', async ({ page }) 
 });
 
 test('a swipe turns to the next case', async ({ page, touch }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await touch.pan(
     await rack.locateUnit('Video case', 9, 0.95),
@@ -62,7 +62,7 @@ test('a swipe turns to the next case', async ({ page, touch }) => {
 });
 
 test('a device in a new location takes its cable length from that location', async ({ page }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
   await page.getByRole('button', { name: 'Add a case, location or device' }).tap();
   await page.getByRole('button', { name: 'Add location' }).tap();
   await page.getByRole('textbox', { name: 'Name' }).fill('Balcony');

@@ -1,5 +1,5 @@
 import {
-  createFlypack,
+  createRackedSetup,
   createMountedInstance,
   createRackContent,
   RACK_DEVICE_IDS,
@@ -51,7 +51,7 @@ test('acceptance 6: a 1U device dropped on an occupied RU is refused and highlig
   page,
   touch,
 }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await touch.longPressAndDrag(rack.getTrayCard('Patch panel'), rack.getItem('Switcher, U 8'));
   await touch.release();
@@ -94,7 +94,7 @@ test('two half-width recorders keep their columns after a restart and in a dupli
 });
 
 test('"Mount behind" shares an occupied unit', async ({ page, touch }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await rack.getTrayCard('Recorder 2').tap();
   await rack.getItem('U 8 is taken by Switcher').first().tap();
@@ -106,7 +106,7 @@ test('"Mount behind" shares an occupied unit', async ({ page, touch }) => {
 });
 
 test('a camera on a new 1 U shelf gets a warning', async ({ page, touch }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
   await page.getByRole('button', { name: 'Shelves & blanks' }).tap();
   await touch.pan(rack.getTrayCard('Shelf'), await rack.locateUnit('Video case', 5, 0.25));
   await page.getByRole('button', { name: 'Not in a case' }).tap();
@@ -117,7 +117,7 @@ test('a camera on a new 1 U shelf gets a warning', async ({ page, touch }) => {
 });
 
 test('a device on a shelf moves with that shelf', async ({ page, touch }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await touch.longPressAndDrag(
     await rack.locateUnit('Video case', 3, 0.8),
@@ -132,7 +132,7 @@ test('a device held at the edge of the screen turns the pages up to a location',
   page,
   touch,
 }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await touch.longPressAndDrag(rack.getItem('Router, U 10'), { x: RIGHT_EDGE_X, y: 400 });
   await rack.waitForPage('Stage');
@@ -143,7 +143,7 @@ test('a device held at the edge of the screen turns the pages up to a location',
 });
 
 test('a drag between enlarged units ends on the unit under the finger', async ({ page, touch }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
   await page.getByRole('button', { name: 'Enlarge the units' }).tap();
 
   await touch.longPressAndDrag(
@@ -168,7 +168,7 @@ test('a tap placement scrolls to the only free slot', async ({ page }) => {
 });
 
 test('a device dropped on the tray leaves its case', async ({ page, touch }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await touch.longPressAndDrag(rack.getItem('Router, U 10'), rack.tray);
   await touch.release();
@@ -177,7 +177,7 @@ test('a device dropped on the tray leaves its case', async ({ page, touch }) => 
 });
 
 test('the device sheet starts a move to a highlighted slot in another case', async ({ page }) => {
-  const rack = await RackPage.openSetup(page, createFlypack());
+  const rack = await RackPage.openSetup(page, createRackedSetup());
 
   await rack.getItem('Router, U 10').tap();
   await page.getByRole('button', { name: 'Move to a slot or location' }).tap();
@@ -228,7 +228,7 @@ test.describe('on a tablet', () => {
   test.use({ viewport: { width: 1180, height: 820 } });
 
   test('a device is dragged between two cases side by side', async ({ page, touch }) => {
-    const rack = await RackPage.openSetup(page, createFlypack());
+    const rack = await RackPage.openSetup(page, createRackedSetup());
 
     await touch.longPressAndDrag(
       rack.getItem('Router, U 10'),
@@ -242,7 +242,7 @@ test.describe('on a tablet', () => {
   });
 
   test('a mouse drags a device without a long press and opens no sheet', async ({ page }) => {
-    const rack = await RackPage.openSetup(page, createFlypack());
+    const rack = await RackPage.openSetup(page, createRackedSetup());
     const { x, y } = await rack.locateUnit('Video case', 4);
 
     await rack.getItem('Router, U 10').hover();

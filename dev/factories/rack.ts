@@ -39,7 +39,7 @@ export function createRackContent(content: SetupContent = {}): SetupContent {
 }
 
 /** Two wired cases of catalogue devices, with a shelf, a drawer and a stage. */
-export function createFlypack(): SetupContent {
+export function createRackedSetup(): SetupContent {
   const { router, switcher, halfWidthRecorder, converter, camera } = RACK_DEVICE_IDS;
   const instances = [
     createMountedInstance('Network switch', 'netgear-m4250-26g4f-poe-plus', 12),

@@ -46,7 +46,7 @@ export class SceneContent {
   }
 
   /** The flypack template, with free units, two unracked devices, one faulty cable and some stock. */
-  createFlypack(): SetupContent {
+  createRackedSetup(): SetupContent {
     const { setup, children } = expandTemplate('flypack', createSetup(), 'en');
     const tables = applyChanges(EMPTY_TABLES, children);
     const instances = [...tables.instance.values()];

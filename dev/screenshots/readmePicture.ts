@@ -58,7 +58,7 @@ test('README picture', async ({ browser, app, touch, content }) => {
   const wiringScreen = await app.captureScreen('wiring');
   await touch.release();
 
-  const flypack = content.createFlypack();
+  const flypack = content.createRackedSetup();
   await app.openSetup(flypack);
   await app.tapControl('tab', 'workspace.views.rack');
   const rackScreen = await app.captureScreen('rack');

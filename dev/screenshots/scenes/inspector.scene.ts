@@ -15,7 +15,7 @@ async function openFromList(
 }
 
 test('device, socket and cable sheets', async ({ page, app, content }) => {
-  const wiring = await app.openSetup(content.createFlypack());
+  const wiring = await app.openSetup(content.createRackedSetup());
   const openRouter = (): Promise<void> => wiring.getPanel(content.getName('router')).press('Enter');
   await openRouter();
   await app.captureScreen('inspector-device');
@@ -164,7 +164,7 @@ test('repeating a cable over a long range', async ({ app, content }) => {
 });
 
 test('replacement that does not fit the slot', async ({ app, content }) => {
-  await app.openSetup({ ...content.createFlypack(), cables: [] });
+  await app.openSetup({ ...content.createRackedSetup(), cables: [] });
   await openFromList(app, 'devices', content.getName('router'));
   await app.tapButtons('inspector.replace.action');
   await app.fillSearch('Videohub 40x40 12G');

@@ -4,7 +4,7 @@ import { createLocation } from '../../factories/records';
 import { test } from '../fixtures';
 
 test('lists, on-site mode and PDF export', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.lists');
   for (const kind of ['requirements', 'packing', 'devices', 'patch'] as const) {
     await app.tapButtons(`lists.${kind}.title`);
@@ -34,7 +34,7 @@ test('lists, on-site mode and PDF export', async ({ page, app, content }) => {
 });
 
 test('list order and requirement sheet', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.lists');
   await app.tapButtons('lists.patch.title', 'lists.patch.orders.number');
   await app.captureAndCloseSheet('lists-order');

@@ -17,7 +17,7 @@ test('live', async ({ page, app, content }) => {
     await app.captureScreen(`live-${status}`);
   }
 
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.live');
   await app.tapButtons('live.form.connect');
   await app.captureScreen('live-form');
@@ -50,7 +50,7 @@ test('router picker', async ({ app, content }) => {
 });
 
 test('warning sheet', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.live');
   for (let outputIndex = 0; outputIndex < 8; outputIndex++)
     router.setCrosspoint(outputIndex, 9 + (outputIndex % 2));
@@ -61,7 +61,7 @@ test('warning sheet', async ({ page, app, content }) => {
 });
 
 test('unused outputs and planned routing', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.live');
   await app.connectRouter(await router.startServer());
   await app.tapControl('button', 'live.warning.unusedOutputs', { count: 11 });

@@ -8,7 +8,7 @@ import {
 import { test } from '../fixtures';
 
 test('rack', async ({ app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.rack');
   await app.captureScreen('rack-front');
   await app.tapControl('radio', 'rack.side.rear');
@@ -40,14 +40,14 @@ test('rack', async ({ app, content }) => {
 });
 
 test('selecting a device in a low unit', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.rack');
   await page.getByTestId('case-elevation').getByLabel(content.getName('power')).tap();
   await app.captureScreen('rack-device');
 });
 
 test('moving devices to a location', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.rack');
   await app.getControl('button', content.getName('stage')).tap();
   await page
@@ -59,7 +59,7 @@ test('moving devices to a location', async ({ page, app, content }) => {
 });
 
 test('placing a device', async ({ page, app, touch, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.rack');
   const trayLabel = app.translate('rack.tray.place', { name: content.getName('patch-panel') });
   const trayCard = app.getControl('button', trayLabel);

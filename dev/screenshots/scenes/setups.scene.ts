@@ -52,7 +52,7 @@ test('setup cards and templates', async ({ page, app, content }) => {
 });
 
 test('setup menu and storage banner', async ({ page, app, content }) => {
-  await launchApp(page, { content: content.createFlypack() });
+  await launchApp(page, { content: content.createRackedSetup() });
   const openMenu = (): Promise<void> =>
     app.tapControl('button', 'setups.menu', { name: content.getName('setup') });
   await openMenu();

@@ -2,7 +2,7 @@ import { createCable } from '../../factories/records';
 import { test } from '../fixtures';
 
 test('signal path', async ({ page, app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.tapControl('tab', 'workspace.views.signalPath');
   await app.captureScreen('signal-path');
   await page.getByRole('button', { name: /, V001/ }).tap();

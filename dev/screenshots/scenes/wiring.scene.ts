@@ -30,7 +30,7 @@ test('dragging a cable', async ({ app, touch, content }) => {
 });
 
 test('workspace tools', async ({ app, content }) => {
-  await app.openSetup(content.createFlypack());
+  await app.openSetup(content.createRackedSetup());
   await app.captureScreen('wiring-overview');
   await app.tapButtons('wiring.filter.title');
   await app.tapControl('checkbox', 'common.family.video');

@@ -2,7 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import type { SetupContent } from '../../../dev/factories/graph';
-import { createFlypack, createMountedInstance, RACK_DEVICE_IDS } from '../../../dev/factories/rack';
+import {
+  createRackedSetup,
+  createMountedInstance,
+  RACK_DEVICE_IDS,
+} from '../../../dev/factories/rack';
 import { createRackCase } from '../../../dev/factories/records';
 import { pressControl, renderInWorkspace } from '../../../dev/factories/renderWithProviders';
 import { createTestStore } from '../../../dev/factories/store';
@@ -67,7 +71,7 @@ describe('the sheet for a new case', () => {
 });
 
 it('racks a device with two taps', async () => {
-  await renderOnPhone(createFlypack());
+  await renderOnPhone(createRackedSetup());
 
   await pressControl(/^Place Patch panel/);
   await pressControl('Place at U 9');
@@ -76,7 +80,7 @@ it('racks a device with two taps', async () => {
 });
 
 it('makes a slot 44 points high during a tap placement', async () => {
-  await renderOnPhone(createFlypack());
+  await renderOnPhone(createRackedSetup());
 
   await pressControl(/^Place Patch panel/);
 
@@ -84,7 +88,7 @@ it('makes a slot 44 points high during a tap placement', async () => {
 });
 
 it('makes a 1 U device 44 points high on request', async () => {
-  await renderOnPhone(createFlypack());
+  await renderOnPhone(createRackedSetup());
 
   await pressControl('Enlarge the units');
 
@@ -104,7 +108,7 @@ it('says that a full case has no free slot', async () => {
 });
 
 it('shows a refusal until the setup changes', async () => {
-  await renderOnPhone(createFlypack());
+  await renderOnPhone(createRackedSetup());
   await pressControl(/^Place Patch panel/);
   await pressControl('U 8 is taken by Switcher');
   expect(screen.getByText('U 8 is taken by Switcher')).toBeOnTheScreen();
@@ -115,7 +119,7 @@ it('shows a refusal until the setup changes', async () => {
 });
 
 it('confirms the assumed distances of a location', async () => {
-  const content = createFlypack();
+  const content = createRackedSetup();
   await renderOnPhone(content, content.locations?.[0]?.id);
 
   await pressControl('Confirm');

@@ -1,5 +1,5 @@
 import { createGraph } from '../../../dev/factories/graph';
-import { createFlypack } from '../../../dev/factories/rack';
+import { createRackedSetup } from '../../../dev/factories/rack';
 import { CABLE_COLORS } from '../../component/theme/colors';
 import type { RackSide } from '../../types/records';
 import { layoutCase } from '../rack/layoutCase';
@@ -12,7 +12,7 @@ const COLORS = {
   outline: 'black',
   handle: 'white',
 };
-const graph = createGraph(createFlypack());
+const graph = createGraph(createRackedSetup());
 
 function countCurves(viewSide: RackSide, color: string) {
   const layout = layoutCase(graph, graph.rackCases.get('case')!, viewSide);
