@@ -5,11 +5,10 @@ import { Gradient } from '../../component/theme/Gradient';
 import { useTheme } from '../../component/theme/theme';
 import { SPACING } from '../../component/theme/tokens';
 import type { CatalogueDevice } from '../../types/catalogue';
-import { findMainPanel } from '../../utils/catalogue/findMainPanel';
+import { layoutPreview, PREVIEW_PANEL_GAP } from '../../utils/deviceViewer/layoutPreview';
 import { DevicePanel } from './DevicePanel';
 
 const MAX_PANEL_HEIGHT = 92;
-const MAX_POINTS_PER_MM = 1.4;
 const HORIZONTAL_PADDING = 14;
 
 interface PanelPreviewProps {
@@ -22,16 +21,16 @@ export const PanelPreview = memo(function PanelPreview({
   width,
 }: PanelPreviewProps): ReactElement {
   const { colors } = useTheme();
-  const panel = findMainPanel(device);
-  const pointsPerMm = Math.min(
-    (width - 2 * HORIZONTAL_PADDING) / panel.widthMm,
-    MAX_PANEL_HEIGHT / panel.heightMm,
-    MAX_POINTS_PER_MM,
-  );
+  const { panels, pointsPerMm } = layoutPreview(device, {
+    width: width - 2 * HORIZONTAL_PADDING,
+    height: MAX_PANEL_HEIGHT,
+  });
   return (
     <View style={styles.preview}>
       <Gradient colors={[colors.canvas, colors.surface]} />
-      <DevicePanel device={device} panel={panel} pointsPerMm={pointsPerMm} />
+      {panels.map((panel, index) => (
+        <DevicePanel key={index} device={device} panel={panel} pointsPerMm={pointsPerMm} />
+      ))}
     </View>
   );
 });
@@ -39,6 +38,8 @@ export const PanelPreview = memo(function PanelPreview({
 const styles = StyleSheet.create({
   preview: {
     flexGrow: 1,
+    flexDirection: 'row',
+    gap: PREVIEW_PANEL_GAP,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: SPACING.lg,
