@@ -10,19 +10,24 @@ import { applyOpacity, CABLE_COLORS } from '../../component/theme/colors';
 import { RADIUS } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { CatalogueDevice } from '../../types/catalogue';
+import type { RectMm } from '../../types/drawing';
 import type { RenderFrame } from '../../types/scene';
 import { expandRect, intersectsRect } from '../../utils/canvas/rects';
+import { clampValue } from '../../utils/canvas/viewport';
 import type { PanelsLayout } from '../../utils/deviceViewer/layoutPanels';
 import { drawPanel } from '../../utils/drawing/drawPanel';
 import { getSocketFamily } from '../../utils/graph/socketSignals';
 import { PanelBackground } from './PanelBackground';
 
 const HIGHLIGHT_MARGIN = 4;
+const CAPTION_WIDTH = 80;
 
 interface PanelsFrameProps {
   device: CatalogueDevice;
   layout: PanelsLayout;
   frame: RenderFrame;
+  /** The caption of a panel that starts left of this position moves right to stay visible. */
+  minCaptionXMm: number;
   selectedRect: PanelsLayout['sockets'][number] | undefined;
 }
 
@@ -31,6 +36,7 @@ export function PanelsFrame({
   device,
   layout,
   frame,
+  minCaptionXMm,
   selectedRect,
 }: PanelsFrameProps): ReactElement {
   const { translate } = useLocalization();
@@ -43,6 +49,15 @@ export function PanelsFrame({
       drawing: drawPanel(device, rect.panel.side, 'full'),
     }));
   const highlightColor = CABLE_COLORS[selectedRect ? getSocketFamily(selectedRect.socket) : 'data'];
+
+  function getCaptionOffset({ xMm, widthMm }: RectMm): number {
+    return clampValue(
+      (minCaptionXMm - xMm) * pointsPerMm,
+      0,
+      widthMm * pointsPerMm - CAPTION_WIDTH,
+    );
+  }
+
   return (
     <>
       {panels.map(({ rect, side }) => (
@@ -65,7 +80,7 @@ export function PanelsFrame({
             variant="caption"
             color="textSecondary"
             allowFontScaling={false}
-            style={styles.caption}
+            style={[styles.caption, { left: getCaptionOffset(rect) }]}
           >
             {translate(`common.panelSide.${side}`)}
           </AppText>
@@ -86,6 +101,6 @@ export function PanelsFrame({
 }
 
 const styles = StyleSheet.create({
-  caption: { position: 'absolute', top: -17, width: 80 },
+  caption: { position: 'absolute', top: -17, width: CAPTION_WIDTH },
   highlight: { borderWidth: 2.5, borderRadius: RADIUS.small },
 });

@@ -72,7 +72,7 @@ export function ZoomablePanels({
   const layout = useMemo(() => layoutPanels(device, area), [device, area]);
   const fittedViewport = fitViewport(layout.bounds, area, SINGLE_DEVICE_POINTS_PER_MM);
   const controller = useViewport(fittedViewport, size);
-  const { liveViewport, frame, animateTo } = controller;
+  const { liveViewport, renderedViewport, frame, animateTo } = controller;
 
   const gesture = useCanvasGestures(controller, useNoItemDrag(), {
     onTap: (point, viewport) => {
@@ -115,6 +115,7 @@ export function ZoomablePanels({
               device={device}
               layout={layout}
               frame={frame}
+              minCaptionXMm={convertToCanvas(area, renderedViewport).xMm}
               selectedRect={selectedRect}
             />
           </FrameView>
