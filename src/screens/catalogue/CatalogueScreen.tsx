@@ -83,9 +83,7 @@ export function CatalogueScreen(): ReactElement {
           <View style={styles.fill}>
             <EmptyState
               illustration={<PatchedPanelsIllustration />}
-              title={translate('common.deviceCount', {
-                count: catalogue.listDeviceHeaders().length,
-              })}
+              title={translate('catalogue.noSelection')}
               message={translate('catalogue.selectHint')}
             />
           </View>
