@@ -1,7 +1,7 @@
 import Cable from 'lucide-react-native/icons/cable';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SetupThumbnail } from '../../component/canvas/SetupThumbnail';
 import { AppText } from '../../component/controls/AppText';
@@ -14,6 +14,7 @@ import { WarningCountChip } from '../../component/controls/WarningCountChip';
 import { STATUS_ICONS } from '../../component/theme/icons';
 import { createThemedStyles } from '../../component/theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
+import { TEXT_STYLES } from '../../component/theme/typography';
 import { selectCatalogue } from '../../store/core/selectors';
 import { useAppState, useLocalization } from '../../store/core/storeContext';
 import type { Localization } from '../../types/localization';
@@ -55,6 +56,9 @@ export function SetupCard({
   const { translate } = localization;
   const catalogue = useAppState(selectCatalogue);
   const [buttonsWidth = MIN_TOUCH_SIZE, handleButtonsLayout] = useMeasuredWidth();
+  const { fontScale } = useWindowDimensions();
+  // Centres the buttons on the first line of the name.
+  const buttonsHeight = TEXT_STYLES.heading.lineHeight * fontScale + 2 * SPACING.md;
   const { name } = item.setup;
   const summary = item.summary === 'unreadable' ? undefined : item.summary;
   const description = describeContent(item, localization);
@@ -75,7 +79,7 @@ export function SetupCard({
           ) : (
             <Icon
               icon={item.summary === 'unreadable' ? STATUS_ICONS.error : Cable}
-              color="textSecondary"
+              color={item.summary === 'unreadable' ? 'error' : 'textSecondary'}
               size={30}
             />
           )}
@@ -89,7 +93,7 @@ export function SetupCard({
           {description}
         </AppText>
       </Touchable>
-      <View onLayout={handleButtonsLayout} style={styles.buttons}>
+      <View onLayout={handleButtonsLayout} style={[styles.buttons, { minHeight: buttonsHeight }]}>
         {summary && summary.deviceCount + summary.cableCount > 0 && (
           <WarningCountChip
             warningCount={summary.warningCount}
@@ -117,15 +121,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleRow: {
     flexDirection: 'row',
-    paddingTop: 10,
+    paddingTop: SPACING.md,
     paddingLeft: SPACING.lg,
   },
-  name: { flex: 1, marginVertical: 2 },
+  name: { flex: 1, marginBottom: 2 },
   description: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   buttons: {
     flexDirection: 'row',
+    alignItems: 'center',
     position: 'absolute',
-    top: DRAWING_HEIGHT + 1,
+    top: DRAWING_HEIGHT,
     right: SPACING.xs,
   },
 }));

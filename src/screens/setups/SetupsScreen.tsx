@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PatchedPanelsIllustration } from '../../component/canvas/PatchedPanelsIllustration';
 import { Button } from '../../component/controls/Button';
@@ -10,6 +11,8 @@ import { IconButton } from '../../component/controls/IconButton';
 import { LoadingState } from '../../component/controls/LoadingState';
 import { Screen } from '../../component/controls/Screen';
 import { ScreenHeader } from '../../component/controls/ScreenHeader';
+import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
+import { useIsWideLayout } from '../../component/theme/useIsWideLayout';
 import { openSetup } from '../../store/core/openSetup';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { openInspector } from '../../store/core/workspaceCommands';
@@ -25,6 +28,7 @@ export function SetupsScreen(): ReactElement {
   const store = useAppStore();
   const navigation = useNavigation<RootNavigation>();
   const { translate } = useLocalization();
+  const isWide = useIsWideLayout();
   const items = useSetupList();
   const [isCreating, setIsCreating] = useState(false);
   const fileImport = useFileImport();
@@ -47,6 +51,7 @@ export function SetupsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={translate('setups.title')}>
+        {isWide && <SyncChip />}
         <IconButton
           variant="secondary"
           icon={importAction.icon}
@@ -61,7 +66,7 @@ export function SetupsScreen(): ReactElement {
           onPress={() => setIsCreating(true)}
         />
       </ScreenHeader>
-      <SyncChip />
+      {!isWide && <SyncChip style={styles.syncRow} />}
       {!items && <LoadingState label={translate('common.app.loading')} />}
       {items?.length === 0 && (
         <EmptyState
@@ -86,3 +91,7 @@ export function SetupsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  syncRow: { flexDirection: 'row', marginTop: -SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+});
