@@ -1,10 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { Banner } from '../../component/controls/Banner';
 import { Button } from '../../component/controls/Button';
 import { Sheet } from '../../component/controls/Sheet';
+import { SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import type { Backup } from '../../types/files';
 import type { SharedFile } from '../../types/services';
@@ -35,18 +37,22 @@ export function BackupFilesDialog({
       {files.length > 1 && (
         <AppText color="textSecondary">{translate('files.backup.partsHint')}</AppText>
       )}
-      {files.map((file, index) => (
-        <Button
-          key={file.fileName}
-          icon={Share}
-          variant={index === nextFileIndex ? 'primary' : 'secondary'}
-          label={translate('files.backup.save', { count: files.length, partNumber: index + 1 })}
-          onPress={() => {
-            setNextFileIndex(index + 1);
-            onShare(file);
-          }}
-        />
-      ))}
+      <View style={styles.buttons}>
+        {files.map((file, index) => (
+          <Button
+            key={file.fileName}
+            icon={Share}
+            variant={index === nextFileIndex ? 'primary' : 'secondary'}
+            label={translate('files.backup.save', { count: files.length, partNumber: index + 1 })}
+            onPress={() => {
+              setNextFileIndex(index + 1);
+              onShare(file);
+            }}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: SPACING.sm, paddingTop: SPACING.sm } });

@@ -1,5 +1,4 @@
 import Cable from 'lucide-react-native/icons/cable';
-import Layers from 'lucide-react-native/icons/layers';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Package from 'lucide-react-native/icons/package';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
@@ -11,7 +10,7 @@ import { RowGroup } from '../../component/controls/RowGroup';
 import { useLocalization } from '../../store/core/storeContext';
 
 const ICONS = {
-  setup: Layers,
+  setup: Cable,
   instance: Monitor,
   cable: Cable,
   rackCase: Server,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../component/controls/AppText';
 import { Row } from '../../component/controls/Row';
+import { CableTypeBadge } from '../../component/panel/CableTypeBadge';
 import { useLocalization } from '../../store/core/storeContext';
 import type { StockImportRow, StockMergeMode } from '../../types/stock';
 import { formatCableName } from '../../utils/lists/describeRows';
@@ -24,6 +25,7 @@ export function ImportRow({ row, mergeMode }: ImportRowProps): ReactElement {
         });
   return (
     <Row
+      leading={<CableTypeBadge cableTypeId={row.cableTypeId} />}
       title={formatCableName(row, localization)}
       subtitle={change}
       trailing={<AppText variant="monoStrong">{quantity}</AppText>}

@@ -48,7 +48,7 @@ export function WorkspaceScreen({ navigation, route }: RootScreenProps<'Workspac
   };
   return (
     <Screen>
-      <ScreenHeader title={setup?.name ?? ''} onBack={navigation.goBack} />
+      <ScreenHeader title={setup?.name ?? translate('setups.title')} onBack={navigation.goBack} />
       {!setup && (
         <EmptyState
           icon={Trash2}
