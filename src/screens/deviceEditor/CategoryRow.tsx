@@ -39,7 +39,6 @@ export function CategoryRow(): ReactElement {
       <PickerRow
         title={translate('editor.device.category')}
         subtitle={category || errorMessage ? undefined : translate('editor.device.categoryHint')}
-        icon={category && CATEGORY_ICONS[category]}
         options={options}
         value={category}
         onChange={selectCategory}

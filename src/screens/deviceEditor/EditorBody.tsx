@@ -89,7 +89,6 @@ export function EditorBody({ footer }: { footer: ReactNode }): ReactElement {
           {tool?.kind === 'route' && <RouteForm tool={tool} />}
           {!tool && <StepComponent />}
         </ScrollColumn>
-        {!isLow && <ProblemBanner />}
         {hasBars && footer}
       </View>
     </View>
@@ -100,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
   stage: { overflow: 'hidden', backgroundColor: colors.canvas },
-  stageBanner: { position: 'absolute', top: 0, left: 0, right: 0 },
+  stageBanner: { position: 'absolute', top: SPACING.sm, left: SCREEN_MARGIN, right: SCREEN_MARGIN },
   lowerColumn: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   sideColumn: { width: 392, maxWidth: '55%', borderLeftWidth: 1, borderColor: colors.border },
   tabs: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.md, marginBottom: SPACING.sm },

@@ -35,7 +35,7 @@ export function PanelSizeRows({ panel, onChange }: PanelSizeRowsProps): ReactEle
       </RowGroup>
       {editedDimension && (
         <TextPromptSheet
-          title={translate(`common.panelSide.${panel.side}`)}
+          title={translate(`install.panel.${panel.side}`)}
           label={translate(`editor.panel.${editedDimension}`)}
           suffix="mm"
           inputMode="decimal"

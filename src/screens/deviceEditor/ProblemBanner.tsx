@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../component/controls/Banner';
-import { SCREEN_MARGIN, SPACING } from '../../component/theme/tokens';
 import { useLocalization } from '../../store/core/storeContext';
 import { showProblem } from '../../store/deviceEditor/draftCommands';
 import { useEditor, useEditorState } from '../../store/deviceEditor/editorContext';
@@ -18,7 +16,7 @@ export function ProblemBanner(): ReactElement | null {
   const tool = useEditorState((state) => state.tool);
   const device = useEditorState(selectPreviewDevice);
   const rowProblem = useEditorState(selectRowProblem);
-  const bannerProps = { tone: 'error', isPinned: true, style: styles.banner } as const;
+  const bannerProps = { tone: 'error', isPinned: true } as const;
 
   const routeProblem =
     tool?.kind === 'route' && tool.isSubmitted && findRouteDraftProblem(tool.route);
@@ -48,7 +46,3 @@ export function ProblemBanner(): ReactElement | null {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.sm },
-});

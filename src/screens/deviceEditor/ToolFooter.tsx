@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from '../../component/controls/Button';
@@ -8,11 +8,17 @@ import { useLocalization } from '../../store/core/storeContext';
 import { useEditor } from '../../store/deviceEditor/editorContext';
 import { closeTool } from '../../store/deviceEditor/toolCommands';
 
-export function ToolFooter(confirmProps: ButtonAction & { isDisabled?: boolean }): ReactElement {
+interface ToolFooterProps extends ButtonAction {
+  isDisabled?: boolean;
+  banner?: ReactNode;
+}
+
+export function ToolFooter({ banner, ...confirmProps }: ToolFooterProps): ReactElement {
   const editor = useEditor();
   const { translate } = useLocalization();
   return (
     <ScreenFooter>
+      {banner}
       <View style={styles.buttons}>
         <Button
           variant="secondary"
