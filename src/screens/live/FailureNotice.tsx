@@ -24,7 +24,7 @@ export function FailureNotice({ failure, protocolName, tone }: FailureNoticeProp
   const { translate } = useLocalization();
   const status = useLinkState((state) => state.status);
   const retryAt = useLinkState((state) => state.retryAt);
-  const currentTime = useCurrentTime(retryAt !== undefined);
+  const currentTime = useCurrentTime(retryAt);
   const isOffline = failure === 'offline';
   const title = translate(`live.failure.${failure}.title`, { protocol: protocolName });
   useAnnouncement(title);

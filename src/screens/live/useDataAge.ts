@@ -7,6 +7,6 @@ import { useCurrentTime } from './useCurrentTime';
 export function useDataAge(isEnabled = true): string | undefined {
   const localization = useLocalization();
   const receivedAt = useLinkState((state) => (isEnabled ? state.receivedAt : undefined));
-  const currentTime = useCurrentTime(receivedAt !== undefined);
+  const currentTime = useCurrentTime(receivedAt);
   return receivedAt === undefined ? undefined : formatAge(currentTime - receivedAt, localization);
 }
