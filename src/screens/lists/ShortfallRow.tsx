@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../component/controls/AppText';
 import { Chip } from '../../component/controls/Chip';
+import { FamilyDot } from '../../component/lists/FamilyDot';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppStore, useLocalization } from '../../store/core/storeContext';
 import { addToStock } from '../../store/stock/stockCommands';
@@ -26,6 +27,7 @@ export function ShortfallRow({ row }: { row: PackingRow }): ReactElement {
 
   return (
     <View style={styles.row}>
+      <FamilyDot family={row.family} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{describeShortfall(row, localization)}</AppText>
         {spares !== '' && (
@@ -45,7 +47,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     minHeight: 50,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,

@@ -52,6 +52,7 @@ export function ExportPdfSheet(): ReactElement {
       <>
         {state.status === 'failed' && hasDocuments && (
           <Banner
+            isPinned
             tone="error"
             title={translate('pdf.failed')}
             message={translate('pdf.failedHint')}
