@@ -79,7 +79,7 @@ test('acceptance 11: a stopped router turns stale, then error, and received only
   await expect(page.getByText('The connection was closed')).toBeVisible();
   // The stale state lasts 2 s, so this checks every frame rather than at growing intervals.
   await page.waitForFunction(() => document.querySelector('[aria-label="Router link: Stale"]'));
-  await expect(getOutputRow(page, 6)).toContainText(/\d\d s ago/);
+  await expect(getOutputRow(page, 6)).toContainText(/\d\d\ss\sago/);
   await expect(getHeaderChip(page, 'Error')).toBeVisible();
   await expect(page.getByText('Connection refused')).toBeVisible();
   expect(router.receivedText).toMatch(/^(PING:\n\n)+$/);

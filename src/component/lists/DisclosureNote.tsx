@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -35,7 +35,7 @@ export function DisclosureNote({ title, detail, onToggle }: DisclosureNoteProps)
           </AppText>
         )}
       </View>
-      <Icon icon={isExpanded ? ChevronDown : ChevronRight} color="textSecondary" size={18} />
+      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
     </Touchable>
   );
 }
@@ -44,7 +44,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderStyle: 'dashed',

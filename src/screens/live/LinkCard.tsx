@@ -40,16 +40,14 @@ export const LinkCard = memo(function LinkCard({ router, endpoint }: LinkCardPro
     <Card style={hasSnapshot ? styles.aboveTable : styles.standalone}>
       <View style={styles.summary}>
         <View style={styles.titleRow}>
-          <View style={styles.titles}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {router.name}
-            </AppText>
-            <AppText variant="secondary" numberOfLines={2}>
-              {modelName || protocolName}
-            </AppText>
-          </View>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {router.name}
+          </AppText>
           <Chip {...appearance} />
         </View>
+        <AppText variant="secondary" numberOfLines={2}>
+          {modelName || protocolName}
+        </AppText>
         <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
       </View>
       {failure && (
@@ -86,8 +84,8 @@ const styles = StyleSheet.create({
   aboveTable: { marginTop: SPACING.sm },
   standalone: { marginTop: SPACING.xs },
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: { flexGrow: 1, borderRadius: 0 },
 });

@@ -37,4 +37,4 @@ export function OutputsHeading({ router, rows }: OutputsHeadingProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ count: { maxWidth: '60%', textAlign: 'right' } });
+const styles = StyleSheet.create({ count: { maxWidth: '70%', textAlign: 'right' } });

@@ -16,6 +16,9 @@ import { WarningBanner } from './WarningBanner';
 /** More than this would push the table off a phone's screen. */
 const MAX_INLINE_WARNING_COUNT = 4;
 
+/** Fewer warnings would leave the full-height sheet of a virtualised list half empty. */
+const MIN_VIRTUALIZED_WARNING_COUNT = 10;
+
 interface WarningsPanelProps {
   warnings: readonly LiveWarning[];
   ports: CabledPorts;
@@ -27,6 +30,12 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const urgentWarnings = warnings.filter((warning) => !isUnusedOutputsWarning(warning));
   const minorWarnings = warnings.filter(isUnusedOutputsWarning);
+  const isVirtualized = urgentWarnings.length >= MIN_VIRTUALIZED_WARNING_COUNT;
+
+  function renderWarning(warning: LiveWarning): ReactElement {
+    return <WarningBanner key={warning.id} warning={warning} ports={ports} />;
+  }
+
   return (
     <View style={styles.panel}>
       <SectionHeading title={translate('live.warning.title')} />
@@ -37,9 +46,7 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
             title={translate('live.warning.none')}
           />
         )}
-        {urgentWarnings.slice(0, MAX_INLINE_WARNING_COUNT).map((warning) => (
-          <WarningBanner key={warning.id} warning={warning} ports={ports} />
-        ))}
+        {urgentWarnings.slice(0, MAX_INLINE_WARNING_COUNT).map(renderWarning)}
         {urgentWarnings.length > MAX_INLINE_WARNING_COUNT && (
           <Button
             variant="secondary"
@@ -52,20 +59,24 @@ export function WarningsPanel({ warnings, ports }: WarningsPanelProps): ReactEle
       </View>
       {isSheetOpen && (
         <Sheet
-          hasList
+          hasList={isVirtualized}
           title={translate('common.warningCount', { count: urgentWarnings.length })}
           onClose={() => setIsSheetOpen(false)}
         >
-          <FlashList
-            data={urgentWarnings}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <View style={styles.listItem}>
-                <WarningBanner warning={item} ports={ports} />
-              </View>
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
+          {isVirtualized ? (
+            <FlashList
+              data={urgentWarnings}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <View style={styles.listItem}>
+                  <WarningBanner warning={item} ports={ports} />
+                </View>
+              )}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          ) : (
+            <View style={styles.banners}>{urgentWarnings.map(renderWarning)}</View>
+          )}
         </Sheet>
       )}
     </View>
