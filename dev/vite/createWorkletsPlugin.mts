@@ -20,7 +20,9 @@ async function transformWithCache(
   source: string,
   filename: string,
 ): Promise<{ code: string; map: null }> {
-  const cachePath = path.join(CACHE_DIRECTORY, hash('sha1', filename + source));
+  // Outside production, the plugin makes every worklet capture a stack trace.
+  const cacheKey = hash('sha1', `${process.env.NODE_ENV}${filename}${source}`);
+  const cachePath = path.join(CACHE_DIRECTORY, cacheKey);
   if (!existsSync(cachePath)) {
     const result = await transformAsync(source, {
       filename,
