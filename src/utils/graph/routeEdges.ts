@@ -5,6 +5,7 @@ import type { Socket } from '../../types/socket';
 import type { FlowDirection, RouteEdge } from '../../types/trace';
 import { findTunnelRole } from '../catalogue/tunnelRoutes';
 import { appendToGroup } from '../collections/groupBy';
+import { memoizeByObject } from '../collections/memoize';
 import { memoizeByPair } from '../collections/memoizePair';
 import { getSocketNodesById } from './socketNodes';
 import { isEthernetSocket } from './socketSignals';
@@ -73,16 +74,31 @@ const getEdgeIndices = memoizeByPair(
   },
 );
 
+function createEdgeLookup(
+  direction: FlowDirection,
+): (node: SocketNode) => Record<'routes' | 'tunnels', readonly RouteEdge[]> {
+  return memoizeByObject(({ instance, device, socket }) => {
+    const { routes, tunnels } = getEdgeIndices(instance, device);
+    return {
+      routes: routes[direction].get(socket.id) ?? NO_EDGES,
+      tunnels: tunnels[direction].get(socket.id) ?? NO_EDGES,
+    };
+  });
+}
+
+const getNodeEdges = {
+  downstream: createEdgeLookup('downstream'),
+  upstream: createEdgeLookup('upstream'),
+};
+
 /**
  * Returns the internal routes that lead on from `node`, including normals that a cable breaks.
  * Tunnels are left out, because they do not change the signal that the rules see on a link.
  */
 export function listRouteEdges(node: SocketNode, direction: FlowDirection): readonly RouteEdge[] {
-  const { routes } = getEdgeIndices(node.instance, node.device);
-  return routes[direction].get(node.socket.id) ?? NO_EDGES;
+  return getNodeEdges[direction](node).routes;
 }
 
 export function listTunnelEdges(node: SocketNode, direction: FlowDirection): readonly RouteEdge[] {
-  const { tunnels } = getEdgeIndices(node.instance, node.device);
-  return tunnels[direction].get(node.socket.id) ?? NO_EDGES;
+  return getNodeEdges[direction](node).tunnels;
 }
