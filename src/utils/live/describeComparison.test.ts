@@ -51,7 +51,7 @@ it.each([
   [{ outputCount: 10 }, undefined],
   [
     { inputCount: 12, outputCount: 10 },
-    expect.stringContaining('12 × 10; the planned device is 10 × 10'),
+    expect.stringMatching(/12\s×\s10; the planned device is 10\s×\s10/),
   ],
   [{ outputCount: 8 }, expect.stringContaining('8 outputs; the planned device has 10')],
 ])('compares the size %j with a 10 × 10 plan', (routerInfo, expectedText) => {
