@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Reaches the sheets of devices, sockets and cables by their labels, as a screen reader does. */
 export class InspectorPage {
@@ -15,6 +15,8 @@ export class InspectorPage {
   async openDevice(name: string): Promise<void> {
     const panelName = new RegExp(`^${name}, (front|rear|left|right|top)$`, 'i');
     await this.page.getByRole('button', { name: panelName }).first().press('Enter');
+    // A sheet that has just been closed stays until its transition ends.
+    await expect(this.panel).toHaveCount(1);
   }
 
   async openSocket(deviceName: string, socketLabel: string): Promise<void> {
